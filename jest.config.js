@@ -1,0 +1,41 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const esModulePackages = ['p-queue', 'p-timeout', 'magvar'];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: expoPreset.transform,
+  transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.reference\\.test\\.ts$'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'reference',
+      testMatch: ['<rootDir>/src/**/*.reference.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+    },
+    {
+      displayName: 'components',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      testMatch: ['<rootDir>/src/**/*.test.tsx'],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${[...esModulePackages, '@gorhom'].join('|')}|`),
+      ),
+    },
+  ],
+};

@@ -1,0 +1,38 @@
+import type { quat } from 'gl-matrix';
+
+import type { MovingObject } from '../astronomy/movingObject';
+import type { Observer } from '../astronomy/observer';
+import type { Language } from '../text/language';
+
+/** A rectangle in points, from the top left of the view. */
+export interface ScreenRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Everything that a frame depends on. The frame loop mutates one instance; the renderer reads it. */
+export interface SkyScene {
+  timeMs: number;
+  observer: Observer;
+  /** Rotates device axes (x right, y up, z out of the screen) to true-north East-North-Up. */
+  orientation: quat;
+  zoom: number;
+  /** Where the pointing axis lands, in points from the top of the view. */
+  centerY: number;
+  /** Perspective projection on a transparent background, registered to the camera preview. */
+  isOverCamera: boolean;
+  isNightVision: boolean;
+  language: Language;
+  showsInvisibleLayer: boolean;
+  /** The object or constellation that the centre ring names; the renderer omits its label. */
+  centeredObjectId: string | null;
+  selectedObjectId: string | null;
+  guideTargetId: string | null;
+  /** Areas that labels avoid. Replaced, never mutated, when the chrome changes. */
+  reservedRects: readonly ScreenRect[];
+  movingObjects: readonly MovingObject[];
+  /** Ids of stars to mark as having known planets. */
+  planetHostIds: readonly string[];
+}
