@@ -1,0 +1,23 @@
+import { integer, real, text } from 'drizzle-orm/sqlite-core';
+
+/** The columns of a `Site`, so that a row with them can be used as one. */
+export const siteColumns = {
+  latitudeDeg: real().notNull(),
+  longitudeDeg: real().notNull(),
+  elevationM: real().notNull(),
+  townId: integer().notNull(),
+  townName: text().notNull(),
+  timeZone: text().notNull(),
+};
+
+export const DELIVERY_STATES = ['draft', 'pending', 'sent', 'failed', 'expired'] as const;
+
+/** The columns of a record that is uploaded in exchange for a link. */
+export const deliveryColumns = {
+  deliveryState: text({ enum: DELIVERY_STATES }).notNull(),
+  idempotencyKey: text().notNull(),
+  remoteId: text(),
+  link: text(),
+  sentAtMs: integer(),
+  expiresAtMs: integer(),
+};
