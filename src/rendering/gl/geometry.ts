@@ -1,0 +1,97 @@
+/** Quads that a vertex shader positions from per-instance attributes and `QUAD_CORNER`. */
+export interface InstancedQuads {
+  /** Replaces the instance attributes. A dynamic layer passes the same array every frame. */
+  upload(instanceData: Float32Array): void;
+  draw(instanceCount: number): void;
+  dispose(): void;
+}
+
+export interface Mesh {
+  draw(): void;
+  dispose(): void;
+}
+
+/** Creates a vertex array of interleaved float attributes at locations 0, 1, 2 and so on. */
+function createVertexArray(
+  gl: WebGL2RenderingContext,
+  buffer: WebGLBuffer,
+  attributeSizes: readonly number[],
+  divisor: number,
+): WebGLVertexArrayObject {
+  const vertexArray = gl.createVertexArray();
+  const strideBytes =
+    attributeSizes.reduce((sum, size) => sum + size, 0) * Float32Array.BYTES_PER_ELEMENT;
+  let offsetBytes = 0;
+  gl.bindVertexArray(vertexArray);
+  gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
+  attributeSizes.forEach((size, location) => {
+    gl.enableVertexAttribArray(location);
+    gl.vertexAttribPointer(location, size, gl.FLOAT, false, strideBytes, offsetBytes);
+    gl.vertexAttribDivisor(location, divisor);
+    offsetBytes += size * Float32Array.BYTES_PER_ELEMENT;
+  });
+  return vertexArray;
+}
+
+/** `attributeSizes[n]` is the number of floats in the attribute with `layout(location = n)`. */
+export function createInstancedQuads(
+  gl: WebGL2RenderingContext,
+  attributeSizes: readonly number[],
+  usage: 'static' | 'dynamic',
+): InstancedQuads {
+  const buffer = gl.createBuffer();
+  const vertexArray = createVertexArray(gl, buffer, attributeSizes, 1);
+  const glUsage = usage === 'static' ? gl.STATIC_DRAW : gl.DYNAMIC_DRAW;
+  return {
+    upload(instanceData) {
+      gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
+      gl.bufferData(gl.ARRAY_BUFFER, instanceData, glUsage);
+    },
+    draw(instanceCount) {
+      gl.bindVertexArray(vertexArray);
+      gl.drawArraysInstanced(gl.TRIANGLE_STRIP, 0, 4, instanceCount);
+    },
+    dispose() {
+      gl.deleteVertexArray(vertexArray);
+      gl.deleteBuffer(buffer);
+    },
+  };
+}
+
+/** A grid of triangles whose `vec2` attribute at location 0 runs from (0, 0) to (1, 1). */
+export function createGridMesh(
+  gl: WebGL2RenderingContext,
+  columnCount: number,
+  rowCount: number,
+): Mesh {
+  const positions: number[] = [];
+  const indices: number[] = [];
+  for (let row = 0; row <= rowCount; row++) {
+    for (let column = 0; column <= columnCount; column++) {
+      positions.push(column / columnCount, row / rowCount);
+      if (row < rowCount && column < columnCount) {
+        const top = row * (columnCount + 1) + column;
+        const bottom = top + columnCount + 1;
+        indices.push(top, bottom, top + 1, top + 1, bottom, bottom + 1);
+      }
+    }
+  }
+  const indexCount = indices.length;
+  const positionBuffer = gl.createBuffer();
+  const indexBuffer = gl.createBuffer();
+  const vertexArray = createVertexArray(gl, positionBuffer, [2], 0);
+  gl.bufferData(gl.ARRAY_BUFFER, new Float32Array(positions), gl.STATIC_DRAW);
+  gl.bindBuffer(gl.ELEMENT_ARRAY_BUFFER, indexBuffer);
+  gl.bufferData(gl.ELEMENT_ARRAY_BUFFER, new Uint16Array(indices), gl.STATIC_DRAW);
+  return {
+    draw() {
+      gl.bindVertexArray(vertexArray);
+      gl.drawElements(gl.TRIANGLES, indexCount, gl.UNSIGNED_SHORT, 0);
+    },
+    dispose() {
+      gl.deleteVertexArray(vertexArray);
+      gl.deleteBuffer(positionBuffer);
+      gl.deleteBuffer(indexBuffer);
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import type { BundledImage, LoadTextureSource } from '../graphicsContext';
+
+/** One image and the pixel at which its top left corner goes. Texture coordinate v = 0 is the top. */
+export interface TextureTile {
+  image: BundledImage;
+  x: number;
+  y: number;
+}
+
+export interface TextureDescription {
+  width: number;
+  height: number;
+  /** A plain image is one tile at (0, 0). */
+  tiles: readonly TextureTile[];
+  /** Repeats horizontally, as a map of a sphere does. */
+  wrapsHorizontally?: boolean;
+  hasMipmaps?: boolean;
+}
+
+export interface ImageTexture {
+  /** Can be bound at once. Its content is undefined until `isLoaded`. */
+  readonly texture: WebGLTexture;
+  readonly isLoaded: boolean;
+}
+
+/** Owns RGBA8 textures. expo-gl decodes images synchronously, so a frame uploads one tile only. */
+export interface TextureLoader {
+  /** Starts loading. It makes no blocking call, so a layer may call it when it first needs to. */
+  loadTexture(description: TextureDescription): ImageTexture;
+  /** Uploads one fetched tile. Returns whether there was one. */
+  uploadNextTile(): boolean;
+  /** Resolves when every requested tile is fetched, and rejects if one could not be. */
+  waitUntilFetched(): Promise<void>;
+  dispose(): void;
+}
+
+function allocateTexture(
+  gl: WebGL2RenderingContext,
+  { width, height, wrapsHorizontally, hasMipmaps }: TextureDescription,
+): WebGLTexture {
+  const texture = gl.createTexture();
+  const levelCount = hasMipmaps ? Math.floor(Math.log2(Math.max(width, height))) + 1 : 1;
+  const minFilter = hasMipmaps ? gl.LINEAR_MIPMAP_LINEAR : gl.LINEAR;
+  const horizontalWrap = wrapsHorizontally ? gl.REPEAT : gl.CLAMP_TO_EDGE;
+  gl.bindTexture(gl.TEXTURE_2D, texture);
+  gl.texStorage2D(gl.TEXTURE_2D, levelCount, gl.RGBA8, width, height);
+  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, minFilter);
+  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, horizontalWrap);
+  gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
+  return texture;
+}
+
+/** `onTileFetched` tells a resting frame loop that `uploadNextTile` has work. */
+export function createTextureLoader(
+  gl: WebGL2RenderingContext,
+  loadTextureSource: LoadTextureSource,
+  onTileFetched: () => void,
+): TextureLoader {
+  const textures: WebGLTexture[] = [];
+  const fetches: Promise<void>[] = [];
+  const uploadQueue: (() => void)[] = [];
+  let isDisposed = false;
+
+  function loadTexture(description: TextureDescription): ImageTexture {
+    const imageTexture = { texture: allocateTexture(gl, description), isLoaded: false };
+    let remainingTileCount = description.tiles.length;
+
+    function uploadTile({ x, y }: TextureTile, source: TexImageSource): void {
+      gl.bindTexture(gl.TEXTURE_2D, imageTexture.texture);
+      gl.texSubImage2D(gl.TEXTURE_2D, 0, x, y, gl.RGBA, gl.UNSIGNED_BYTE, source);
+      imageTexture.isLoaded = --remainingTileCount === 0;
+      if (imageTexture.isLoaded && description.hasMipmaps) {
+        gl.generateMipmap(gl.TEXTURE_2D);
+      }
+    }
+
+    async function fetchTile(tile: TextureTile): Promise<void> {
+      const source = await loadTextureSource(tile.image);
+      if (!isDisposed) {
+        uploadQueue.push(() => uploadTile(tile, source));
+        onTileFetched();
+      }
+    }
+
+    textures.push(imageTexture.texture);
+    fetches.push(...description.tiles.map(fetchTile));
+    return imageTexture;
+  }
+
+  return {
+    loadTexture,
+    uploadNextTile() {
+      const upload = uploadQueue.shift();
+      upload?.();
+      return upload !== undefined;
+    },
+    async waitUntilFetched() {
+      await Promise.all(fetches);
+    },
+    dispose() {
+      isDisposed = true;
+      uploadQueue.length = 0;
+      textures.forEach((texture) => gl.deleteTexture(texture));
+    },
+  };
+}
