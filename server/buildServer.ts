@@ -1,0 +1,48 @@
+import rateLimit from '@fastify/rate-limit';
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Clock } from './clock';
+import type { ServerConfig } from './config';
+import type { Database } from './database';
+import { HttpError, sendError } from './errors';
+import { createLoggerOptions, type LogDestination, logResponse } from './logging';
+
+const REQUEST_TIMEOUT_MS = 60_000;
+const MAX_JSON_BODY_BYTES = 64 * 1024;
+
+export interface ServerDependencies {
+  config: ServerConfig;
+  database: Database;
+  clock: Clock;
+  /** Defaults to standard output. */
+  logDestination?: LogDestination;
+}
+
+/** Returns a server that is not yet listening. The caller migrates and closes the database. */
+export function buildServer(dependencies: ServerDependencies): FastifyInstance {
+  const { config, database } = dependencies;
+  const server = Fastify({
+    logger: createLoggerOptions(config, dependencies.logDestination),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: sendError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'No such route.');
+  });
+  server.addHook('onResponse', logResponse);
+
+  server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
+  server.get('/health', { config: { rateLimit: false } }, async () => {
+    await database.execute(sql`select 1`);
+    return { status: 'ok' };
+  });
+  return server;
+}

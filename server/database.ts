@@ -1,0 +1,42 @@
+import path from 'node:path';
+
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Pool } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 10_000;
+
+/** Keys of PostgreSQL advisory locks, which serialize work across server instances. */
+export const ADVISORY_LOCKS = { migration: 1, linkCreation: 2 } as const;
+
+export type Database = NodePgDatabase & { $client: Pool };
+
+export function openDatabase(databaseUrl: string): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
+  // A lost connection also rejects its next query, which reports it. Without these listeners the
+  // error event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return drizzle(pool);
+}
+
+export function closeDatabase(database: Database): Promise<void> {
+  return database.$client.end();
+}
+
+/** Applies pending migrations. Instances that start together take turns. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [ADVISORY_LOCKS.migration]);
+    await migrate(drizzle(client), { migrationsFolder: path.join(__dirname, 'migrations') });
+  } finally {
+    // Destroying the session releases the lock.
+    client.release(true);
+  }
+}
