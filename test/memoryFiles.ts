@@ -1,0 +1,53 @@
+import type { Files, FileStore } from '../src/services/files';
+
+export interface MemoryFiles extends Files {
+  /** Every file, by URI (`memory://documents/posters/a.jpg`). A test may add a source file here. */
+  contents: Map<string, Buffer>;
+}
+
+export function createMemoryFiles(): MemoryFiles {
+  const contents = new Map<string, Buffer>();
+
+  function getContent(uri: string) {
+    const content = contents.get(uri);
+    if (!content) throw new Error(`File not found: ${uri}`);
+    return content;
+  }
+
+  function createStore(rootName: string): FileStore {
+    const toUri = (path: string) => `memory://${rootName}/${path}`;
+    const write = async (path: string, content: Buffer) => void contents.set(toUri(path), content);
+
+    return {
+      findUri: async (path) => (contents.has(toUri(path)) ? toUri(path) : null),
+      readBytes: async (path, range) =>
+        getContent(toUri(path)).subarray(range?.offset, range && range.offset + range.length),
+      readBase64: async (path) => getContent(toUri(path)).toString('base64'),
+      writeFile: (path, content) => write(path, Buffer.from(content)),
+      writeBase64: (path, content) => write(path, Buffer.from(content, 'base64')),
+      appendToFile: (path, content) =>
+        write(
+          path,
+          Buffer.concat([contents.get(toUri(path)) ?? Buffer.alloc(0), Buffer.from(content)]),
+        ),
+      copyFrom: async (sourceUri, path) => write(path, getContent(sourceUri)),
+      async moveFrom(sourceUri, path) {
+        await write(path, getContent(sourceUri));
+        contents.delete(sourceUri);
+      },
+      deleteFile: async (path) => void contents.delete(toUri(path)),
+      async deleteDirectory(path) {
+        for (const uri of contents.keys()) {
+          if (uri.startsWith(`${toUri(path)}/`)) contents.delete(uri);
+        }
+      },
+    };
+  }
+
+  return {
+    contents,
+    documents: createStore('documents'),
+    cache: createStore('cache'),
+    getFreeSpaceBytes: async () => 8e9,
+  };
+}
