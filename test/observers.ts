@@ -1,0 +1,19 @@
+import type { Observer } from '../src/astronomy/observer';
+
+export const ISTANBUL: Observer = { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 40 };
+export const TROMSO: Observer = { latitudeDeg: 69.65, longitudeDeg: 18.96, elevationM: 0 };
+export const NORTH_POLE: Observer = { latitudeDeg: 90, longitudeDeg: 0, elevationM: 0 };
+export const SOUTH_POLE: Observer = { latitudeDeg: -90, longitudeDeg: 0, elevationM: 2835 };
+
+/** Converts the `observer` of a reference table's case. */
+export function toObserver(row: {
+  latitude_deg: number;
+  longitude_deg: number;
+  elevation_m: number;
+}): Observer {
+  return {
+    latitudeDeg: row.latitude_deg,
+    longitudeDeg: row.longitude_deg,
+    elevationM: row.elevation_m,
+  };
+}
