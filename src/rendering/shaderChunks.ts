@@ -1,6 +1,8 @@
+import { REFRACTION_FADE_END_DEG, REFRACTION_FADE_START_DEG } from '../astronomy/refraction';
+
 import { MIN_PROJECTION_DIVISOR } from './projection';
 
-// GLSL that the layers share. `SkyFrame.uniforms` holds the value of every uniform declared here.
+// GLSL that the layers share. `RenderFrame.uniforms` holds the value of every uniform declared here.
 
 /** For both stages. Include it before the other chunks. */
 export const COMMON_GLSL = /* glsl */ `
@@ -62,8 +64,8 @@ vec4 toClipPosition(vec2 screenPoint) {
   return vec4(2.0 * fraction.x - 1.0, 1.0 - 2.0 * fraction.y, 0.0, 1.0);
 }
 
-// The corner of a quad drawn by InstancedQuads: each component is -1 or 1.
-#define QUAD_CORNER (vec2(gl_VertexID & 1, gl_VertexID >> 1) * 2.0 - 1.0)
+// The corner of a quad from gl/geometry.ts: each component is -1 or 1.
+#define QUAD_CORNER (vec2(gl_VertexID & 1, (gl_VertexID >> 1) & 1) * 2.0 - 1.0)
 `;
 
 /** The twin of the catalogue-to-sky steps in `astronomy`. */
@@ -72,13 +74,17 @@ uniform mat3 j2000ToEnu;
 // The observer's velocity in J2000 axes, as a fraction of the speed of light.
 uniform vec3 aberrationVelocity;
 
-// Saemundsson's formula above -1 degree, fading to nothing at the nadir.
+const float REFRACTION_FADE_START_DEG = float(${REFRACTION_FADE_START_DEG});
+const float REFRACTION_FADE_END_DEG = float(${REFRACTION_FADE_END_DEG});
+
 float computeRefractionRad(float sinAltitude) {
   float altitudeDeg = degrees(asin(clamp(sinAltitude, -1.0, 1.0)));
-  float clampedDeg = max(altitudeDeg, -1.0);
+  float clampedDeg = max(altitudeDeg, REFRACTION_FADE_START_DEG);
   float argumentRad = radians(clampedDeg + 10.3 / (clampedDeg + 5.11));
   float refractionDeg = 1.02 / 60.0 * cos(argumentRad) / sin(argumentRad);
-  return radians(refractionDeg) * min(1.0, (altitudeDeg + 90.0) / 89.0);
+  float fade = (altitudeDeg - REFRACTION_FADE_END_DEG)
+    / (REFRACTION_FADE_START_DEG - REFRACTION_FADE_END_DEG);
+  return radians(max(refractionDeg, 0.0)) * clamp(fade, 0.0, 1.0);
 }
 
 // Moves a direction toward the zenith by a small angle.

@@ -1,16 +1,16 @@
 import type { mat3, vec2, vec3 } from 'gl-matrix';
 
+import type { BodyId } from '../astronomy/bodies';
+import type { SkyFrame } from '../astronomy/frames';
+
 import type { UniformValues } from './gl/shaderProgram';
 import type { TextureLoader } from './gl/textureLoader';
 import type { Projection } from './projection';
 import type { SkyScene } from './skyScene';
 
-export type SkyBodyId =
-  'sun' | 'moon' | 'mercury' | 'venus' | 'mars' | 'jupiter' | 'saturn' | 'uranus' | 'neptune';
-
 /** The Sun, the Moon or a planet in the current frame. */
 export interface SkyBody {
-  readonly id: SkyBodyId;
+  readonly id: BodyId;
   /** Refracted East-North-Up unit vector. */
   readonly direction: vec3;
   /** In points. Outside the view if the body is behind the viewer. */
@@ -24,14 +24,16 @@ export interface SkyBody {
 }
 
 /** What the renderer derives from the scene once per frame, for every layer. */
-export interface SkyFrame {
+export interface RenderFrame {
   scene: SkyScene;
   readonly projection: Projection;
-  readonly pixelsPerPoint: number;
+  pixelsPerPoint: number;
   /** How far a fade between 0 and 1 advances in this frame. It is 1 in a still picture. */
   fadeStep: number;
   /** Precession, nutation and Earth's rotation at `scene.timeMs`. */
   readonly j2000ToEnu: mat3;
+  /** For the functions of `astronomy`. Its rotation is `j2000ToEnu`. */
+  readonly skyFrame: SkyFrame;
   /** The Sun, the Moon, then the planets from Mercury outward. */
   readonly bodies: readonly SkyBody[];
   /** The Sun's altitude, lowered during a solar eclipse to the one that gives the same light. */
@@ -52,8 +54,8 @@ export interface LayerContext {
 /** One part of the sky. Neither step allocates or makes a blocking GL call. */
 export interface SkyLayer {
   /** Advances the layer's state. Returns true while it needs another frame, as during a fade. */
-  update(frame: SkyFrame): boolean;
-  /** Sets its own blend mode and makes at most one draw call. */
-  draw(frame: SkyFrame): void;
+  update(frame: RenderFrame): boolean;
+  /** Sets its own blend mode and draws. */
+  draw(frame: RenderFrame): void;
   dispose(): void;
 }

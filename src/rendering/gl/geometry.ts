@@ -11,6 +11,13 @@ export interface Mesh {
   dispose(): void;
 }
 
+const QUAD_VERTEX_COUNT = 4;
+const QUAD_INDICES = [0, 1, 2, 2, 1, 3];
+
+function sumSizes(attributeSizes: readonly number[]): number {
+  return attributeSizes.reduce((sum, size) => sum + size, 0);
+}
+
 /** Creates a vertex array of interleaved float attributes at locations 0, 1, 2 and so on. */
 function createVertexArray(
   gl: WebGL2RenderingContext,
@@ -19,8 +26,7 @@ function createVertexArray(
   divisor: number,
 ): WebGLVertexArrayObject {
   const vertexArray = gl.createVertexArray();
-  const strideBytes =
-    attributeSizes.reduce((sum, size) => sum + size, 0) * Float32Array.BYTES_PER_ELEMENT;
+  const strideBytes = sumSizes(attributeSizes) * Float32Array.BYTES_PER_ELEMENT;
   let offsetBytes = 0;
   gl.bindVertexArray(vertexArray);
   gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
@@ -49,13 +55,65 @@ export function createInstancedQuads(
     },
     draw(instanceCount) {
       gl.bindVertexArray(vertexArray);
-      gl.drawArraysInstanced(gl.TRIANGLE_STRIP, 0, 4, instanceCount);
+      gl.drawArraysInstanced(gl.TRIANGLE_STRIP, 0, QUAD_VERTEX_COUNT, instanceCount);
     },
     dispose() {
       gl.deleteVertexArray(vertexArray);
       gl.deleteBuffer(buffer);
     },
   };
+}
+
+function createIndexedMesh(
+  gl: WebGL2RenderingContext,
+  attributeSizes: readonly number[],
+  vertices: Float32Array,
+  indices: Uint16Array,
+): Mesh {
+  const indexCount = indices.length;
+  const vertexBuffer = gl.createBuffer();
+  const indexBuffer = gl.createBuffer();
+  const vertexArray = createVertexArray(gl, vertexBuffer, attributeSizes, 0);
+  gl.bufferData(gl.ARRAY_BUFFER, vertices, gl.STATIC_DRAW);
+  gl.bindBuffer(gl.ELEMENT_ARRAY_BUFFER, indexBuffer);
+  gl.bufferData(gl.ELEMENT_ARRAY_BUFFER, indices, gl.STATIC_DRAW);
+  return {
+    draw() {
+      gl.bindVertexArray(vertexArray);
+      gl.drawElements(gl.TRIANGLES, indexCount, gl.UNSIGNED_SHORT, 0);
+    },
+    dispose() {
+      gl.deleteVertexArray(vertexArray);
+      gl.deleteBuffer(vertexBuffer);
+      gl.deleteBuffer(indexBuffer);
+    },
+  };
+}
+
+/**
+ * Up to 16,383 unchanging quads, from the same data and shader as `createInstancedQuads`. It repeats
+ * the attributes for each corner, because thousands of four-vertex instances keep a GPU half idle.
+ */
+export function createQuadMesh(
+  gl: WebGL2RenderingContext,
+  attributeSizes: readonly number[],
+  quadData: Float32Array,
+): Mesh {
+  const stride = sumSizes(attributeSizes);
+  const quadCount = quadData.length / stride;
+  const vertices = new Float32Array(quadData.length * QUAD_VERTEX_COUNT);
+  const indices = new Uint16Array(quadCount * QUAD_INDICES.length);
+  for (let quad = 0; quad < quadCount; quad++) {
+    const attributes = quadData.subarray(quad * stride, (quad + 1) * stride);
+    const firstVertex = quad * QUAD_VERTEX_COUNT;
+    for (let corner = 0; corner < QUAD_VERTEX_COUNT; corner++) {
+      vertices.set(attributes, (firstVertex + corner) * stride);
+    }
+    for (let index = 0; index < QUAD_INDICES.length; index++) {
+      indices[quad * QUAD_INDICES.length + index] = firstVertex + QUAD_INDICES[index]!;
+    }
+  }
+  return createIndexedMesh(gl, attributeSizes, vertices, indices);
 }
 
 /** A grid of triangles whose `vec2` attribute at location 0 runs from (0, 0) to (1, 1). */
@@ -76,22 +134,5 @@ export function createGridMesh(
       }
     }
   }
-  const indexCount = indices.length;
-  const positionBuffer = gl.createBuffer();
-  const indexBuffer = gl.createBuffer();
-  const vertexArray = createVertexArray(gl, positionBuffer, [2], 0);
-  gl.bufferData(gl.ARRAY_BUFFER, new Float32Array(positions), gl.STATIC_DRAW);
-  gl.bindBuffer(gl.ELEMENT_ARRAY_BUFFER, indexBuffer);
-  gl.bufferData(gl.ELEMENT_ARRAY_BUFFER, new Uint16Array(indices), gl.STATIC_DRAW);
-  return {
-    draw() {
-      gl.bindVertexArray(vertexArray);
-      gl.drawElements(gl.TRIANGLES, indexCount, gl.UNSIGNED_SHORT, 0);
-    },
-    dispose() {
-      gl.deleteVertexArray(vertexArray);
-      gl.deleteBuffer(positionBuffer);
-      gl.deleteBuffer(indexBuffer);
-    },
-  };
+  return createIndexedMesh(gl, [2], new Float32Array(positions), new Uint16Array(indices));
 }
