@@ -111,7 +111,6 @@ CREATE TABLE `saved_nights` (
 );
 --> statement-breakpoint
 CREATE INDEX `saved_nights_created_at` ON `saved_nights` (`createdAtMs`,`id`);--> statement-breakpoint
-CREATE INDEX `saved_nights_time` ON `saved_nights` (`timeMs`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
@@ -155,9 +154,10 @@ CREATE TABLE `sightings` (
 	`objectId` text NOT NULL,
 	`timeMs` integer NOT NULL,
 	`photonsPerSecond` real,
+	`townName` text NOT NULL,
+	`timeZone` text NOT NULL,
 	`nightDate` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `sightings_time` ON `sightings` (`timeMs`);--> statement-breakpoint
-CREATE INDEX `sightings_night` ON `sightings` (`nightDate`);--> statement-breakpoint
+CREATE INDEX `sightings_night` ON `sightings` (`nightDate`,`timeMs`);--> statement-breakpoint
 CREATE INDEX `sightings_object` ON `sightings` (`objectId`,`nightDate`);

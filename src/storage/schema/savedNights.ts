@@ -18,10 +18,7 @@ export const savedNights = sqliteTable(
     ...siteColumns,
     createdAtMs: integer().notNull(),
   },
-  (table) => [
-    index('saved_nights_created_at').on(table.createdAtMs, table.id),
-    index('saved_nights_time').on(table.timeMs),
-  ],
+  (table) => [index('saved_nights_created_at').on(table.createdAtMs, table.id)],
 );
 
 export type SavedNight = typeof savedNights.$inferSelect;

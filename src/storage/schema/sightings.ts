@@ -8,12 +8,14 @@ export const sightings = sqliteTable(
     timeMs: integer().notNull(),
     /** Null for an object with no photon figure, such as the Sun or a constellation. */
     photonsPerSecond: real(),
-    /** The local date on which the night began, as YYYY-MM-DD. A night runs from noon to noon. */
+    townName: text().notNull(),
+    timeZone: text().notNull(),
+    /** See `getNightDate`. Stored so that a year is summarised without zone conversions. */
     nightDate: text().notNull(),
   },
+  // Each index covers one of the yearly summaries, which then read no table row.
   (table) => [
-    index('sightings_time').on(table.timeMs),
-    index('sightings_night').on(table.nightDate),
+    index('sightings_night').on(table.nightDate, table.timeMs),
     index('sightings_object').on(table.objectId, table.nightDate),
   ],
 );
