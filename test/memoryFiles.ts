@@ -23,6 +23,8 @@ export function createMemoryFiles(): MemoryFiles {
       readBytes: async (path, range) =>
         getContent(toUri(path)).subarray(range?.offset, range && range.offset + range.length),
       readBase64: async (path) => getContent(toUri(path)).toString('base64'),
+      getUploadFile: async (path, type) =>
+        new Blob([new Uint8Array(getContent(toUri(path)))], { type }),
       writeFile: (path, content) => write(path, Buffer.from(content)),
       writeBase64: (path, content) => write(path, Buffer.from(content, 'base64')),
       appendToFile: (path, content) =>

@@ -68,6 +68,7 @@ function createFakeFileStore(rootName: string): FileStore {
       const dataUrl = await readAsDataUrl(await openFile(path));
       return dataUrl.slice(dataUrl.indexOf(',') + 1);
     },
+    getUploadFile: async (path, type) => new Blob([await openFile(path)], { type }),
     writeFile: (path, content) => write(path, content),
     writeBase64: (path, content) => copyFrom(`data:;base64,${content}`, path),
     appendToFile: (path, content) => write(path, content, true),

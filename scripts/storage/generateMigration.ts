@@ -1,5 +1,6 @@
 // Generates a migration from src/storage/schema and bundles all migrations as JSON, which Metro
-// imports with no plugin. `--reset` replaces them with one initial migration: unreleased work only.
+// imports with no plugin. `--reset`, for unreleased work only, replaces them with one initial
+// migration and rewrites the format fixtures.
 import { execFileSync } from 'node:child_process';
 import { rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -31,3 +32,7 @@ writeFileSync(
   `${MIGRATIONS_DIRECTORY}/statements.json`,
   `${JSON.stringify(statements, null, 2)}\n`,
 );
+
+if (options.reset) {
+  execFileSync('npx', ['tsx', 'scripts/storage/writeFormatFixtures.ts'], { stdio: 'inherit' });
+}

@@ -3,6 +3,9 @@ export interface ByteRange {
   length: number;
 }
 
+/** A file part of a multipart request. React Native streams it from `uri`. */
+export type UploadFile = Blob | { uri: string; name: string; type: string };
+
 /** Files under one root, addressed by relative path. Writes create missing parent directories. */
 export interface FileStore {
   /** Returns a URI for an image, upload or share sheet, or null if there is no such file. */
@@ -10,6 +13,7 @@ export interface FileStore {
   /** Reads the file, or `range` of it. The result is shorter than `range` at the end of the file. */
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   readBase64(path: string): Promise<string>;
+  getUploadFile(path: string, mimeType: string): Promise<UploadFile>;
   /** Creates or replaces a file. A string is written as UTF-8. */
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   writeBase64(path: string, content: string): Promise<void>;

@@ -31,6 +31,11 @@ function createFileStore(root: Directory): FileStore {
       return range ? readRange(file, range) : file.bytes();
     },
     readBase64: async (path) => new File(root, path).base64(),
+    async getUploadFile(path, mimeType) {
+      const { exists, uri, name } = new File(root, path);
+      if (!exists) throw new Error(`File not found: ${path}`);
+      return { uri, name, type: mimeType };
+    },
     writeFile: async (path, content) => prepareDestination(path).write(content),
     writeBase64: async (path, content) =>
       prepareDestination(path).write(content, { encoding: 'base64' }),
