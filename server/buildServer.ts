@@ -3,10 +3,14 @@ import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { appLinkRoutes } from './appLinkRoutes';
 import type { Clock } from './clock';
 import type { ServerConfig } from './config';
 import type { Database } from './database';
 import { HttpError, sendError } from './errors';
+import { scheduleExpirySweep } from './links/expirySweep';
+import { linkRoutes } from './links/linkRoutes';
+import { createLinkStore } from './links/linkStore';
 import { createLoggerOptions, type LogDestination, logResponse } from './logging';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -22,7 +26,7 @@ export interface ServerDependencies {
 
 /** Returns a server that is not yet listening. The caller migrates and closes the database. */
 export function buildServer(dependencies: ServerDependencies): FastifyInstance {
-  const { config, database } = dependencies;
+  const { config, database, clock } = dependencies;
   const server = Fastify({
     logger: createLoggerOptions(config, dependencies.logDestination),
     logController: new LogController({ disableRequestLogging: true }),
@@ -44,5 +48,10 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
     await database.execute(sql`select 1`);
     return { status: 'ok' };
   });
+
+  const linkStore = createLinkStore(config, database, clock);
+  server.register(linkRoutes, { linkStore, database, clock });
+  server.register(appLinkRoutes, { config });
+  scheduleExpirySweep(server, database, clock);
   return server;
 }

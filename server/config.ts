@@ -90,3 +90,7 @@ export function parseEnvironment<Schema extends z.ZodType>(
 export function parseConfig(environment: Environment): ServerConfig {
   return parseEnvironment(configSchema, environment);
 }
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}

@@ -1,8 +1,11 @@
 import path from 'node:path';
 
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Pool } from 'pg';
+
+import { DatabaseConnectionError } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
@@ -11,6 +14,8 @@ const QUERY_TIMEOUT_MS = 10_000;
 export const ADVISORY_LOCKS = { migration: 1, linkCreation: 2 } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
+
+export type Queries = Pick<NodePgDatabase, 'select' | 'insert' | 'update' | 'delete' | 'execute'>;
 
 export function openDatabase(databaseUrl: string): Database {
   const pool = new Pool({
@@ -38,5 +43,23 @@ export async function migrateDatabase(database: Database): Promise<void> {
   } finally {
     // Destroying the session releases the lock.
     client.release(true);
+  }
+}
+
+/** Runs `run` in a transaction. A connection on which a query failed or timed out is not reused. */
+export async function runTransaction<Result>(
+  database: Database,
+  run: (queries: Queries) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect().catch((cause: unknown) => {
+    throw new DatabaseConnectionError('Could not obtain a database connection', { cause });
+  });
+  try {
+    const result = await drizzle(client).transaction(run);
+    client.release();
+    return result;
+  } catch (error) {
+    client.release(error instanceof DrizzleQueryError);
+    throw error;
   }
 }

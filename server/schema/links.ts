@@ -55,3 +55,5 @@ export const uploadCounts = pgTable(
   },
   (table) => [primaryKey({ columns: [table.day, table.clientHash] })],
 );
+
+export type LinkKind = (typeof links.$inferSelect)['kind'];

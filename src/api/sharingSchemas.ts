@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { DAY_MS, MINUTE_MS } from '../astronomy/units';
 import { countCharacters } from '../text/graphemes';
 import { LANGUAGES } from '../text/language';
 
 export const TEXT_LIMITS = { title: 60, label: 40, senderName: 30, message: 280 } as const;
 export const POSTER_LIMITS = { widthPx: 1080, heightPx: 1920, byteCount: 8 * 1024 * 1024 } as const;
 
-const DAY_MS = 86_400_000;
 export const LINK_LIFETIME_MS = 30 * DAY_MS;
 export const MOMENT_MAX_LEAD_MS = 366 * DAY_MS;
-export const MOMENT_DURATION_MS = 15 * 60_000;
+export const MOMENT_DURATION_MS = 15 * MINUTE_MS;
 
 /** Above the longest emoji sequence. Bounds text that stacks combining marks on few characters. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
