@@ -1,0 +1,61 @@
+import sharp, { type Sharp } from 'sharp';
+
+import { resolveOutputFile } from './sourcePackages';
+
+export interface Raster {
+  data: Buffer;
+  width: number;
+  height: number;
+  channels: number;
+}
+
+export async function readRaster(image: Sharp): Promise<Raster> {
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height, channels: info.channels };
+}
+
+/** The bilinear sample at (`u`, `v`), each from 0 to 1 from the top left, clamped to the edges. */
+export function sampleRaster(raster: Raster, u: number, v: number): number[] {
+  const { data, width, height, channels } = raster;
+  const x = Math.min(Math.max(u * width - 0.5, 0), width - 1);
+  const y = Math.min(Math.max(v * height - 0.5, 0), height - 1);
+  const left = Math.min(Math.floor(x), width - 2);
+  const top = Math.min(Math.floor(y), height - 2);
+  return Array.from({ length: channels }, (_, channel) => {
+    const sampleRow = (row: number) => {
+      const index = (row * width + left) * channels + channel;
+      return data[index]! * (left + 1 - x) + data[index + channels]! * (x - left);
+    };
+    return sampleRow(top) * (top + 1 - y) + sampleRow(top + 1) * (y - top);
+  });
+}
+
+/** An RGB image whose pixel at (`u`, `v`) is `computeColor(u, v)`, with channels from 0 to 255. */
+export function generateImage(
+  width: number,
+  height: number,
+  computeColor: (u: number, v: number) => number[],
+): Sharp {
+  const pixels = new Uint8ClampedArray(width * height * 3);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const color = computeColor((column + 0.5) / width, (row + 0.5) / height);
+      pixels.set(color.slice(0, 3), (row * width + column) * 3);
+    }
+  }
+  return sharp(pixels, { raw: { width, height, channels: 3 } });
+}
+
+/** Writes `assets/<name>-<index>.jpg` for each square tile, row by row. */
+export async function writeTiles(image: Sharp, name: string, tileSizePx: number): Promise<void> {
+  const { data, info } = await image.png().toBuffer({ resolveWithObject: true });
+  let tileIndex = 0;
+  for (let top = 0; top < info.height; top += tileSizePx) {
+    for (let left = 0; left < info.width; left += tileSizePx) {
+      await sharp(data)
+        .extract({ left, top, width: tileSizePx, height: tileSizePx })
+        .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
+        .toFile(resolveOutputFile(`${name}-${tileIndex++}.jpg`));
+    }
+  }
+}
