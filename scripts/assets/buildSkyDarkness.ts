@@ -16,6 +16,8 @@ import { resolveOutputFile } from './sourcePackages';
 const GLOW_THRESHOLDS = [0.03, 0.15, 0.45];
 /** The least population of a settlement that gives its cell a rural, suburban and city sky. */
 const POPULATION_THRESHOLDS = [2_000, 15_000, 300_000];
+const URBAN_POPULATION_PER_KM2 = 5_000;
+const KM_PER_DEGREE = 111.2;
 const GLOW_RADIUS_CELLS = 4;
 const MIN_LAND_COVERAGE = 200;
 
@@ -40,10 +42,18 @@ function computeSkyGlow(lights: Raster, column: number, row: number): number {
 /** The image underrates compact and coastal towns, so their population sets a lower bound. */
 function computePopulationLevels({ width, height }: Raster): Uint8Array {
   const levels = new Uint8Array(width * height);
+  const toRow = (latitudeDeg: number) => Math.floor(((90 - latitudeDeg) / 180) * height);
+  const toColumn = (longitudeDeg: number) => Math.floor(((longitudeDeg + 180) / 360) * width);
   for (const { latitudeDeg, longitudeDeg, population } of readSettlements()) {
-    const row = Math.floor(((90 - latitudeDeg) / 180) * height);
-    const index = row * width + Math.floor(((longitudeDeg + 180) / 360) * width);
-    levels[index] = Math.max(levels[index]!, toLevel(population, POPULATION_THRESHOLDS));
+    const level = toLevel(population, POPULATION_THRESHOLDS);
+    const radiusDeg = Math.sqrt(population / URBAN_POPULATION_PER_KM2 / Math.PI) / KM_PER_DEGREE;
+    const [top, bottom] = [toRow(latitudeDeg + radiusDeg), toRow(latitudeDeg - radiusDeg)];
+    const [left, right] = [toColumn(longitudeDeg - radiusDeg), toColumn(longitudeDeg + radiusDeg)];
+    for (let row = top; row <= bottom; row += 1) {
+      for (let index = row * width + left; index <= row * width + right; index += 1) {
+        levels[index] = Math.max(levels[index]!, level);
+      }
+    }
   }
   return levels;
 }
