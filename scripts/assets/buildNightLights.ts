@@ -2,7 +2,7 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import { format, resolveConfig } from 'prettier';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { renderLightIntensity } from './map/lightIntensity';
 import { resolveOutputFile } from './sourcePackages';
@@ -32,7 +32,7 @@ function colorize(intensities: Uint8Array, gamma: number): Uint8Array {
   return pixels;
 }
 
-async function writeTiles(world: sharp.Sharp, detail: keyof typeof TILES_PER_SIDE) {
+async function writeTiles(world: Sharp, detail: keyof typeof TILES_PER_SIDE) {
   const tilesPerSide = TILES_PER_SIDE[detail];
   const worldSize = tilesPerSide * TILE_SIZE_PX;
   const resized = await world.clone().resize(worldSize).extractChannel(0).raw().toBuffer();

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { createMercator } from './mercator';
 import { getSample, type Raster, rasterizeLand, readBlackMarble, readSettlements } from './sources';
@@ -44,7 +44,7 @@ function addSpot(target: Raster, [x, y]: [number, number], sigmaPx: number, peak
  * Night lights on the Mercator world square, one byte a pixel. The satellite image supplies the
  * glow. Each settlement adds a spot, sized by its population and as bright as the image is there.
  */
-export async function renderLightIntensity(worldSize: number): Promise<sharp.Sharp> {
+export async function renderLightIntensity(worldSize: number): Promise<Sharp> {
   const blackMarble = await readBlackMarble();
   const projection = createMercator(worldSize);
   const values = new Float32Array(worldSize ** 2);
