@@ -1,6 +1,8 @@
 import { Body, Constellation, Equator, Illumination, KM_PER_AU } from 'astronomy-engine';
 import { vec3 } from 'gl-matrix';
 
+import type { BodyId } from '../catalog/skyObject';
+
 import { toEngineObserver, toEngineTime } from './engineInput';
 import type { SkyFrame } from './frames';
 import { RADIANS_PER_DEGREE } from './units';
@@ -17,7 +19,7 @@ export const PLANET_IDS = [
 
 export const BODY_IDS = ['sun', 'moon', ...PLANET_IDS] as const;
 
-export type BodyId = (typeof BODY_IDS)[number];
+export type { BodyId };
 
 export const BODIES: Record<BodyId, { engineBody: Body; equatorialRadiusKm: number }> = {
   sun: { engineBody: Body.Sun, equatorialRadiusKm: 696_000 },
