@@ -61,6 +61,9 @@ export const T_CORONAE_BOREALIS: Star = {
   distanceProvenance: 'estimated',
 };
 
+const getProperNames = createLazyGetter(
+  () => new Map(NAMED_STARS.map(({ starIndex, name }) => [starIndex, name])),
+);
 const getDetailRows = createLazyGetter(() => starData.detailRows.split('\n'));
 
 /** `α1` gives `Alpha¹`; Flamsteed numbers and Latin letters are unchanged. */
@@ -105,7 +108,7 @@ export function getStar(starIndex: number): Star {
   const { code, genitive } = getConstellation(designationCode || constellationCode);
   const designation = prefix ? `${prefix} ${code}` : `HIP ${hip}`;
   const catalogName = prefix ? `${spellPrefix(prefix)} ${genitive}` : designation;
-  const properName = NAMED_STARS.find((star) => star.starIndex === starIndex)?.name;
+  const properName = getProperNames().get(starIndex);
 
   return {
     kind: 'star',

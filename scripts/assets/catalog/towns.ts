@@ -1,7 +1,9 @@
+import { createSearchKey } from '../../../src/text/searchKey';
 import { readPackageFile } from './files';
 
 const MIN_POPULATION = 15_000;
 const MIN_TURKISH_POPULATION = 5000;
+const MIN_ALIAS_POPULATION = 250_000;
 const UNKNOWN_ELEVATION_M = -9999;
 /** GeoNames feature codes of districts of a city, and of places that no longer exist. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
@@ -10,6 +12,18 @@ const NAME_CORRECTIONS: Record<string, string> = {
   Istanbul: 'İstanbul',
   İnegol: 'İnegöl',
   Canakkale: 'Çanakkale',
+};
+
+/** Inner-city districts, most of which GeoNames does not list as towns. */
+const TURKISH_CITY_DISTRICTS: Record<string, string> = {
+  İstanbul:
+    'Kadıköy Beşiktaş Fatih Beyoğlu Bakırköy Sarıyer Beykoz Kartal Pendik Tuzla Avcılar ' +
+    'Bayrampaşa Kağıthane Küçükçekmece Gaziosmanpaşa Eyüpsultan Çekmeköy Güngören Başakşehir',
+  Ankara: 'Keçiören Yenimahalle Mamak Etimesgut Altındağ Sincan',
+  İzmir: 'Konak Karşıyaka Bornova Buca Bayraklı Balçova Narlıdere Çiğli',
+  Bursa: 'Osmangazi Nilüfer Yıldırım',
+  Antalya: 'Muratpaşa Konyaaltı Kepez',
+  Adana: 'Seyhan Çukurova Yüreğir',
 };
 
 function correctName(name: string): string {
@@ -59,4 +73,18 @@ export function readTowns() {
     .sort((a, b) => b.population - a.population || a.id - b.id);
 }
 
-export type SourceTown = ReturnType<typeof readTowns>[number];
+/** Other names of `town` for search: foreign and local spellings, its province, its districts. */
+export function listTownAliases(town: ReturnType<typeof readTowns>[number]): string[] {
+  const isTurkishSeat = town.countryCode === 'TR' && /^PPL[AC]$/.test(town.featureCode);
+  const isLarge = town.population >= MIN_ALIAS_POPULATION || town.featureCode === 'PPLC';
+  // Lower-case names are machine transliterations, and upper-case ones are airport codes.
+  const alternateNames = town.alternateNames
+    .split(',')
+    .filter((name) => /^\p{Lu}\p{Ll}/u.test(name) && /^[\p{Script=Latin} '.-]{4,20}$/u.test(name));
+  return [
+    ...(isLarge || isTurkishSeat ? alternateNames : []),
+    ...(isTurkishSeat
+      ? [town.region, ...(TURKISH_CITY_DISTRICTS[town.name]?.split(' ') ?? [])]
+      : []),
+  ].filter((alias) => createSearchKey(alias) !== createSearchKey(town.name));
+}

@@ -1,0 +1,57 @@
+import searchData from '../../assets/catalog/townSearch.json';
+import { createSearchKey } from '../text/searchKey';
+import {
+  createQueryKey,
+  findExactMatches,
+  findPrefixMatches,
+  mergeMatches,
+  searchKeyIndex,
+} from './keyIndex';
+import { getElement } from './lookup';
+import { getTownAtIndex, type Town } from './towns';
+
+const MAX_QUALIFIER_WORD_COUNT = 3;
+
+function toTownIndex(aliasIndex: number): number {
+  return getElement(searchData.aliasTownIndexes, aliasIndex);
+}
+
+/** Towns with `key` as their name or alias, most populous first. */
+function findNamedTowns(key: string): number[] {
+  return [
+    ...findExactMatches(searchData.names, key),
+    ...findExactMatches(searchData.aliases, key).map(toTownIndex),
+  ].sort((a, b) => a - b);
+}
+
+function isInArea({ region, countryName, countryCode }: Town, areaKey: string): boolean {
+  return [region, countryName.en, countryName.tr, countryCode].some((areaName) =>
+    createSearchKey(areaName).startsWith(areaKey),
+  );
+}
+
+/** Reads `key` as a town followed by its region or country, as in "Paris, Texas". */
+function findQualifiedTowns(key: string): number[] {
+  const words = key.split(' ');
+  const minNameWordCount = Math.max(1, words.length - MAX_QUALIFIER_WORD_COUNT);
+  for (let wordCount = words.length - 1; wordCount >= minNameWordCount; wordCount--) {
+    const areaKey = words.slice(wordCount).join(' ');
+    const townIndexes = findNamedTowns(words.slice(0, wordCount).join(' '));
+    if (townIndexes.length > 0) {
+      return townIndexes.filter((townIndex) => isInArea(getTownAtIndex(townIndex), areaKey));
+    }
+  }
+  return [];
+}
+
+/** Matches names, and local or foreign names of large towns. Returns at most 50, best first. */
+export function searchTowns(query: string): Town[] {
+  const key = createQueryKey(query);
+  if (!key) return [];
+  const namedTowns = findNamedTowns(key);
+  return mergeMatches(
+    namedTowns.length > 0 ? namedTowns : findQualifiedTowns(key),
+    searchKeyIndex(searchData.names, key),
+    findPrefixMatches(searchData.aliases, key).map(toTownIndex),
+  ).map(getTownAtIndex);
+}
