@@ -14,3 +14,7 @@ export function resolveLanguage(languageTag: string): Language {
 export function toUpperCase(text: string, language: Language): string {
   return (language === 'tr' ? text.replaceAll('i', 'İ') : text).toUpperCase();
 }
+
+export function capitalize(text: string, language: Language): string {
+  return toUpperCase(text.slice(0, 1), language) + text.slice(1);
+}

@@ -1,0 +1,5 @@
+import type { BurstCamera } from '../../src/services/burstCamera';
+
+export function createFakeBurstCamera(): BurstCamera {
+  return {};
+}

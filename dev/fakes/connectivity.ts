@@ -1,0 +1,5 @@
+import type { Connectivity } from '../../src/services/connectivity';
+
+export function createFakeConnectivity(): Connectivity {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Links } from '../../src/services/links';
+
+export function createFakeLinks(): Links {
+  return {};
+}

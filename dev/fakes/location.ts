@@ -1,0 +1,5 @@
+import type { LocationProvider } from '../../src/services/location';
+
+export function createFakeLocation(): LocationProvider {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifications } from '../../src/services/notifications';
+
+export function createFakeNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { OffscreenGl } from '../../src/services/offscreenGl';
+
+export function createFakeOffscreenGl(): OffscreenGl {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Speech } from '../../src/services/speech';
+
+export function createFakeSpeech(): Speech {
+  return {};
+}

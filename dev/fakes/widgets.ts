@@ -1,0 +1,5 @@
+import type { Widgets } from '../../src/services/widgets';
+
+export function createFakeWidgets(): Widgets {
+  return {};
+}

@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.join(__dirname, '..')];
+// expo-sqlite's browser build is WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

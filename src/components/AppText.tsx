@@ -1,0 +1,48 @@
+import { Children, type ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { useLanguage } from '../i18n';
+import { toUpperCase } from '../text/language';
+import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
+
+const MAX_FONT_SCALE = 1.6;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  isCentered,
+  style,
+  children,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const role = typography[variant];
+  // `textTransform` follows the phone's locale rather than the app's language.
+  const content = role.isUpperCase
+    ? Children.map(children, (child) =>
+        typeof child === 'string' ? toUpperCase(child, language) : child,
+      )
+    : children;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        role.style,
+        { color: colors[color ?? role.color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    >
+      {content}
+    </Text>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function InlineError({ message }: { message: string }): ReactElement {
+  return (
+    <View style={styles.row} role="alert" aria-live="polite">
+      <Icon name="alert-circle-outline" size={18} color="error" />
+      <AppText variant="label" color="error" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function GalleryCard(): null {
+  return null;
+}

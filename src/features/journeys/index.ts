@@ -1,0 +1,3 @@
+export function JourneyCards(): null {
+  return null;
+}

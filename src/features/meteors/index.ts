@@ -1,0 +1,3 @@
+export function MeteorSessionsCard(): null {
+  return null;
+}

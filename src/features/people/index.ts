@@ -1,0 +1,3 @@
+export function PeopleSection(): null {
+  return null;
+}

@@ -1,0 +1,38 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  save: 'Save',
+  share: 'Share',
+  tryAgain: 'Try again',
+  openSettings: 'Open Settings',
+  loading: 'Loading',
+  saveFailed: 'That could not be saved. Your phone may be out of space.',
+  tabs: { sky: 'Sky', explore: 'Explore', you: 'You' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    overline: 'Something went wrong',
+    message: 'Starthread stumbled. Everything you saved is still on this phone.',
+    newerDatabase: 'Your records were saved by a newer Starthread. Update the app to open them.',
+  },
+  loadFailed: {
+    overline: 'Could not load',
+    message: 'Your records could not be read just now. Nothing was changed.',
+  },
+  provenance: {
+    measured: 'measured',
+    computed: 'computed',
+    estimated: 'estimated',
+    debated: 'debated',
+    hint: 'Shows how we know',
+  },
+  dateTime: { day: 'Day', month: 'Month', year: 'Year', hour: 'Hour', minute: 'Minute' },
+};

@@ -1,0 +1,3 @@
+import type { journeys as english } from '../en/journeys';
+
+export const journeys: typeof english = {};

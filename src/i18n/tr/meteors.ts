@@ -1,0 +1,3 @@
+import type { meteors as english } from '../en/meteors';
+
+export const meteors: typeof english = {};

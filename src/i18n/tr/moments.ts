@@ -1,0 +1,3 @@
+import type { moments as english } from '../en/moments';
+
+export const moments: typeof english = {};

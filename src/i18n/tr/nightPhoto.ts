@@ -1,0 +1,3 @@
+import type { nightPhoto as english } from '../en/nightPhoto';
+
+export const nightPhoto: typeof english = {};

@@ -1,0 +1,3 @@
+import type { nights as english } from '../en/nights';
+
+export const nights: typeof english = {};

@@ -1,0 +1,3 @@
+import type { objectSheet as english } from '../en/objectSheet';
+
+export const objectSheet: typeof english = {};

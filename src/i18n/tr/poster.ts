@@ -1,0 +1,3 @@
+import type { poster as english } from '../en/poster';
+
+export const poster: typeof english = {};

@@ -1,0 +1,3 @@
+import type { provenance as english } from '../en/provenance';
+
+export const provenance: typeof english = {};

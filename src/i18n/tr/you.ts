@@ -1,0 +1,3 @@
+import type { you as english } from '../en/you';
+
+export const you: typeof english = {};

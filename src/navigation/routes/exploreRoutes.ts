@@ -1,0 +1,5 @@
+import { EventsScreen } from '../../screens/EventsScreen';
+
+export const exploreRoutes = {
+  Events: EventsScreen,
+};

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../components/Screen';
+
+export function SearchScreen(): ReactElement {
+  return <Screen title="Search">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import type { LoadTextureSource } from '../rendering/graphicsContext';
+
+export interface AssetLoader {
+  loadTextureSource: LoadTextureSource;
+}

@@ -1,0 +1,5 @@
+import type { BurstCamera } from '../burstCamera';
+
+export function createDeviceBurstCamera(): BurstCamera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Connectivity } from '../connectivity';
+
+export function createDeviceConnectivity(): Connectivity {
+  return {};
+}

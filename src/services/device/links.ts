@@ -1,0 +1,5 @@
+import type { Links } from '../links';
+
+export function createDeviceLinks(): Links {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationProvider } from '../location';
+
+export function createDeviceLocation(): LocationProvider {
+  return {};
+}

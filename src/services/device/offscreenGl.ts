@@ -1,0 +1,5 @@
+import type { OffscreenGl } from '../offscreenGl';
+
+export function createDeviceOffscreenGl(): OffscreenGl {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Speech } from '../speech';
+
+export function createDeviceSpeech(): Speech {
+  return {};
+}
