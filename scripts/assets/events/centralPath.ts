@@ -47,7 +47,8 @@ function intersectEarth(origin: vec3, direction: vec3): vec3 | null {
   );
 }
 
-function toPathPoint([x, y, z]: vec3): PathPoint {
+function toPathPoint(position: vec3): PathPoint {
+  const [x, y, z] = [position[0], position[1], position[2]];
   const toRoundedDeg = (angle: number) => Number((angle / RADIANS_PER_DEGREE).toFixed(2));
   const normalZ = z * (SEMI_AXES_KM[0] / SEMI_AXES_KM[2]) ** 2;
   return {
