@@ -10,6 +10,7 @@ import {
 import { getElement } from './lookup';
 import { getTownAtIndex, type Town } from './towns';
 
+const COUNTRY_ALIASES: Record<string, string> = { GB: 'UK', US: 'USA', TR: 'Turkey' };
 const MAX_QUALIFIER_WORD_COUNT = 3;
 
 function toTownIndex(aliasIndex: number): number {
@@ -25,9 +26,13 @@ function findNamedTowns(key: string): number[] {
 }
 
 function isInArea({ region, countryName, countryCode }: Town, areaKey: string): boolean {
-  return [region, countryName.en, countryName.tr, countryCode].some((areaName) =>
-    createSearchKey(areaName).startsWith(areaKey),
-  );
+  return [
+    region,
+    countryName.en,
+    countryName.tr,
+    countryCode,
+    COUNTRY_ALIASES[countryCode] ?? '',
+  ].some((areaName) => createSearchKey(areaName).startsWith(areaKey));
 }
 
 /** Reads `key` as a town followed by its region or country, as in "Paris, Texas". */

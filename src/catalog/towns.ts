@@ -78,8 +78,7 @@ export function findNearestTown(latitudeDeg: number, longitudeDeg: number): Town
   return getTownAtIndex(nearestIndex);
 }
 
-/** Such as "Bavaria, Germany". The region is omitted when it repeats the town's name. */
+/** Such as "Bavaria, Germany". */
 export function describeTownRegion(town: Town, language: Language): string {
-  const countryName = town.countryName[language];
-  return town.region && town.region !== town.name ? `${town.region}, ${countryName}` : countryName;
+  return [town.region, town.countryName[language]].filter(Boolean).join(', ');
 }

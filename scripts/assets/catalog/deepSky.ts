@@ -15,6 +15,7 @@ const TYPES: Record<string, string> = {
   en: 'nebula',
   rn: 'nebula',
   bn: 'nebula',
+  dn: 'nebula',
   pn: 'planetaryNebula',
   snr: 'supernovaRemnant',
 };
@@ -44,8 +45,22 @@ const EXTRA_CODES: Record<string, string> = {
   'Cr 399': 'Cr399',
 };
 
-/** The source has only one of the two clusters under this id, and a wrong LMC minor axis. */
-const GEOMETRY_CORRECTIONS: Record<string, object> = {
+/** Ids in `dsos.20.json` of fainter objects that the sky view shows in photographs. */
+// prettier-ignore
+const PHOTOGRAPHED_IDS = [
+  'NGC 253', 'NGC 1499', 'NGC 2264', 'NGC 4755', 'NGC 5128', 'NGC 6231', 'NGC 6752', 'NGC 6960',
+  'NGC 7293', 'IC 1396', 'IC 2944', 'B 33',
+];
+
+/** Where the source describes only a part of the object, or has a placeholder magnitude. */
+const CORRECTIONS: Record<string, object> = {
+  NGC6960: { rightAscensionDeg: 312.75, declinationDeg: 30.7 },
+  NGC1499: { magnitude: 6 },
+  M40: { majorAxisArcmin: 0.8, minorAxisArcmin: 0.8 },
+  M73: { majorAxisArcmin: 2.8, minorAxisArcmin: 2.8 },
+  IC1396: { majorAxisArcmin: 170, minorAxisArcmin: 140 },
+  // A dark cloud has no magnitude; this is that of IC 434, the glow behind it.
+  B33: { magnitude: 7.3, otherDesignation: 'IC 434' },
   NGC869: { rightAscensionDeg: 35.17, declinationDeg: 57.14, majorAxisArcmin: 60 },
   LMC: { majorAxisArcmin: 645, minorAxisArcmin: 550 },
 };
@@ -89,6 +104,15 @@ const NAMES: Record<string, [english: string, turkish: string]> = {
   Mel25: ['Hyades', 'Hyades'],
   Mel20: ['Alpha Persei Cluster', 'Alfa Persei Kümesi'],
   Mel111: ['Coma Star Cluster', 'Berenis’in Saçı Kümesi'],
+  NGC253: ['Sculptor Galaxy', 'Heykeltıraş Gökadası'],
+  NGC1499: ['California Nebula', 'Kaliforniya Bulutsusu'],
+  NGC2264: ['Christmas Tree Cluster', 'Noel Ağacı Kümesi'],
+  NGC4755: ['Jewel Box', 'Mücevher Kutusu'],
+  NGC5128: ['Centaurus A', 'Erboğa A'],
+  NGC6960: ['Veil Nebula', 'Peçe Bulutsusu'],
+  NGC7293: ['Helix Nebula', 'Helis Bulutsusu'],
+  IC2944: ['Running Chicken Nebula', 'Koşan Tavuk Bulutsusu'],
+  B33: ['Horsehead Nebula', 'Atbaşı Bulutsusu'],
   Cr399: ['Coathanger', 'Elbise Askısı'],
 };
 
@@ -110,7 +134,9 @@ const DISTANCES_LY: Record<string, number> = {
   M100: 55e6, M101: 21e6, M102: 50e6, M103: 8500, M104: 29e6, M105: 34e6, M106: 24e6,
   M107: 21_000, M108: 45e6, M109: 60e6, M110: 2.7e6, LMC: 163_000, SMC: 200_000, NGC5139: 15_800,
   NGC104: 15_000, NGC869: 7500, NGC3372: 7500, NGC3532: 1500, IC2602: 490, Mel25: 153, Mel20: 570,
-  Mel111: 280,
+  Mel111: 280, NGC253: 11e6, NGC1499: 1500, NGC2264: 2400, NGC4755: 6400, NGC5128: 12e6,
+  NGC6231: 5600, NGC6752: 13_000, NGC6960: 2400, NGC7293: 650, IC1396: 3000, IC2944: 6500,
+  B33: 1400,
 };
 
 type Properties = Record<'desig' | 'type' | 'mag' | 'dim', string>;
@@ -119,9 +145,12 @@ export function buildDeepSkyObjects(): void {
   const features = [
     ...readCelestialFeatures<Properties>('messier.json'),
     ...readCelestialFeatures<Properties>('dsos.bright.json').filter(({ id }) => id in EXTRA_CODES),
+    ...readCelestialFeatures<Properties>('dsos.20.json').filter(({ id }) =>
+      PHOTOGRAPHED_IDS.includes(String(id)),
+    ),
   ];
   const objects = features.map(({ id, properties, geometry }) => {
-    const code = EXTRA_CODES[id] ?? String(id);
+    const code = EXTRA_CODES[id] ?? String(id).replace(' ', '');
     const designation = code.replace(/^([A-Za-z]{2,})(\d)/, '$1 $2');
     const [en, tr] = NAMES[code] ?? [designation, designation];
     const [longitudeDeg, declinationDeg] = geometry.coordinates;
@@ -143,7 +172,7 @@ export function buildDeepSkyObjects(): void {
       majorAxisArcmin: Math.max(...axesArcmin),
       minorAxisArcmin: Math.min(...axesArcmin),
       distanceLy: DISTANCES_LY[code],
-      ...GEOMETRY_CORRECTIONS[code],
+      ...CORRECTIONS[code],
     };
   });
   writeCatalogFile('deepSky.json', objects);
