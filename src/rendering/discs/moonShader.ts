@@ -63,7 +63,8 @@ vec4 shadeMoonGlow(vec2 point, float litFraction) {
   float litSide = mix(smoothRamp(-0.3, 0.7, sunward), 1.0, smoothRamp(0.9, 1.0, litFraction));
   float strength = 0.2 * litSide * exp(-limbDistance / (4.0 + 0.09 * radius))
     + 0.14 * (0.35 + 0.65 * litSide) * exp(-limbDistance / (35.0 + 0.4 * radius));
-  strength *= (0.15 + 0.85 * litFraction) * (1.0 - daylightFactor) * computeGlowWindow(point);
+  strength *= (0.15 + 0.85 * litFraction) * (1.0 - daylightFactor) * glowsInAir
+    * computeGlowWindow(point);
   return emitLight(strength * vec3(0.66, 0.78, 1.0) * computeEclipseLight(vec2(0.0)));
 }
 

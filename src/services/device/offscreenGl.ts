@@ -1,5 +1,26 @@
-import type { OffscreenGl } from '../offscreenGl';
+import { GLView } from 'expo-gl';
+
+import { type OffscreenGl, SNAPSHOT_JPEG_QUALITY } from '../offscreenGl';
 
 export function createDeviceOffscreenGl(): OffscreenGl {
-  return {};
+  return {
+    async createContext() {
+      const gl = await GLView.createContextAsync();
+      return {
+        gl,
+        async takeSnapshot({ framebuffer, width, height }, format) {
+          const snapshot = await GLView.takeSnapshotAsync(gl, {
+            framebuffer,
+            rect: { x: 0, y: 0, width, height },
+            format,
+            compress: SNAPSHOT_JPEG_QUALITY,
+          });
+          return snapshot.localUri;
+        },
+        async destroy() {
+          await GLView.destroyContextAsync(gl);
+        },
+      };
+    },
+  };
 }

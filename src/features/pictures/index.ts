@@ -1,0 +1,2 @@
+export { ObjectPhoto } from './ObjectPhoto';
+export { ObjectPicture } from './ObjectPicture';

@@ -1,0 +1,49 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Services } from '../../services/services';
+import { useServices } from '../../state/servicesContext';
+
+import { createPictureQueue, type PictureQueue, type PictureRequest } from './pictureQueue';
+
+const queues = new WeakMap<Services, PictureQueue>();
+
+function getPictureQueue(services: Services): PictureQueue {
+  const queue = queues.get(services) ?? createPictureQueue(services);
+  queues.set(services, queue);
+  return queue;
+}
+
+interface Picture {
+  /** Undefined until the requested picture exists, and after a failure. */
+  uri: string | undefined;
+  hasFailed: boolean;
+  /** Reports that the file at `uri` could not be shown. */
+  reportUnreadable(): void;
+}
+
+/** Loads a picture from the cache or renders it. A request still queued at unmount is dropped. */
+export function usePicture(request: PictureRequest): Picture {
+  const queue = getPictureQueue(useServices());
+  const { key } = request;
+  const [result, setResult] = useState<{ key: string; uri?: string }>();
+  const loadPicture = useEffectEvent((signal: AbortSignal) => queue.loadPicture(request, signal));
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const finishLoading = (uri?: string) => {
+      if (!controller.signal.aborted) setResult({ key, uri });
+    };
+    loadPicture(controller.signal).then(finishLoading, () => finishLoading());
+    return () => controller.abort();
+  }, [key]);
+
+  const isSettled = result?.key === key;
+  return {
+    uri: isSettled ? result.uri : queue.findUri(key),
+    hasFailed: isSettled && result.uri === undefined,
+    reportUnreadable() {
+      setResult({ key });
+      void queue.evictPicture(request);
+    },
+  };
+}

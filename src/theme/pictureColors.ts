@@ -1,0 +1,30 @@
+import type { BodyId } from '../astronomy/bodies';
+
+// Pass each colour through the theme's `adaptColor`, so that night vision applies to it.
+
+export const DRAWING_COLORS = {
+  starlight: '#FFFFFF',
+  hotStar: '#B9CEFF',
+  oldStar: '#FFE3B8',
+  hydrogen: '#F0608A',
+  oxygen: '#5FD3DA',
+  meteor: '#BFF5DD',
+  hull: '#E6EAF2',
+  hullShade: '#8590A8',
+  solarCell: '#2F5296',
+  goldFoil: '#E0A94A',
+  portLight: '#FF5A4F',
+  starboardLight: '#5BE88F',
+};
+
+export const BODY_COLORS: Record<BodyId, string> = {
+  sun: '#FFD37A',
+  moon: '#D9D7D2',
+  mercury: '#B9B0A4',
+  venus: '#F6E8C0',
+  mars: '#DE8450',
+  jupiter: '#E0BE96',
+  saturn: '#E8CF9A',
+  uranus: '#A8DDE3',
+  neptune: '#78A7E6',
+};
