@@ -44,7 +44,10 @@ export function createPreviewServices(): Services {
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     location: createFakeLocation(),
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications({
+      isRefused: readQueryParameter('notifications') === 'denied',
+      log: console.info,
+    }),
     offscreenGl: createFakeOffscreenGl(),
     orientationSensor: createFakeOrientationSensor(),
     photoLibrary: createFakePhotoLibrary(),

@@ -1,8 +1,6 @@
+import type { UploadFile } from '../services/files';
 import type { LiveApi } from './liveApi';
 import type { CreatedLink, MomentPayload, RemoteMoment, SkyPayload } from './sharingSchemas';
-
-/** What FormData accepts as a file: a Blob, or React Native's reference to a file on disk. */
-export type UploadFile = Blob | { uri: string; name: string; type: string };
 
 /**
  * Creates and withdraws links. `idempotencyKey` is a UUID that identifies the link to its sender:

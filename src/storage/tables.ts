@@ -7,6 +7,7 @@ import { liveCache } from './schema/liveCache';
 import { meteorBreaks } from './schema/meteorBreaks';
 import { meteors } from './schema/meteors';
 import { meteorSessions } from './schema/meteorSessions';
+import { pendingWithdrawals } from './schema/pendingWithdrawals';
 import { people } from './schema/people';
 import { posters } from './schema/posters';
 import { savedNights } from './schema/savedNights';
@@ -31,4 +32,9 @@ export const RECORD_TABLES: readonly SQLiteTable[] = [
   alertRules,
 ];
 
-export const ALL_TABLES: readonly SQLiteTable[] = [...RECORD_TABLES, firedAlerts, liveCache];
+export const ALL_TABLES: readonly SQLiteTable[] = [
+  ...RECORD_TABLES,
+  firedAlerts,
+  liveCache,
+  pendingWithdrawals,
+];

@@ -1,1 +1,1 @@
-export function useUploadQueue(): void {}
+export { useUploadQueue } from './useUploadQueue';

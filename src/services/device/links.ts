@@ -1,5 +1,16 @@
+import * as Linking from 'expo-linking';
+
 import type { Links } from '../links';
 
 export function createDeviceLinks(): Links {
-  return {};
+  return {
+    getInitialUrl: Linking.getInitialURL,
+    subscribe(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
+  };
 }

@@ -61,6 +61,11 @@ CREATE TABLE `meteors` (
 --> statement-breakpoint
 CREATE INDEX `meteors_session` ON `meteors` (`sessionId`);--> statement-breakpoint
 CREATE INDEX `meteors_time` ON `meteors` (`timeMs`);--> statement-breakpoint
+CREATE TABLE `pending_withdrawals` (
+	`idempotencyKey` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `people` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,
@@ -121,13 +126,19 @@ CREATE TABLE `shared_moments` (
 	`personId` text NOT NULL,
 	`startsAtMs` integer NOT NULL,
 	`townId` integer NOT NULL,
+	`personLabel` text NOT NULL,
+	`personTownId` integer NOT NULL,
+	`language` text NOT NULL,
+	`isReceived` integer NOT NULL,
 	`objectId` text,
 	`senderName` text,
 	`deliveryState` text NOT NULL,
-	`idempotencyKey` text NOT NULL,
+	`idempotencyKey` text,
+	`failureCode` text,
 	`remoteId` text,
 	`link` text,
 	`sentAtMs` integer,
+	`sharedAtMs` integer,
 	`expiresAtMs` integer,
 	`createdAtMs` integer NOT NULL,
 	FOREIGN KEY (`personId`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
@@ -140,10 +151,12 @@ CREATE TABLE `shared_skies` (
 	`recipientTownId` integer,
 	`message` text NOT NULL,
 	`deliveryState` text NOT NULL,
-	`idempotencyKey` text NOT NULL,
+	`idempotencyKey` text,
+	`failureCode` text,
 	`remoteId` text,
 	`link` text,
 	`sentAtMs` integer,
+	`sharedAtMs` integer,
 	`expiresAtMs` integer,
 	`createdAtMs` integer NOT NULL,
 	FOREIGN KEY (`posterId`) REFERENCES `posters`(`id`) ON UPDATE no action ON DELETE no action

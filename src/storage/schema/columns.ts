@@ -15,9 +15,14 @@ export const DELIVERY_STATES = ['draft', 'pending', 'sent', 'failed', 'expired']
 /** The columns of a record that is uploaded in exchange for a link. */
 export const deliveryColumns = {
   deliveryState: text({ enum: DELIVERY_STATES }).notNull(),
-  idempotencyKey: text().notNull(),
+  /** Null if this phone never queued the record: a new draft, or a received moment. */
+  idempotencyKey: text(),
+  /** The `ApiError` code of the last attempt, if it failed. */
+  failureCode: text(),
   remoteId: text(),
   link: text(),
   sentAtMs: integer(),
+  /** When the link was first handed to the share sheet. */
+  sharedAtMs: integer(),
   expiresAtMs: integer(),
 };
