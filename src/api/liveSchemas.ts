@@ -95,7 +95,6 @@ const deepSpaceLinkSchema = z.object({
   craftCode: z.string(),
   craftName: z.string(),
   stationId: z.enum(['goldstone', 'madrid', 'canberra']),
-  dishNames: z.array(z.string()),
   isSending: z.boolean(),
   isReceiving: z.boolean(),
   downlinkBitsPerSec: z.number().positive().nullable(),
