@@ -1,7 +1,7 @@
 import type * as live from '../../src/api/liveSchemas';
 import { computeSurfaceDistanceKm } from '../../src/astronomy/earthFixedFrame';
 
-import { DAY_MS, HOUR_MS } from './durations';
+import { DAY_MS, HOUR_MS } from '../../src/astronomy/units';
 import type { Relay, RelayResult } from './relay';
 import type { GridPosition, SatelliteGroup, UpstreamClient, UpstreamClients } from './upstreamClient';
 

@@ -8,7 +8,7 @@ import type { Clock } from '../clock';
 import type { Database } from '../database';
 import { HttpError } from '../errors';
 
-import { MINUTE_MS } from './durations';
+import { MINUTE_MS } from '../../src/astronomy/units';
 import { createLiveResources } from './liveResources';
 import { Relay, type RelayResult } from './relay';
 import { deleteDueEntries } from './relayStore';

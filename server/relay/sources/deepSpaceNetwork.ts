@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
 import type { DeepSpaceLink } from '../../../src/api/liveSchemas';
-import { DAY_MS, MINUTE_MS } from '../durations';
+import { DAY_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError, type UpstreamPolicy } from '../upstreamClient';
 import { readSuccessBody } from '../upstreamHttp';
 

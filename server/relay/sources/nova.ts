@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Nova } from '../../../src/api/liveSchemas';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { readSuccessBody } from '../upstreamHttp';
 

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import type { UpstreamClients } from '../upstreamClient';
 import { parseJson, readSuccessBody } from '../upstreamHttp';
 

@@ -6,7 +6,7 @@ import {
   SPACE_STATION_NORAD_ID,
   TIANGONG_NORAD_ID,
 } from '../../../src/astronomy/satellites/orbitalElements';
-import { HOUR_MS } from '../durations';
+import { HOUR_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { createRowsSchema, parseJson, zonelessUtcSchema } from '../upstreamHttp';
 

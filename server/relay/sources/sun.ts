@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { z } from 'zod';
 
 import type { SunImage } from '../../../src/api/liveSchemas';
-import { HOUR_MS, MINUTE_MS } from '../durations';
+import { HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type FetchContext, type Snapshot, type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { createRowsSchema, parseJson, readSuccessBody, zonelessUtcSchema } from '../upstreamHttp';
 

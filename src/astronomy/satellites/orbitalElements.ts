@@ -1,3 +1,5 @@
+import { DAY_MS } from '../units';
+
 /** Mean elements of one satellite. They are valid with the SGP4 propagator only. */
 export interface OrbitalElements {
   noradId: number;
@@ -19,7 +21,7 @@ export const SPACE_STATION_NORAD_ID = 25544;
 export const TIANGONG_NORAD_ID = 48274;
 export const HUBBLE_NORAD_ID = 20580;
 
-const DAY_MS = 86_400_000;
+
 const AGING_THRESHOLD_MS = 3 * DAY_MS;
 const EXPIRY_THRESHOLD_MS = 7 * DAY_MS;
 
