@@ -6,6 +6,9 @@ import { buildServer } from '../server/buildServer';
 import type { Clock } from '../server/clock';
 import { parseConfig, type ServerConfig } from '../server/config';
 import type { Database } from '../server/database';
+import { relayEntries, relayQueues } from '../server/schema/relay';
+
+import { sampleUpstreamClients } from './sampleData/sampleUpstreamClients';
 
 const DEFAULT_PORT = '8787';
 
@@ -32,13 +35,21 @@ export function buildDevServer(config: ServerConfig, database: Database): Fastif
   let clockOffsetMs = 0;
   const clock: Clock = { getTimeMs: () => Date.now() + clockOffsetMs };
 
-  const server = buildServer({ config, database, clock });
+  // Cached samples were timed by an earlier clock.
+  async function clearRelayCache(): Promise<void> {
+    await database.delete(relayEntries);
+    await database.delete(relayQueues);
+  }
+
+  const server = buildServer({ config, database, clock, upstreamClients: sampleUpstreamClients });
+  server.addHook('onReady', clearRelayCache);
   server.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
   server.put('/dev/clock', { schema: { body: clockRequestSchema } }, async (request, reply) => {
     clockOffsetMs = Date.parse(clockRequestSchema.parse(request.body).time) - Date.now();
+    await clearRelayCache();
     return reply.code(204).send();
   });
   return server;

@@ -12,6 +12,7 @@ import { scheduleExpirySweep } from './links/expirySweep';
 import { linkRoutes } from './links/linkRoutes';
 import { createLinkStore } from './links/linkStore';
 import { createLoggerOptions, type LogDestination, logResponse } from './logging';
+import { relayRoutes, type UpstreamClients } from './relay';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const MAX_JSON_BODY_BYTES = 64 * 1024;
@@ -20,13 +21,14 @@ export interface ServerDependencies {
   config: ServerConfig;
   database: Database;
   clock: Clock;
+  upstreamClients: UpstreamClients;
   /** Defaults to standard output. */
   logDestination?: LogDestination;
 }
 
 /** Returns a server that is not yet listening. The caller migrates and closes the database. */
 export function buildServer(dependencies: ServerDependencies): FastifyInstance {
-  const { config, database, clock } = dependencies;
+  const { config, database, clock, upstreamClients } = dependencies;
   const server = Fastify({
     logger: createLoggerOptions(config, dependencies.logDestination),
     logController: new LogController({ disableRequestLogging: true }),
@@ -51,6 +53,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
 
   const linkStore = createLinkStore(config, database, clock);
   server.register(linkRoutes, { linkStore, database, clock });
+  server.register(relayRoutes, { database, clock, upstreamClients });
   server.register(appLinkRoutes, { config });
   scheduleExpirySweep(server, database, clock);
   return server;

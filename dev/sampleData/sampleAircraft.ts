@@ -1,6 +1,7 @@
 import type { Airport } from '../../src/api/liveSchemas';
 import type { AircraftReport } from '../../src/astronomy/aircraft/aircraftReport';
-import { computeDestination, computeSurfaceDistanceKm, type GroundPosition } from '../../src/astronomy/earthFixedFrame';
+import { computeDestination } from '../../src/astronomy/earthFixedFrame';
+import { computeGroundCourse, type GroundPosition } from '../../src/astronomy/geodesy';
 import { RADIANS_PER_DEGREE } from '../../src/astronomy/units';
 
 import { getSpreadValue } from './spreadValue';
@@ -16,14 +17,30 @@ const MODELS = ['A21N', 'B738', 'A359', 'B77W', 'A320', 'B789'];
 
 const AIRPORTS: Airport[] = (
   [
-    ['LHR', 'London', 51.47, -0.46], ['FRA', 'Frankfurt', 50.03, 8.57], ['MAD', 'Madrid', 40.47, -3.56],
-    ['FCO', 'Rome', 41.8, 12.25], ['HEL', 'Helsinki', 60.32, 24.96], ['KEF', 'Reykjavík', 63.99, -22.61],
-    ['CAI', 'Cairo', 30.12, 31.41], ['DXB', 'Dubai', 25.25, 55.36], ['TBS', 'Tbilisi', 41.67, 44.95],
-    ['TUN', 'Tunis', 36.85, 10.23], ['DEL', 'Delhi', 28.57, 77.1], ['ALA', 'Almaty', 43.35, 77.04],
-    ['SIN', 'Singapore', 1.35, 103.99], ['HND', 'Tokyo', 35.55, 139.78], ['SYD', 'Sydney', -33.95, 151.18],
-    ['AKL', 'Auckland', -37.01, 174.79], ['JNB', 'Johannesburg', -26.14, 28.25], ['LOS', 'Lagos', 6.58, 3.32],
-    ['JFK', 'New York', 40.64, -73.78], ['LAX', 'Los Angeles', 33.94, -118.41], ['YVR', 'Vancouver', 49.19, -123.18],
-    ['MEX', 'Mexico City', 19.44, -99.07], ['GRU', 'São Paulo', -23.43, -46.47], ['SCL', 'Santiago', -33.39, -70.79],
+    ['LHR', 'London', 51.47, -0.46],
+    ['FRA', 'Frankfurt', 50.03, 8.57],
+    ['MAD', 'Madrid', 40.47, -3.56],
+    ['FCO', 'Rome', 41.8, 12.25],
+    ['HEL', 'Helsinki', 60.32, 24.96],
+    ['KEF', 'Reykjavík', 63.99, -22.61],
+    ['CAI', 'Cairo', 30.12, 31.41],
+    ['DXB', 'Dubai', 25.25, 55.36],
+    ['TBS', 'Tbilisi', 41.67, 44.95],
+    ['TUN', 'Tunis', 36.85, 10.23],
+    ['DEL', 'Delhi', 28.57, 77.1],
+    ['ALA', 'Almaty', 43.35, 77.04],
+    ['SIN', 'Singapore', 1.35, 103.99],
+    ['HND', 'Tokyo', 35.55, 139.78],
+    ['SYD', 'Sydney', -33.95, 151.18],
+    ['AKL', 'Auckland', -37.01, 174.79],
+    ['JNB', 'Johannesburg', -26.14, 28.25],
+    ['LOS', 'Lagos', 6.58, 3.32],
+    ['JFK', 'New York', 40.64, -73.78],
+    ['LAX', 'Los Angeles', 33.94, -118.41],
+    ['YVR', 'Vancouver', 49.19, -123.18],
+    ['MEX', 'Mexico City', 19.44, -99.07],
+    ['GRU', 'São Paulo', -23.43, -46.47],
+    ['SCL', 'Santiago', -33.39, -70.79],
   ] as const
 ).map(([code, city, latitudeDeg, longitudeDeg]) => ({ code, city, latitudeDeg, longitudeDeg }));
 
@@ -55,7 +72,8 @@ function createReport(address: number, timeMs: number): AircraftReport {
   const trackDeg = getTrackDeg(flightIndex);
   const groundSpeedMPerSec = 215 + (flightIndex % 7) * 7;
   const startKm = PATH_LENGTH_KM * getSpreadValue(flightIndex, Math.SQRT2);
-  const alongKm = ((startKm + (groundSpeedMPerSec * timeMs) / 1e6) % PATH_LENGTH_KM) - PATH_LENGTH_KM / 2;
+  const alongKm =
+    ((startKm + (groundSpeedMPerSec * timeMs) / 1e6) % PATH_LENGTH_KM) - PATH_LENGTH_KM / 2;
   const sideKm = MAX_SIDE_OFFSET_KM * (2 * getSpreadValue(flightIndex, Math.sqrt(3)) - 1) ** 3;
   const bearingDeg = trackDeg + Math.atan2(sideKm, alongKm) / RADIANS_PER_DEGREE;
 
@@ -75,7 +93,9 @@ function createReport(address: number, timeMs: number): AircraftReport {
 }
 
 export function createSamplePlanes(cell: GroundPosition, nowMs: number): AircraftReport[] {
-  return Array.from({ length: FLIGHT_COUNT }, (_, index) => createReport(encodeAddress(cell, index), nowMs));
+  return Array.from({ length: FLIGHT_COUNT }, (_, index) =>
+    createReport(encodeAddress(cell, index), nowMs),
+  );
 }
 
 export function createSampleFlight(hex: string, nowMs: number): AircraftReport | null {
@@ -92,7 +112,9 @@ export function createSampleRoute(callsign: string): Airport[] {
   return [-1, 1].map((stepKm) => {
     const step = computeDestination(cell, getTrackDeg(flightIndex), stepKm);
     const computeGainKm = (airport: Airport) =>
-      computeSurfaceDistanceKm(cell, airport) - computeSurfaceDistanceKm(step, airport);
-    return AIRPORTS.reduce((best, airport) => (computeGainKm(airport) > computeGainKm(best) ? airport : best));
+      computeGroundCourse(cell, airport).distanceKm - computeGroundCourse(step, airport).distanceKm;
+    return AIRPORTS.reduce((best, airport) =>
+      computeGainKm(airport) > computeGainKm(best) ? airport : best,
+    );
   });
 }

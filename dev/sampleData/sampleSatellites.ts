@@ -22,13 +22,14 @@ const FAMILIES = [
 ];
 
 /** The station's node lies this far east of the Sun, which gives most latitudes visible passes. */
-const STATION_NODE_FROM_SUN_DEG = 45;
+const STATION_NODE_FROM_SUN_DEG = 80;
 
 /** Invented orbits whose epoch is the start of the current UTC day. */
 export function createSampleSatellites(nowMs: number): OrbitalElements[] {
   const epochMs = Math.floor(nowMs / DAY_MS) * DAY_MS;
   const observer = toEngineObserver({ latitudeDeg: 0, longitudeDeg: 0, elevationM: 0 });
-  const sunRightAscensionDeg = 15 * Equator(Body.Sun, toEngineTime(epochMs), observer, true, false).ra;
+  const sunRightAscensionDeg =
+    15 * Equator(Body.Sun, toEngineTime(epochMs), observer, true, false).ra;
 
   const createElements = (index: number): OrbitalElements => {
     const family = FAMILIES[index % FAMILIES.length]!;
@@ -56,8 +57,22 @@ export function createSampleSatellites(nowMs: number): OrbitalElements[] {
       meanMotionRevPerDay: 15.49,
       ascendingNodeDeg: normalizeDegrees(sunRightAscensionDeg + STATION_NODE_FROM_SUN_DEG),
     },
-    { ...createElements(1), noradId: TIANGONG_NORAD_ID, name: 'CSS (TIANHE)', designator: '2021-035A', inclinationDeg: 41.47, meanMotionRevPerDay: 15.6 },
-    { ...createElements(2), noradId: HUBBLE_NORAD_ID, name: 'HST', designator: '1990-037B', inclinationDeg: 28.47, meanMotionRevPerDay: 15.3 },
+    {
+      ...createElements(1),
+      noradId: TIANGONG_NORAD_ID,
+      name: 'CSS (TIANHE)',
+      designator: '2021-035A',
+      inclinationDeg: 41.47,
+      meanMotionRevPerDay: 15.6,
+    },
+    {
+      ...createElements(2),
+      noradId: HUBBLE_NORAD_ID,
+      name: 'HST',
+      designator: '1990-037B',
+      inclinationDeg: 28.47,
+      meanMotionRevPerDay: 15.3,
+    },
     ...Array.from({ length: OTHER_SATELLITE_COUNT }, (_, index) => createElements(index + 3)),
   ];
 }

@@ -5,7 +5,12 @@ import type { UpstreamClient, UpstreamClients } from '../../server/relay/upstrea
 import { MINUTE_MS } from '../../src/astronomy/units';
 
 import { createSampleFlight, createSamplePlanes, createSampleRoute } from './sampleAircraft';
-import { createSampleKp, createSampleWeather, SAMPLE_DEEP_SPACE_LINKS, SAMPLE_PLANET_HOSTS } from './sampleReports';
+import {
+  createSampleKp,
+  createSampleWeather,
+  SAMPLE_DEEP_SPACE_LINKS,
+  SAMPLE_PLANET_HOSTS,
+} from './sampleReports';
 import { createSampleSatellites } from './sampleSatellites';
 
 /** The app shows the credit wherever it shows live data, so this labels all of it. */
@@ -16,7 +21,14 @@ function createSampleClient<Data, Parameter = null>(
   ageMs = 0,
 ): UpstreamClient<Data, Parameter> {
   return {
-    policy: { service: 'sample', ttlMs: 5000, timeoutMs: 1000, spacingMs: 0, queueLimit: 0, retryDelayMs: 0 },
+    policy: {
+      service: 'sample',
+      ttlMs: 5000,
+      timeoutMs: 1000,
+      spacingMs: 1,
+      queueLimit: 1000,
+      retryDelayMs: 0,
+    },
     fetchSnapshot: async ({ nowMs }, parameter) => ({
       observedAtMs: nowMs - ageMs,
       credit: SAMPLE_CREDIT,

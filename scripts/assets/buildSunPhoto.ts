@@ -15,10 +15,12 @@ const CHANNEL_EXPONENTS = [0.62, 1.15, 2.3];
 async function buildSunPhoto(): Promise<void> {
   const grey = execFileSync('convert', [
     resolveSourceFile('python3-sunpy', SOURCE_FILE),
-    ...['-resize', `${SIZE_PX}x${SIZE_PX}`, '-level', '10%,88%', '-depth', '8', 'gray:-'],
+    ...['-resize', `${SIZE_PX}x${SIZE_PX}`, '-level', '5%,92%', '-depth', '8', 'gray:-'],
   ]);
   const pixels = Uint8Array.from(
-    [...grey].flatMap((level) => CHANNEL_EXPONENTS.map((exponent) => 255 * (level / 255) ** exponent)),
+    [...grey].flatMap((level) =>
+      CHANNEL_EXPONENTS.map((exponent) => 255 * (level / 255) ** exponent),
+    ),
   );
   mkdirSync(resolveOutputFile('live'), { recursive: true });
   await sharp(pixels, { raw: { width: SIZE_PX, height: SIZE_PX, channels: 3 } })

@@ -22,5 +22,21 @@ CREATE TABLE "upload_counts" (
 	CONSTRAINT "upload_counts_day_client_hash_pk" PRIMARY KEY("day","client_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "relay_entries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"snapshot" jsonb,
+	"expires_at_ms" bigint DEFAULT 0 NOT NULL,
+	"lease_end_ms" bigint NOT NULL,
+	"next_attempt_ms" bigint NOT NULL,
+	"delete_at_ms" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "relay_queues" (
+	"service" text PRIMARY KEY NOT NULL,
+	"next_slot_ms" bigint NOT NULL,
+	"blocked_until_ms" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "posters" ADD CONSTRAINT "posters_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "links_unerased_expires_at" ON "links" USING btree ("expires_at") WHERE "links"."content" is not null;
+CREATE INDEX "links_unerased_expires_at" ON "links" USING btree ("expires_at") WHERE "links"."content" is not null;--> statement-breakpoint
+CREATE INDEX "relay_entries_delete_at_ms" ON "relay_entries" USING btree ("delete_at_ms");

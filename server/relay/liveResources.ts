@@ -1,9 +1,9 @@
 import type * as live from '../../src/api/liveSchemas';
-import { computeSurfaceDistanceKm } from '../../src/astronomy/earthFixedFrame';
+import { computeGroundCourse, type GroundPosition } from '../../src/astronomy/geodesy';
 
 import { DAY_MS, HOUR_MS } from '../../src/astronomy/units';
 import type { Relay, RelayResult } from './relay';
-import type { GridPosition, SatelliteGroup, UpstreamClient, UpstreamClients } from './upstreamClient';
+import type { SatelliteGroup, UpstreamClient, UpstreamClients } from './upstreamClient';
 
 /** With the deletion interval, this keeps a position for less than three hours. */
 const POSITION_RETENTION_MS = 2.5 * HOUR_MS;
@@ -16,8 +16,8 @@ const MAX_PLANE_COUNT = 200;
 type Read<Data> = Promise<RelayResult<Data> | null>;
 
 interface LiveResources {
-  readWeather(position: GridPosition): Read<live.Weather>;
-  readPlanes(position: GridPosition): Read<live.Planes>;
+  readWeather(position: GroundPosition): Read<live.Weather>;
+  readPlanes(position: GroundPosition): Read<live.Planes>;
   readFlight(hex: string): Read<live.Flight>;
   readRoute(callsign: string): Read<live.Route>;
   readSatellites(): Read<live.Satellites>;
@@ -28,10 +28,10 @@ interface LiveResources {
   readPlanetHosts(): Read<live.PlanetHosts>;
 }
 
-function selectNearbyPlanes({ aircraft }: live.Planes, position: GridPosition): live.Planes {
+function selectNearbyPlanes({ aircraft }: live.Planes, position: GroundPosition): live.Planes {
   return {
     aircraft: aircraft
-      .map((report) => ({ report, distanceKm: computeSurfaceDistanceKm(position, report) }))
+      .map((report) => ({ report, distanceKm: computeGroundCourse(position, report).distanceKm }))
       .filter(({ distanceKm }) => distanceKm <= PLANE_RADIUS_KM)
       .sort((first, second) => first.distanceKm - second.distanceKm)
       .slice(0, MAX_PLANE_COUNT)
@@ -65,8 +65,8 @@ export function createLiveResources(relay: Relay, clients: UpstreamClients): Liv
 
   const readAtPosition = <Data>(
     name: string,
-    client: UpstreamClient<Data, GridPosition>,
-    position: GridPosition,
+    client: UpstreamClient<Data, GroundPosition>,
+    position: GroundPosition,
   ) =>
     relay.read({
       key: `${name}:${position.latitudeDeg},${position.longitudeDeg}`,

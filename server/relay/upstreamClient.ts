@@ -1,4 +1,5 @@
 import type * as live from '../../src/api/liveSchemas';
+import type { GroundPosition } from '../../src/astronomy/geodesy';
 
 /** A validated upstream reply in our own schema. */
 export interface Snapshot<Data> {
@@ -47,17 +48,12 @@ export class UpstreamError extends Error {
   }
 }
 
-export interface GridPosition {
-  latitudeDeg: number;
-  longitudeDeg: number;
-}
-
 export type SatelliteGroup = 'stations' | 'visual';
 
 export interface UpstreamClients {
-  weather: UpstreamClient<live.Weather, GridPosition>;
+  weather: UpstreamClient<live.Weather, GroundPosition>;
   /** Takes a whole-degree position. */
-  planes: UpstreamClient<live.Planes, GridPosition>;
+  planes: UpstreamClient<live.Planes, GroundPosition>;
   flight: UpstreamClient<live.Flight, string>;
   route: UpstreamClient<live.Route, string>;
   satellites: UpstreamClient<live.Satellites, SatelliteGroup>;

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { Observer } from '../astronomy/observer';
+import type { GroundPosition } from '../astronomy/geodesy';
 
 import { COORDINATE_DECIMALS, roundCoordinate } from './liveCoordinates';
 import * as schemas from './liveSchemas';
@@ -14,24 +14,25 @@ export interface LiveRequest<Data> {
   schema: z.ZodType<Data>;
 }
 
-type Position = Pick<Observer, 'latitudeDeg' | 'longitudeDeg'>;
-
 const MINUTE_SEC = 60;
 const HOUR_SEC = 3600;
 const AIRCRAFT_TTL_SEC = 15;
 
-function buildPositionPath(resource: keyof typeof COORDINATE_DECIMALS, position: Position): string {
+function buildPositionPath(
+  resource: keyof typeof COORDINATE_DECIMALS,
+  position: GroundPosition,
+): string {
   const latitude = roundCoordinate(position.latitudeDeg, COORDINATE_DECIMALS[resource]);
   const longitude = roundCoordinate(position.longitudeDeg, COORDINATE_DECIMALS[resource]);
   return `/live/${resource}?lat=${latitude}&lon=${longitude}`;
 }
 
-export function createWeatherRequest(position: Position): LiveRequest<schemas.Weather> {
+export function createWeatherRequest(position: GroundPosition): LiveRequest<schemas.Weather> {
   const path = buildPositionPath('weather', position);
   return { path, ttlSec: 30 * MINUTE_SEC, schema: schemas.weatherSchema };
 }
 
-export function createPlanesRequest(position: Position): LiveRequest<schemas.Planes> {
+export function createPlanesRequest(position: GroundPosition): LiveRequest<schemas.Planes> {
   const path = buildPositionPath('planes', position);
   return { path, ttlSec: AIRCRAFT_TTL_SEC, schema: schemas.planesSchema };
 }

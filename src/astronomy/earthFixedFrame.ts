@@ -1,15 +1,12 @@
 import { mat3, type ReadonlyVec3, vec3 } from 'gl-matrix';
 
-import { computeSeparationDeg } from './directions';
+import { type GroundPosition, KM_PER_LATITUDE_DEGREE } from './geodesy';
 import type { Observer } from './observer';
 import { RADIANS_PER_DEGREE } from './units';
 
 // The Earth-fixed frame: x to longitude 0 on the equator, z to the north pole, in kilometres.
 
-export type GroundPosition = Pick<Observer, 'latitudeDeg' | 'longitudeDeg'>;
-
 export const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
-const EARTH_MEAN_RADIUS_KM = 6371.0088;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /** The origin and axes of an observer's East-North-Up frame. */
@@ -37,18 +34,19 @@ export function createLocalFrame(observer: Observer): LocalFrame {
   originKm[2] -= normalRadiusKm * WGS84_ECCENTRICITY_SQUARED * up[2];
 
   const enuToEarthFixed = [...east, ...north, ...up] as mat3;
-  return { originKm, earthFixedToEnu: mat3.transpose([...enuToEarthFixed] as mat3, enuToEarthFixed) };
+  return {
+    originKm,
+    earthFixedToEnu: mat3.transpose([...enuToEarthFixed] as mat3, enuToEarthFixed),
+  };
 }
 
 /** Writes the East-North-Up vector from the frame's origin to an Earth-fixed position. */
 export function writeLocalOffset(out: vec3, positionKm: ReadonlyVec3, frame: LocalFrame): vec3 {
-  return vec3.transformMat3(out, vec3.subtract(out, positionKm, frame.originKm), frame.earthFixedToEnu);
-}
-
-/** The great-circle distance on a spherical Earth. */
-export function computeSurfaceDistanceKm(first: GroundPosition, second: GroundPosition): number {
-  const separationDeg = computeSeparationDeg(computeUpVector(first), computeUpVector(second));
-  return separationDeg * RADIANS_PER_DEGREE * EARTH_MEAN_RADIUS_KM;
+  return vec3.transformMat3(
+    out,
+    vec3.subtract(out, positionKm, frame.originKm),
+    frame.earthFixedToEnu,
+  );
 }
 
 /** Where a great circle that leaves `start` at `bearingDeg` from true north is after `distanceKm`. */
@@ -58,7 +56,7 @@ export function computeDestination(
   distanceKm: number,
 ): GroundPosition {
   const bearing = bearingDeg * RADIANS_PER_DEGREE;
-  const arc = distanceKm / EARTH_MEAN_RADIUS_KM;
+  const arc = (distanceKm / KM_PER_LATITUDE_DEGREE) * RADIANS_PER_DEGREE;
   const { earthFixedToEnu: rotation } = createLocalFrame({ ...start, elevationM: 0 });
   const destination = vec3.transformMat3(
     [0, 0, 0],

@@ -1,5 +1,7 @@
+import { sampleUpstreamClients } from '../../dev/sampleData/sampleUpstreamClients';
 import { buildServer } from '../../server/buildServer';
 import { type Environment, parseConfig } from '../../server/config';
+import type { UpstreamClients } from '../../server/relay';
 
 import { createTemporaryDatabase, type TemporaryDatabase } from './temporaryDatabase';
 
@@ -12,6 +14,7 @@ export const TEST_ENVIRONMENT = {
 
 interface TestServerOptions {
   environment?: Environment;
+  upstreamClients?: UpstreamClients;
 }
 
 /**
@@ -41,7 +44,10 @@ export function setUpTestServers() {
   });
   afterAll(() => temporaryDatabase.drop());
 
-  function createServer({ environment }: TestServerOptions = {}) {
+  function createServer({
+    environment,
+    upstreamClients = sampleUpstreamClients,
+  }: TestServerOptions = {}) {
     const server = buildServer({
       config: parseConfig({
         ...TEST_ENVIRONMENT,
@@ -50,6 +56,7 @@ export function setUpTestServers() {
       }),
       database: temporaryDatabase.database,
       clock,
+      upstreamClients,
       logDestination: { write: (line) => logLines.push(line) },
     });
     servers.push(server);

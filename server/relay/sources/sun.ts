@@ -4,7 +4,12 @@ import { z } from 'zod';
 
 import type { SunImage } from '../../../src/api/liveSchemas';
 import { HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
-import { type FetchContext, type Snapshot, type UpstreamClients, UpstreamError } from '../upstreamClient';
+import {
+  type FetchContext,
+  type Snapshot,
+  type UpstreamClients,
+  UpstreamError,
+} from '../upstreamClient';
 import { createRowsSchema, parseJson, readSuccessBody, zonelessUtcSchema } from '../upstreamHttp';
 
 /** Both instruments are read in the light of ionised helium. */
@@ -24,7 +29,10 @@ const SUVI_FRAME_PATTERN =
 
 type SunContext = FetchContext<SunImage>;
 
-const closestImageSchema = z.object({ id: z.coerce.string().regex(/^\d+$/), date: zonelessUtcSchema });
+const closestImageSchema = z.object({
+  id: z.coerce.string().regex(/^\d+$/),
+  date: zonelessUtcSchema,
+});
 const suviIndexSchema = createRowsSchema(z.object({ url: z.string().regex(SUVI_FRAME_PATTERN) }));
 
 /** Decoding proves that the bytes are an image; the sources also send error pages with status 200. */
@@ -41,7 +49,10 @@ async function fetchBytes(http: AxiosInstance, path: string, context: SunContext
   return readSuccessBody(await http.get<Buffer>(path, options), context.nowMs);
 }
 
-async function fetchHelioviewer(http: AxiosInstance, context: SunContext): Promise<Snapshot<SunImage>> {
+async function fetchHelioviewer(
+  http: AxiosInstance,
+  context: SunContext,
+): Promise<Snapshot<SunImage>> {
   const { nowMs, previous, signal } = context;
   const response = await http.get<string>('/v2/getClosestImage/', {
     params: {
@@ -73,7 +84,11 @@ async function fetchSuvi(http: AxiosInstance, context: SunContext): Promise<Snap
     return {
       observedAtMs: zonelessUtcSchema.parse(url.replace(SUVI_FRAME_PATTERN, '$1-$2-$3T$4:$5:$6')),
       credit: 'NOAA GOES SUVI',
-      data: { instrument: 'GOES SUVI', wavelengthNm: WAVELENGTH_NM, jpegBase64: await encodeImage(bytes) },
+      data: {
+        instrument: 'GOES SUVI',
+        wavelengthNm: WAVELENGTH_NM,
+        jpegBase64: await encodeImage(bytes),
+      },
     };
   }
   throw new UpstreamError('no usable SUVI frame');
@@ -84,6 +99,20 @@ export function createSunClient(
   helioviewerHttp: AxiosInstance,
   suviHttp: AxiosInstance,
 ): UpstreamClients['sun'] {
+  // Kept per instance: the relay's shared back-off would also stop the fallback.
+  let helioviewerResumeMs = 0;
+
+  async function fetchPrimary(context: SunContext): Promise<Snapshot<SunImage> | null> {
+    if (context.nowMs < helioviewerResumeMs) return null;
+    const signal = AbortSignal.any([context.signal, AbortSignal.timeout(HELIOVIEWER_TIMEOUT_MS)]);
+    try {
+      return await fetchHelioviewer(helioviewerHttp, { ...context, signal });
+    } catch (error) {
+      if (error instanceof UpstreamError) helioviewerResumeMs = context.nowMs + error.backOffMs;
+      return null;
+    }
+  }
+
   return {
     policy: {
       service: 'sun',
@@ -94,14 +123,15 @@ export function createSunClient(
       retryDelayMs: 10 * MINUTE_MS,
     },
     async fetchSnapshot(context) {
-      const signal = AbortSignal.any([context.signal, AbortSignal.timeout(HELIOVIEWER_TIMEOUT_MS)]);
-      const primary = await fetchHelioviewer(helioviewerHttp, { ...context, signal }).catch(() => null);
+      const primary = await fetchPrimary(context);
       if (!primary) return fetchSuvi(suviHttp, context);
       if (context.nowMs - primary.observedAtMs <= MAX_HELIOVIEWER_AGE_MS) return primary;
 
       const fallback = await fetchSuvi(suviHttp, context).catch(() => primary);
       const candidates = [primary, fallback, context.previous ?? primary];
-      return candidates.reduce((newest, next) => (next.observedAtMs > newest.observedAtMs ? next : newest));
+      return candidates.reduce((newest, next) =>
+        next.observedAtMs > newest.observedAtMs ? next : newest,
+      );
     },
   };
 }

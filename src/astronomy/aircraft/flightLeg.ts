@@ -1,4 +1,5 @@
-import { computeDestination, computeSurfaceDistanceKm, type GroundPosition } from '../earthFixedFrame';
+import { computeDestination } from '../earthFixedFrame';
+import { computeGroundCourse, type GroundPosition } from '../geodesy';
 
 import type { AircraftReport } from './aircraftReport';
 
@@ -27,15 +28,19 @@ export function findFlightLeg<Airport extends GroundPosition>(
     const destination = airports[index + 1];
     if (!destination) return [];
 
-    const legKm = computeSurfaceDistanceKm(origin, destination);
-    const flownKm = computeSurfaceDistanceKm(origin, report);
-    const remainingKm = computeSurfaceDistanceKm(report, destination);
-    const isNearLeg = flownKm + remainingKm - legKm <= Math.max(TERMINAL_AREA_KM, legKm * MAX_DETOUR_RATIO);
+    const legKm = computeGroundCourse(origin, destination).distanceKm;
+    const flownKm = computeGroundCourse(origin, report).distanceKm;
+    const remainingKm = computeGroundCourse(report, destination).distanceKm;
+    const isNearLeg =
+      flownKm + remainingKm - legKm <= Math.max(TERMINAL_AREA_KM, legKm * MAX_DETOUR_RATIO);
     const isNearAirport = Math.min(flownKm, remainingKm) <= TERMINAL_AREA_KM;
-    const isApproaching = computeSurfaceDistanceKm(ahead, destination) <= remainingKm;
+    const isApproaching = computeGroundCourse(ahead, destination).distanceKm <= remainingKm;
     if (!isNearLeg || !(isApproaching || isNearAirport)) return [];
 
-    return { isApproaching, leg: { origin, destination, progress: flownKm / (flownKm + remainingKm) || 0 } };
+    return {
+      isApproaching,
+      leg: { origin, destination, progress: flownKm / (flownKm + remainingKm) || 0 },
+    };
   });
   return (candidates.find(({ isApproaching }) => isApproaching) ?? candidates[0])?.leg ?? null;
 }

@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 import { eciToGeodetic, gstime, json2satrec, type SatRec, sgp4 } from 'satellite.js';
 
 import { normalizeSignedDegrees } from '../directions';
-import type { GroundPosition } from '../earthFixedFrame';
+import type { GroundPosition } from '../geodesy';
 import { DAY_MS, MINUTE_MS, RADIANS_PER_DEGREE } from '../units';
 
 import type { OrbitalElements } from './orbitalElements';
@@ -53,7 +53,10 @@ function computeSiderealAngle(timeMs: number): number {
 }
 
 /** Rotates a vector from the equator and equinox of date into the Earth-fixed frame. */
-export function rotateToEarthFixed(inertial: { x: number; y: number; z: number }, timeMs: number): vec3 {
+export function rotateToEarthFixed(
+  inertial: { x: number; y: number; z: number },
+  timeMs: number,
+): vec3 {
   const vector: vec3 = [inertial.x, inertial.y, inertial.z];
   return vec3.rotateZ(vector, vector, ORIGIN, -computeSiderealAngle(timeMs));
 }
@@ -86,7 +89,10 @@ export function computeGroundPoint(orbit: Orbit, timeMs: number): GroundTrackPoi
   const inertial = runPropagator(orbit, timeMs);
   if (!inertial) return null;
 
-  const { latitude, longitude, height } = eciToGeodetic(inertial.position, computeSiderealAngle(timeMs));
+  const { latitude, longitude, height } = eciToGeodetic(
+    inertial.position,
+    computeSiderealAngle(timeMs),
+  );
   return {
     timeMs,
     latitudeDeg: latitude / RADIANS_PER_DEGREE,
