@@ -45,7 +45,8 @@ function findEntryIndex({ offsets }: KeyIndex, textOffset: number): number {
   return low;
 }
 
-function findEntries(index: KeyIndex, substring: string): number[] {
+/** The first entries that contain `substring`, up to the result limit. */
+export function findEntries(index: KeyIndex, substring: string): number[] {
   const entryIndexes: number[] = [];
   let textOffset = index.text.indexOf(substring);
   while (textOffset >= 0 && entryIndexes.length < MAX_RESULT_COUNT) {

@@ -1,5 +1,6 @@
 import townData from '../../assets/catalog/towns.json';
 import type { Language, LocalizedText } from '../text/language';
+import { findEntries } from './keyIndex';
 import { getElement } from './lookup';
 
 const RADIANS_PER_MILLIDEG = Math.PI / 180_000;
@@ -44,6 +45,13 @@ export function getTownAtIndex(townIndex: number): Town {
 export function getTown(geonamesId: number): Town | undefined {
   const townIndex = townData.id.indexOf(geonamesId);
   return townIndex < 0 ? undefined : getTownAtIndex(townIndex);
+}
+
+/** The most populous towns of an IANA zone, largest first. Empty for an unknown zone. */
+export function listTownsInTimeZone(timeZone: string): Town[] {
+  const rows = { text: townData.rows, offsets: townData.rowOffsets };
+  // The zone's index is the only number between two tabs in a row.
+  return findEntries(rows, `\t${townData.timeZones.indexOf(timeZone)}\t`).map(getTownAtIndex);
 }
 
 /** The bundled town at the smallest great-circle distance. */

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { SitePicker } from '../features/location';
 
 export function TownPickerScreen(): ReactElement {
-  return <Screen title="TownPicker">{null}</Screen>;
+  const navigation = useNavigation();
+  // A position fix can arrive after the user has left.
+  return <SitePicker onClose={() => navigation.isFocused() && navigation.goBack()} />;
 }

@@ -39,3 +39,11 @@ export function createSearchKey(text: string): string {
     .replace(/ +/g, ' ')
     .trim();
 }
+
+/** The length of the prefix of `name` that folds to `key`, or 0 when there is none. */
+export function measureMatchingPrefix(name: string, key: string): number {
+  if (!key || !createSearchKey(name).startsWith(key)) return 0;
+  let length = 1;
+  while (createSearchKey(name.slice(0, length)).length < key.length) length++;
+  return length;
+}

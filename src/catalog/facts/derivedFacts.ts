@@ -1,3 +1,4 @@
+import { formatSignificant } from '../../text/formatNumber';
 import type { LocalizedText } from '../../text/language';
 import type { MeteorShower, SkyObject, Star } from '../skyObject';
 import { getStar } from '../stars';
@@ -12,12 +13,7 @@ const MAX_UNREDDENED_DISTANCE_LY = 400;
 
 /** `value` to two significant digits. */
 function formatEstimate(value: number): LocalizedText {
-  const isMillions = value >= 1e6;
-  const roundedValue = Number((isMillions ? value / 1e6 : value).toPrecision(2));
-  return {
-    en: roundedValue.toLocaleString('en') + (isMillions ? ' million' : ''),
-    tr: roundedValue.toLocaleString('tr') + (isMillions ? ' milyon' : ''),
-  };
+  return { en: formatSignificant(value, 'en', 2), tr: formatSignificant(value, 'tr', 2) };
 }
 
 function describeTravelTime(distanceLy: number): LocalizedText {
