@@ -10,7 +10,7 @@ export interface DeviceAttitude {
 }
 
 /** With all angles zero the top edge points west on iOS and north on Android. */
-export const YAW_OFFSET_RAD: Record<SensorPlatform, number> = { ios: Math.PI / 2, android: 0 };
+const YAW_OFFSET_RAD: Record<SensorPlatform, number> = { ios: Math.PI / 2, android: 0 };
 
 /** Writes the rotation from device axes to magnetic East-North-Up. */
 export function writeAttitudeOrientation(
