@@ -1,7 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../components/Screen';
+import { useOpenSky } from '../components/useOpenSky';
+import { SkySearch } from '../features/search';
+import { startGuidance } from '../state/skyStore';
 
 export function SearchScreen(): ReactElement {
-  return <Screen title="Search">{null}</Screen>;
+  const { t } = useTranslation();
+  const openSky = useOpenSky();
+  const guideToObject = useCallback(
+    (objectId: string) => {
+      startGuidance(objectId);
+      openSky();
+    },
+    [openSky],
+  );
+  return (
+    <Screen overline={t('search.overline')} title={t('search.title')} isScrollable={false}>
+      <SkySearch onChoose={guideToObject} />
+    </Screen>
+  );
 }

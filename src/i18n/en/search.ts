@@ -1,9 +1,10 @@
 export const search = {
-  label: 'Search the whole sky',
+  overline: 'Search',
+  title: 'Find it in the sky',
+  label: 'Star, planet, constellation, galaxy…',
   clear: 'Clear the text',
   guideHint: 'Guides you to it',
   upAt: 'Up · {{direction}}, {{height}}',
-  upOverhead: 'Up · overhead',
   belowHorizon: 'Below the horizon',
   kinds: { satellite: 'Satellite', aircraft: 'Plane' },
   upNow: 'Up now',

@@ -1,11 +1,12 @@
 import type { search as english } from '../en/search';
 
 export const search: typeof english = {
-  label: 'Tüm gökyüzünde ara',
+  overline: 'Ara',
+  title: 'Gökyüzünde bul',
+  label: 'Yıldız, gezegen, takımyıldız…',
   clear: 'Yazıyı sil',
   guideHint: 'Seni ona yönlendirir',
   upAt: 'Gökte · {{direction}}, {{height}}',
-  upOverhead: 'Gökte · tam tepede',
   belowHorizon: 'Ufkun altında',
   kinds: { satellite: 'Uydu', aircraft: 'Uçak' },
   upNow: 'Şu an gökte',

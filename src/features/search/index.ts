@@ -1,0 +1,1 @@
+export { SkySearch } from './SkySearch';
