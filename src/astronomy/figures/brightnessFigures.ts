@@ -1,10 +1,11 @@
+import { HIPPARCOS } from '../../catalog/facts/factSources';
 import type { Figure, Method } from '../../catalog/figure';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 import type { ObjectPosition, SkyTarget } from '../objectPosition';
 import { computePhotonsPerSecond, PUPIL_AREA_CM2 } from '../photons';
 
-import { nameInSentence } from './nameInSentence';
-import { BESSELL_1998, DEEP_SKY_CATALOGS, HIPPARCOS, ORBITAL_ELEMENTS } from './sources';
+import { getSentenceName } from './sentenceName';
+import { BESSELL_1998, DEEP_SKY_CATALOGS, ORBITAL_ELEMENTS } from './sources';
 
 const BODY_MAGNITUDE_METHOD: Method = {
   provenance: 'computed',
@@ -13,7 +14,10 @@ const BODY_MAGNITUDE_METHOD: Method = {
     tr: 'Güneş’e ve sana olan uzaklığından ve aydınlık yüzünün ne kadarının sana dönük olduğundan hesaplanır.',
   },
   certainty: { en: 'Within 0.3 magnitudes', tr: '0,3 kadir içinde' },
-  caveat: { en: 'The air dims it further when it is low.', tr: 'Ufka yakınken hava onu biraz daha soldurur.' },
+  caveat: {
+    en: 'The air dims it further when it is low.',
+    tr: 'Ufka yakınken hava onu biraz daha soldurur.',
+  },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -24,7 +28,10 @@ const STAR_MAGNITUDE_METHOD: Method = {
     tr: 'Görünür ışıkta ölçülmüş ve Hipparcos uydusunun kataloğuna işlenmiştir.',
   },
   certainty: { en: 'Within 0.1 for a steady star', tr: 'Değişmeyen bir yıldız için 0,1 içinde' },
-  caveat: { en: 'Some stars brighten and fade around this value.', tr: 'Bazı yıldızlar bu değerin çevresinde parlayıp söner.' },
+  caveat: {
+    en: 'Some stars brighten and fade around this value.',
+    tr: 'Bazı yıldızlar bu değerin çevresinde parlayıp söner.',
+  },
   sources: [HIPPARCOS],
 };
 
@@ -49,7 +56,10 @@ const SATELLITE_MAGNITUDE_METHOD: Method = {
     tr: 'Tipik bir parlaklık, uzaklığına ve Güneş’in onu aydınlattığı açıya göre ölçeklenir.',
   },
   certainty: { en: 'Within a magnitude or two', tr: 'Bir iki kadir içinde' },
-  caveat: { en: 'Its panels can glint or turn edge-on.', tr: 'Panelleri parlayabilir ya da yan dönebilir.' },
+  caveat: {
+    en: 'Its panels can glint or turn edge-on.',
+    tr: 'Panelleri parlayabilir ya da yan dönebilir.',
+  },
   sources: [ORBITAL_ELEMENTS],
 };
 
@@ -78,13 +88,16 @@ function getMagnitudeMethod(target: SkyTarget): Method {
 }
 
 /** Null for an object that has no magnitude. */
-export function createMagnitudeFigure(target: SkyTarget, { magnitude }: ObjectPosition): Figure | null {
+export function createMagnitudeFigure(
+  target: SkyTarget,
+  { magnitude }: ObjectPosition,
+): Figure | null {
   if (magnitude === null) return null;
   return {
     unit: 'magnitude',
     value: magnitude,
     caption: {
-      en: `the magnitude of ${nameInSentence(target)}: the lower, the brighter`,
+      en: `the magnitude of ${getSentenceName(target)}: the lower, the brighter`,
       tr: `kadir, ${target.name.tr} için: sayı küçüldükçe parlaklık artar`,
     },
     method: getMagnitudeMethod(target),
@@ -93,7 +106,10 @@ export function createMagnitudeFigure(target: SkyTarget, { magnitude }: ObjectPo
 }
 
 /** Null below the horizon, for the Sun, and for an object that has no magnitude. */
-export function createPhotonFigure(target: SkyTarget, { magnitude, isUp }: ObjectPosition): Figure | null {
+export function createPhotonFigure(
+  target: SkyTarget,
+  { magnitude, isUp }: ObjectPosition,
+): Figure | null {
   if (magnitude === null || !isUp || target.kind === 'sun') return null;
   const photonsPerSecond = computePhotonsPerSecond(magnitude);
   return {
@@ -101,14 +117,29 @@ export function createPhotonFigure(target: SkyTarget, { magnitude, isUp }: Objec
     value: photonsPerSecond,
     range: [photonsPerSecond / 2, photonsPerSecond * 2],
     caption: {
-      en: `photons a second, from ${nameInSentence(target)} to your eye`,
+      en: `photons a second, from ${getSentenceName(target)} to your eye`,
       tr: `foton her saniye gözüne ulaşıyor; kaynağı ${target.name.tr}`,
     },
-    method: { ...PHOTON_METHOD, sources: [...getMagnitudeMethod(target).sources, ...PHOTON_METHOD.sources] },
+    method: {
+      ...PHOTON_METHOD,
+      sources: [...getMagnitudeMethod(target).sources, ...PHOTON_METHOD.sources],
+    },
     inputs: [
-      { unit: 'magnitude', value: magnitude, caption: { en: 'its magnitude', tr: 'kadir parlaklık' } },
-      { unit: 'count', value: photonsPerSecond / PUPIL_AREA_CM2, caption: { en: 'per second on each cm²', tr: 'her cm²’ye, saniyede' } },
-      { unit: 'squareCentimeters', value: PUPIL_AREA_CM2, caption: { en: 'a 7 mm pupil, dark-adapted', tr: 'karanlığa alışmış 7 mm’lik göz bebeği' } },
+      {
+        unit: 'magnitude',
+        value: magnitude,
+        caption: { en: 'its magnitude', tr: 'kadir parlaklık' },
+      },
+      {
+        unit: 'count',
+        value: photonsPerSecond / PUPIL_AREA_CM2,
+        caption: { en: 'per second on each cm²', tr: 'her cm²’ye, saniyede' },
+      },
+      {
+        unit: 'squareCentimeters',
+        value: PUPIL_AREA_CM2,
+        caption: { en: 'a 7 mm pupil, dark-adapted', tr: 'karanlığa alışmış 7 mm’lik göz bebeği' },
+      },
     ],
     objectId: target.id,
   };

@@ -1,11 +1,12 @@
+import { HIPPARCOS } from '../../catalog/facts/factSources';
 import type { Figure, Method, Provenance } from '../../catalog/figure';
 import type { Star } from '../../catalog/skyObject';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 import type { ObjectPosition, SkyTarget } from '../objectPosition';
 import { SPEED_OF_LIGHT_KM_PER_S } from '../units';
 
-import { nameInSentence } from './nameInSentence';
-import { DEEP_SKY_CATALOGS, GRAVITY_2022, HIPPARCOS, JPL_HORIZONS } from './sources';
+import { getSentenceName } from './sentenceName';
+import { DEEP_SKY_CATALOGS, GRAVITY_2022, JPL_HORIZONS } from './sources';
 
 const BODY_DISTANCE_METHOD: Method = {
   provenance: 'computed',
@@ -24,7 +25,10 @@ const SPACECRAFT_DISTANCE_METHOD: Method = {
     tr: 'Motorsuz süzüldüğü için 2027 başındaki konumu düz bir çizgi boyunca ilerletilir.',
   },
   certainty: { en: 'Within 0.5% until 2035', tr: '2035’e kadar %0,5 içinde' },
-  caveat: { en: 'The Sun’s pull still slows it very slightly.', tr: 'Güneş’in çekimi onu hâlâ çok az yavaşlatıyor.' },
+  caveat: {
+    en: 'The Sun’s pull still slows it very slightly.',
+    tr: 'Güneş’in çekimi onu hâlâ çok az yavaşlatıyor.',
+  },
   sources: [JPL_HORIZONS, ASTRONOMY_ENGINE],
 };
 
@@ -41,7 +45,10 @@ const PARALLAX_METHOD: Method = {
 const STAR_DISTANCE_DOUBTS: Partial<Record<Provenance, Pick<Method, 'certainty' | 'caveat'>>> = {
   estimated: {
     certainty: { en: 'A rough value', tr: 'Kaba bir değer' },
-    caveat: { en: 'It is so far away that its shift can barely be measured.', tr: 'O kadar uzak ki kayması güçlükle ölçülebiliyor.' },
+    caveat: {
+      en: 'It is so far away that its shift can barely be measured.',
+      tr: 'O kadar uzak ki kayması güçlükle ölçülebiliyor.',
+    },
   },
   debated: {
     certainty: { en: 'Astronomers disagree', tr: 'Gökbilimciler hemfikir değil' },
@@ -59,7 +66,10 @@ const DEEP_SKY_DISTANCE_METHOD: Method = {
     tr: 'Çoğunlukla, yıldızlarının görünen parlaklığı bu tür yıldızların gerçek parlaklığıyla karşılaştırılarak bulunur.',
   },
   certainty: { en: 'A rough value', tr: 'Kaba bir değer' },
-  caveat: { en: 'Published distances often differ by a fifth or more.', tr: 'Yayımlanan uzaklıklar sık sık beşte bir ya da daha fazla ayrışır.' },
+  caveat: {
+    en: 'Published distances often differ by a fifth or more.',
+    tr: 'Yayımlanan uzaklıklar sık sık beşte bir ya da daha fazla ayrışır.',
+  },
   sources: [DEEP_SKY_CATALOGS],
 };
 
@@ -74,20 +84,31 @@ const GALACTIC_CENTER_METHOD: Method = {
 };
 
 function getStarDistanceMethod({ distanceProvenance }: Star): Method {
-  return { ...PARALLAX_METHOD, ...STAR_DISTANCE_DOUBTS[distanceProvenance], provenance: distanceProvenance };
+  return {
+    ...PARALLAX_METHOD,
+    ...STAR_DISTANCE_DOUBTS[distanceProvenance],
+    provenance: distanceProvenance,
+  };
 }
 
 /** One standard error of the parallax to either side. A debated distance can lie outside it. */
 function getStarDistanceRange(star: Star, distanceLy: number): Figure['range'] {
-  if (!star.parallaxMas || !star.parallaxErrorMas || star.distanceProvenance === 'debated') return undefined;
+  if (!star.parallaxMas || !star.parallaxErrorMas || star.distanceProvenance === 'debated')
+    return undefined;
   const relativeError = star.parallaxErrorMas / star.parallaxMas;
   return [distanceLy / (1 + relativeError), distanceLy / (1 - relativeError)];
 }
 
 /** Null when the distance is unknown, and for a pattern or radiant, which has none. */
-export function createDistanceFigure(target: SkyTarget, { distanceKm }: ObjectPosition): Figure | null {
+export function createDistanceFigure(
+  target: SkyTarget,
+  { distanceKm }: ObjectPosition,
+): Figure | null {
   const subject = {
-    caption: { en: `from you to ${nameInSentence(target)}`, tr: `${target.name.tr} ile arandaki uzaklık` },
+    caption: {
+      en: `from you to ${getSentenceName(target)}`,
+      tr: `${target.name.tr} ile arandaki uzaklık`,
+    },
     objectId: target.id,
   };
   if (distanceKm !== null) {
@@ -97,14 +118,25 @@ export function createDistanceFigure(target: SkyTarget, { distanceKm }: ObjectPo
       value: distanceKm,
       method: target.kind === 'spacecraft' ? SPACECRAFT_DISTANCE_METHOD : BODY_DISTANCE_METHOD,
       inputs: [
-        { unit: 'seconds', value: distanceKm / SPEED_OF_LIGHT_KM_PER_S, caption: { en: 'for light to cross it', tr: 'ışığın yolculuk süresi' } },
+        {
+          unit: 'seconds',
+          value: distanceKm / SPEED_OF_LIGHT_KM_PER_S,
+          caption: { en: 'for light to cross it', tr: 'ışığın yolculuk süresi' },
+        },
       ],
     };
   }
   if (!('distanceLy' in target) || target.distanceLy === undefined) return null;
   const distance = { ...subject, unit: 'lightYears', value: target.distanceLy } as const;
   if (target.kind === 'star') {
-    return { ...distance, method: getStarDistanceMethod(target), range: getStarDistanceRange(target, target.distanceLy) };
+    return {
+      ...distance,
+      method: getStarDistanceMethod(target),
+      range: getStarDistanceRange(target, target.distanceLy),
+    };
   }
-  return { ...distance, method: target.kind === 'deepSky' ? DEEP_SKY_DISTANCE_METHOD : GALACTIC_CENTER_METHOD };
+  return {
+    ...distance,
+    method: target.kind === 'deepSky' ? DEEP_SKY_DISTANCE_METHOD : GALACTIC_CENTER_METHOD,
+  };
 }

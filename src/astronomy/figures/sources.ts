@@ -1,26 +1,29 @@
 import type { Source } from '../../catalog/figure';
 
-export const HIPPARCOS: Source = {
-  title: 'ESA Hipparcos (XHIP, Anderson and Francis, 2012)',
-  contribution: { en: 'The brightness, position and parallax of each star', tr: 'Her yıldızın parlaklığı, konumu ve paralaksı' },
-  url: 'https://ui.adsabs.harvard.edu/abs/2012AstL...38..331A',
-};
-
 export const DEEP_SKY_CATALOGS: Source = {
   title: 'SEDS Messier Database, Stellarium',
-  contribution: { en: 'The brightness, size and distance of clusters, nebulae and galaxies', tr: 'Küme, bulutsu ve gökadaların parlaklığı, boyutu ve uzaklığı' },
+  contribution: {
+    en: 'The brightness, size and distance of clusters, nebulae and galaxies',
+    tr: 'Küme, bulutsu ve gökadaların parlaklığı, boyutu ve uzaklığı',
+  },
   url: 'http://www.messier.seds.org/',
 };
 
 export const JPL_HORIZONS: Source = {
   title: 'NASA JPL Horizons',
-  contribution: { en: 'The position and speed of the spacecraft', tr: 'Uzay aracının konumu ve hızı' },
+  contribution: {
+    en: 'The position and speed of the spacecraft',
+    tr: 'Uzay aracının konumu ve hızı',
+  },
   url: 'https://ssd.jpl.nasa.gov/horizons/',
 };
 
 export const GRAVITY_2022: Source = {
   title: 'GRAVITY Collaboration, 2022',
-  contribution: { en: 'The orbits of stars around the black hole', tr: 'Kara deliğin çevresindeki yıldızların yörüngeleri' },
+  contribution: {
+    en: 'The orbits of stars around the black hole',
+    tr: 'Kara deliğin çevresindeki yıldızların yörüngeleri',
+  },
   url: 'https://ui.adsabs.harvard.edu/abs/2022A%26A...657L..12G',
 };
 
@@ -32,26 +35,29 @@ export const BESSELL_1998: Source = {
 
 export const SCHAEFER_1990: Source = {
   title: 'Schaefer, 1990',
-  contribution: { en: 'The faintest star an eye can see against a given sky', tr: 'Gözün belirli bir gökyüzünde seçebildiği en sönük yıldız' },
+  contribution: {
+    en: 'The faintest star an eye can see against a given sky',
+    tr: 'Gözün belirli bir gökyüzünde seçebildiği en sönük yıldız',
+  },
   url: 'https://ui.adsabs.harvard.edu/abs/1990PASP..102..212S',
 };
 
 export const KRISCIUNAS_1991: Source = {
   title: 'Krisciunas and Schaefer, 1991',
-  contribution: { en: 'How much the Moon brightens the sky', tr: 'Ay’ın gökyüzünü ne kadar aydınlattığı' },
+  contribution: {
+    en: 'How much the Moon brightens the sky',
+    tr: 'Ay’ın gökyüzünü ne kadar aydınlattığı',
+  },
   url: 'https://ui.adsabs.harvard.edu/abs/1991PASP..103.1033K',
 };
 
 export const PATAT_2006: Source = {
   title: 'Patat, Ugolnikov and Postylyakov, 2006',
-  contribution: { en: 'How bright the sky is in twilight', tr: 'Alacakaranlıkta gökyüzünün parlaklığı' },
+  contribution: {
+    en: 'How bright the sky is in twilight',
+    tr: 'Alacakaranlıkta gökyüzünün parlaklığı',
+  },
   url: 'https://ui.adsabs.harvard.edu/abs/2006A%26A...455..385P',
-};
-
-export const IMO_CALENDAR: Source = {
-  title: 'International Meteor Organization',
-  contribution: { en: 'The dates and rates of meteor showers', tr: 'Göktaşı yağmurlarının tarihleri ve yoğunlukları' },
-  url: 'https://www.imo.net/resources/calendar/',
 };
 
 export const ORBITAL_ELEMENTS: Source = {

@@ -1,3 +1,4 @@
+import { IMO_CALENDAR } from '../../catalog/facts/factSources';
 import type { Figure, Method } from '../../catalog/figure';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 import { computeShootingStarChance } from '../meteors';
@@ -5,7 +6,7 @@ import type { MeteorHour } from '../tonight/meteorOutlook';
 import type { Sight } from '../tonight/sights';
 
 import { createPositionFigure, ORBIT_METHOD } from './positionFigures';
-import { IMO_CALENDAR, KRISCIUNAS_1991, PATAT_2006, SCHAEFER_1990 } from './sources';
+import { KRISCIUNAS_1991, PATAT_2006, SCHAEFER_1990 } from './sources';
 
 /** No chance is shown as certain. */
 export const MAX_SHOWN_CHANCE = 0.99;
@@ -16,8 +17,14 @@ const CHANCE_METHOD: Method = {
     en: 'Tonight’s showers and the everyday trickle of meteors are added up, then thinned to those bright enough for your sky.',
     tr: 'Bu geceki yağmurlar ile her gece düşen tek tük göktaşları toplanır, sonra senin göğünde seçilecek kadar parlak olanlar sayılır.',
   },
-  certainty: { en: 'The rate could be half or double', tr: 'Sıklık yarısı ya da iki katı olabilir' },
-  caveat: { en: 'It assumes a clear, open sky and eyes used to the dark.', tr: 'Bulutsuz, önü açık bir gökyüzü ve karanlığa alışmış gözler varsayılır.' },
+  certainty: {
+    en: 'The rate could be half or double',
+    tr: 'Sıklık yarısı ya da iki katı olabilir',
+  },
+  caveat: {
+    en: 'It assumes a clear, open sky and eyes used to the dark.',
+    tr: 'Bulutsuz, önü açık bir gökyüzü ve karanlığa alışmış gözler varsayılır.',
+  },
   sources: [IMO_CALENDAR, SCHAEFER_1990, KRISCIUNAS_1991],
 };
 
@@ -28,7 +35,10 @@ const LIMITING_MAGNITUDE_METHOD: Method = {
     tr: 'Şehir ışıklarının, alacakaranlığın ve Ay’ın aydınlığı toplanır, ortalama bir gözün seçebildiğiyle karşılaştırılır.',
   },
   certainty: { en: 'Within about one magnitude', tr: 'Yaklaşık bir kadir içinde' },
-  caveat: { en: 'Haze, nearby lamps and your own eyes all matter.', tr: 'Pus, yakındaki lambalar ve gözlerin sonucu etkiler.' },
+  caveat: {
+    en: 'Haze, nearby lamps and your own eyes all matter.',
+    tr: 'Pus, yakındaki lambalar ve gözlerin sonucu etkiler.',
+  },
   sources: [SCHAEFER_1990, KRISCIUNAS_1991, PATAT_2006],
 };
 
@@ -39,7 +49,10 @@ const WINDOW_METHOD: Method = {
     tr: 'Her gök cismi on dakikada bir parlaklığına, yüksekliğine ve varsa bulut tahminine göre puanlanır. Bunlar, puanının en iyisine yakın olduğu saatlerdir.',
   },
   certainty: { en: 'To the nearest ten minutes', tr: 'On dakika duyarlılıkla' },
-  caveat: { en: 'You can often see it before and after, too.', tr: 'Çoğu zaman öncesinde ve sonrasında da görebilirsin.' },
+  caveat: {
+    en: 'You can often see it before and after, too.',
+    tr: 'Çoğu zaman öncesinde ve sonrasında da görebilirsin.',
+  },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -53,7 +66,10 @@ export const SHOWER_METHOD: Method = {
   sources: [IMO_CALENDAR],
 };
 
-const LIMITING_MAGNITUDE_CAPTION = { en: 'the faintest magnitude you can see', tr: 'görebileceğin en sönük kadir' };
+const LIMITING_MAGNITUDE_CAPTION = {
+  en: 'the faintest magnitude you can see',
+  tr: 'görebileceğin en sönük kadir',
+};
 
 function capChance(chance: number): number {
   return Math.min(chance, MAX_SHOWN_CHANCE);
@@ -64,16 +80,33 @@ export function createChanceFigure(hour: MeteorHour): Figure {
   return {
     unit: 'fraction',
     value: capChance(chance),
-    range: [capChance(computeShootingStarChance(hourlyRate / 2)), capChance(computeShootingStarChance(hourlyRate * 2))],
+    range: [
+      capChance(computeShootingStarChance(hourlyRate / 2)),
+      capChance(computeShootingStarChance(hourlyRate * 2)),
+    ],
     caption:
       chance > MAX_SHOWN_CHANCE
-        ? { en: 'or better: the chance of a shooting star in 15 minutes', tr: 've üzeri: 15 dakikada bir kayan yıldız görme olasılığı' }
-        : { en: 'chance of a shooting star in 15 minutes', tr: '15 dakikada bir kayan yıldız görme olasılığı' },
+        ? {
+            en: 'or better: the chance of a shooting star in 15 minutes',
+            tr: 've üzeri: 15 dakikada bir kayan yıldız görme olasılığı',
+          }
+        : {
+            en: 'chance of a shooting star in 15 minutes',
+            tr: '15 dakikada bir kayan yıldız görme olasılığı',
+          },
     method: CHANCE_METHOD,
     inputs: [
       { unit: 'magnitude', value: limitingMagnitude, caption: LIMITING_MAGNITUDE_CAPTION },
-      { unit: 'count', value: hourlyRate, caption: { en: 'meteors an hour in your sky', tr: 'senin göğünde saatte göktaşı' } },
-      { unit: 'fraction', value: capChance(darkSkyChance), caption: { en: 'under a fully dark sky', tr: 'tam karanlık bir gökte' } },
+      {
+        unit: 'count',
+        value: hourlyRate,
+        caption: { en: 'meteors an hour in your sky', tr: 'senin göğünde saatte göktaşı' },
+      },
+      {
+        unit: 'fraction',
+        value: capChance(darkSkyChance),
+        caption: { en: 'under a fully dark sky', tr: 'tam karanlık bir gökte' },
+      },
     ],
   };
 }
@@ -93,7 +126,10 @@ export function createPeakPositionFigure({ kind, objectId, peak }: Sight): Figur
 }
 
 /** The best moment, with the ends of the window as related values. */
-export function createWindowFigure({ kind, objectId, peak, window }: Sight, timeZone: string): Figure {
+export function createWindowFigure(
+  { kind, objectId, peak, window }: Sight,
+  timeZone: string,
+): Figure {
   return {
     unit: 'time',
     value: peak.timeMs,
@@ -101,9 +137,18 @@ export function createWindowFigure({ kind, objectId, peak, window }: Sight, time
     caption: { en: 'the best moment to look tonight', tr: 'bu gece bakmak için en iyi an' },
     method: kind === 'station' ? ORBIT_METHOD : WINDOW_METHOD,
     inputs: [
-      { unit: 'time', value: window.startMs, timeZone, caption: { en: 'good from', tr: 'başlangıç' } },
+      {
+        unit: 'time',
+        value: window.startMs,
+        timeZone,
+        caption: { en: 'good from', tr: 'başlangıç' },
+      },
       { unit: 'time', value: window.endMs, timeZone, caption: { en: 'good until', tr: 'bitiş' } },
-      { unit: 'degrees', value: peak.altitudeDeg, caption: { en: 'up at its best', tr: 'en iyi andaki yüksekliği' } },
+      {
+        unit: 'degrees',
+        value: peak.altitudeDeg,
+        caption: { en: 'up at its best', tr: 'en iyi andaki yüksekliği' },
+      },
     ],
     objectId,
   };

@@ -1,12 +1,14 @@
+import { vec3 } from 'gl-matrix';
+
 import type { Star } from '../../catalog/skyObject';
 import { getStar } from '../../catalog/stars';
-import { BODIES, type BodyState, computeBodyState } from '../bodies';
+import { computeBodyState } from '../bodies';
 import { getAltitudeDeg, getAzimuthDeg, type HorizontalCoordinates } from '../directions';
-import type { SkyFrame } from '../frames';
+import { computeEclipsePhase } from '../events/eclipsePhase';
+import { rotateEnuToJ2000, type SkyFrame } from '../frames';
 import { computeShowerRate } from '../meteors';
 import { computePositionInFrame } from '../objectPosition';
 import { toApparentAltitudeDeg } from '../refraction';
-import { RADIANS_PER_DEGREE } from '../units';
 
 import type { NightSample } from './nightSample';
 import {
@@ -44,26 +46,42 @@ const MIN_STAR_ALTITUDE_DEG = 15;
 /** A weaker shower cannot be told from the sporadic background. */
 export const MIN_SHOWER_HOURLY_RATE = 2;
 
-/** Earth's equatorial radius, enlarged by 2% for the shadow of its atmosphere. */
-const SHADOW_RADIUS_KM = 6378.14 * 1.02;
+/** No umbral eclipse occurs at a greater phase angle, which saves computing the shadow. */
+const MAX_ECLIPSE_PHASE_ANGLE_DEG = 1.2;
 
-function locateBody({ direction }: BodyState): HorizontalCoordinates {
+/** A planet's state without Earth's rotation. It drifts by under 0.1 degrees in an hour. */
+export interface PlanetSnapshot {
+  id: string;
+  magnitude: number;
+  j2000Direction: vec3;
+}
+
+export function computePlanetSnapshots(frame: SkyFrame): PlanetSnapshot[] {
+  return BRIGHT_PLANET_IDS.map((id) => {
+    const { magnitude, direction } = computeBodyState(id, frame);
+    return { id, magnitude, j2000Direction: rotateEnuToJ2000(direction, direction, frame) };
+  });
+}
+
+function toApparentHorizontal(direction: vec3): HorizontalCoordinates {
   return {
     azimuthDeg: getAzimuthDeg(direction),
     altitudeDeg: toApparentAltitudeDeg(getAltitudeDeg(direction)),
   };
 }
 
-/** Whether any part of the Moon is inside the cone of Earth's umbra. */
-function isMoonInUmbra({ sun, moon }: NightSample): boolean {
-  const coneSlope = (BODIES.sun.equatorialRadiusKm - SHADOW_RADIUS_KM) / sun.distanceKm;
-  const umbraRadiusKm = SHADOW_RADIUS_KM - coneSlope * moon.distanceKm;
-  const axisDistanceKm = moon.distanceKm * moon.phaseAngleDeg * RADIANS_PER_DEGREE;
-  return axisDistanceKm < umbraRadiusKm + BODIES.moon.equatorialRadiusKm;
+function isMoonInUmbra({ moon, frame }: NightSample): boolean {
+  return (
+    moon.phaseAngleDeg < MAX_ECLIPSE_PHASE_ANGLE_DEG &&
+    computeEclipsePhase('umbra', frame.timeMs, frame.observer).obscuration > 0
+  );
 }
 
 /** The planets, Moon, eclipse and showers that are visible in `sample`. */
-export function findCandidates(sample: NightSample): Candidate[] {
+export function findCandidates(
+  sample: NightSample,
+  planets: readonly PlanetSnapshot[],
+): Candidate[] {
   const { frame, moon, limitingMagnitude, cloudFraction } = sample;
   const candidates: Candidate[] = [];
   const addCandidate = (
@@ -86,20 +104,21 @@ export function findCandidates(sample: NightSample): Candidate[] {
     });
   };
 
-  for (const planetId of BRIGHT_PLANET_IDS) {
-    const planet = computeBodyState(planetId, frame);
-    const position = locateBody(planet);
+  for (const planet of planets) {
+    const position = toApparentHorizontal(
+      vec3.transformMat3([0, 0, 0], planet.j2000Direction, frame.j2000ToEnu),
+    );
     if (isConspicuous(planet.magnitude, position.altitudeDeg, limitingMagnitude)) {
       addCandidate(
         'planet',
-        planetId,
+        planet.id,
         position,
         scorePointSource(planet.magnitude, position.altitudeDeg),
       );
     }
   }
 
-  const moonPosition = locateBody(moon);
+  const moonPosition = toApparentHorizontal(moon.direction);
   const moonAltitudeFactor = computeAltitudeFactor(moonPosition.altitudeDeg);
   addCandidate('moon', 'moon', moonPosition, MOON_WEIGHT * moonAltitudeFactor);
   if (isMoonInUmbra(sample)) {

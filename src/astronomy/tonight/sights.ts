@@ -5,6 +5,8 @@ import { HOUR_MS, MINUTE_MS } from '../units';
 
 import {
   type Candidate,
+  computePlanetSnapshots,
+  type PlanetSnapshot,
   findBrightestStar,
   findCandidates,
   findStarCandidates,
@@ -20,6 +22,7 @@ import {
 import { isConspicuous, scorePointSource } from './sightScore';
 
 const SAMPLE_STEP_MS = 10 * MINUTE_MS;
+const SAMPLES_PER_HOUR = HOUR_MS / SAMPLE_STEP_MS;
 
 /** Only this much of the night competes for the best sight; most people are asleep after it. */
 const EVENING_DURATION_MS = 6 * HOUR_MS;
@@ -192,10 +195,12 @@ export function* rankSights(
 ): SlicedTask<RankedSights> {
   const samples: NightSample[] = [];
   const candidates: Candidate[] = [];
+  let planets: PlanetSnapshot[] = [];
   for (const timeMs of listSampleTimes(night.startMs, night.endMs, SAMPLE_STEP_MS)) {
     const sample = computeNightSample(timeMs, conditions);
+    if (samples.length % SAMPLES_PER_HOUR === 0) planets = computePlanetSnapshots(sample.frame);
     samples.push(sample);
-    candidates.push(...findCandidates(sample));
+    candidates.push(...findCandidates(sample, planets));
     yield;
   }
 
