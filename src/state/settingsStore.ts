@@ -12,6 +12,9 @@ export const DEFAULT_SETTINGS: Settings = {
   units: 'metric',
   skyDarkness: null,
   invisibleLayer: false,
+  planesLayer: true,
+  satellitesLayer: true,
+  planetHostsLayer: true,
   manualTownId: null,
   lastSite: null,
 };

@@ -26,6 +26,9 @@ const settingsSchema = z.object({
   /** Null uses the night-lights raster. */
   skyDarkness: z.enum(['city', 'suburb', 'rural', 'dark']).nullable(),
   invisibleLayer: z.boolean(),
+  planesLayer: z.boolean(),
+  satellitesLayer: z.boolean(),
+  planetHostsLayer: z.boolean(),
   manualTownId: z.int().nullable(),
   lastSite: siteSchema.nullable(),
 });
