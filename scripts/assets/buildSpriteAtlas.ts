@@ -9,7 +9,7 @@ import { resolveOutputFile } from './sourcePackages';
 
 const ATLAS_SIZE = 1024;
 const GLYPH_TEXELS_PER_EM = 44;
-const ICON_TEXELS = 96;
+const ICON_TEXELS = 72;
 /** Wide enough to hold the shadow round a label. */
 const DISTANCE_RANGE = 18;
 

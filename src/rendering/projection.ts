@@ -15,8 +15,8 @@ export const ALL_SKY_ZOOM = FIELD_OF_VIEW_RAD / Math.PI;
 
 /** Maps East-North-Up directions to points, measured from the top left of the view. */
 export interface Projection {
-  readonly width: number;
-  readonly height: number;
+  width: number;
+  height: number;
   centerX: number;
   centerY: number;
   /** Scale on the pointing axis. */
@@ -27,7 +27,7 @@ export interface Projection {
   readonly deviceToEnu: mat3;
 }
 
-export interface ViewPose {
+interface ViewPose {
   orientation: quat;
   zoom: number;
   centerY: number;
@@ -55,6 +55,7 @@ export function updateProjection(projection: Projection, pose: ViewPose): void {
     ? (previewLength * CAMERA_FOCAL_LENGTH_MM * pose.zoom) / CAMERA_FRAME_LENGTH_MM
     : shortSide / (4 * Math.tan(FIELD_OF_VIEW_RAD / 4 / pose.zoom));
   projection.isPerspective = pose.isOverCamera;
+  projection.centerX = projection.width / 2;
   projection.centerY = pose.centerY;
   mat3.fromQuat(projection.deviceToEnu, pose.orientation);
 }

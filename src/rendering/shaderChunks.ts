@@ -26,6 +26,13 @@ vec4 applyNightVision(vec4 color) {
   return vec4(mix(color.rgb, red, nightVisionFactor), color.a);
 }
 
+// Triangular noise of one 8-bit step, which hides banding in a gradient.
+float computeDither(vec2 pixel) {
+  vec2 phases = vec2(dot(pixel, vec2(0.06711056, 0.00583715)), dot(pixel, vec2(0.01279, 0.07331)));
+  vec2 noise = fract(52.9829189 * fract(phases));
+  return (noise.x - noise.y) / 255.0;
+}
+
 // Mirrored below the horizon, where the sky shows through the ground.
 float computeAirMass(float sinAltitude) {
   float height = abs(sinAltitude);
@@ -101,5 +108,17 @@ vec3 refractDirection(vec3 airlessDirection) {
 // From a catalogue direction to the refracted East-North-Up direction in which it is seen.
 vec3 computeApparentDirection(vec3 j2000Direction) {
   return refractDirection(j2000ToEnu * normalize(j2000Direction + aberrationVelocity));
+}
+`;
+
+/** Lets a layer recede behind the name under the centre ring. */
+export const RING_NAME_GLSL = /* glsl */ `
+uniform vec2 ringNameCenter;
+uniform float ringNameOpacity;
+
+// 1 behind the name, falling to 0 round it.
+float computeRingNameMask(vec2 screenPoint) {
+  vec2 offset = (screenPoint - ringNameCenter) / vec2(105.0, 36.0);
+  return ringNameOpacity * smoothRamp(1.3, 0.35, dot(offset, offset));
 }
 `;

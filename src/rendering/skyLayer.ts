@@ -1,12 +1,13 @@
-import type { mat3, vec2, vec3 } from 'gl-matrix';
+import type { vec2, vec3 } from 'gl-matrix';
 
 import type { BodyId } from '../astronomy/bodies';
 import type { SkyFrame } from '../astronomy/frames';
 
-import type { UniformValues } from './gl/shaderProgram';
+import type { FrameUniforms } from './frameUniforms';
 import type { TextureLoader } from './gl/textureLoader';
 import type { Projection } from './projection';
 import type { SkyScene } from './skyScene';
+import type { SkyStyle } from './skyStyle';
 
 /** The Sun, the Moon or a planet in the current frame. */
 export interface SkyBody {
@@ -26,24 +27,28 @@ export interface SkyBody {
 /** What the renderer derives from the scene once per frame, for every layer. */
 export interface RenderFrame {
   scene: SkyScene;
+  style: SkyStyle;
   readonly projection: Projection;
-  pixelsPerPoint: number;
   /** How far a fade between 0 and 1 advances in this frame. It is 1 in a still picture. */
   fadeStep: number;
-  /** Precession, nutation and Earth's rotation at `scene.timeMs`. */
-  readonly j2000ToEnu: mat3;
-  /** For the functions of `astronomy`. Its rotation is `j2000ToEnu`. */
-  readonly skyFrame: SkyFrame;
+  skyFrame: SkyFrame;
   /** The Sun, the Moon, then the planets from Mercury outward. */
   readonly bodies: readonly SkyBody[];
+  /** The pointing axis in East-North-Up and in J2000. */
+  readonly viewAxis: vec3;
+  readonly viewAxisJ2000: vec3;
+  /** A direction whose dot product with the pointing axis is below this is outside the view. */
+  viewCosRadius: number;
   /** The Sun's altitude, lowered during a solar eclipse to the one that gives the same light. */
   lightingSunAltitudeDeg: number;
   /** 0 in twilight and by day, 1 at night. */
   darknessFactor: number;
   /** 0 until sunrise, 1 in full day. */
   daylightFactor: number;
-  /** The uniforms of shaderChunks.ts: `program.use(layerUniforms, frame.uniforms)`. */
-  readonly uniforms: UniformValues;
+  /** Stars fade out toward this magnitude. */
+  limitingMagnitude: number;
+  /** The uniforms that layers share: `program.use(layerUniforms, frame.uniforms)`. */
+  readonly uniforms: FrameUniforms;
 }
 
 export interface LayerContext {

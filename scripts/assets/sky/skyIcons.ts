@@ -2,7 +2,6 @@ import sharp from 'sharp';
 
 /** SVG content in a 24 × 24 box, drawn in white. A direction of travel points up. */
 export const SKY_ICONS = {
-  dot: '<circle cx="12" cy="12" r="12"/>',
   diamond: '<path d="M12 0l7.5 12L12 24 4.5 12z"/>',
   aircraft: `<path d="M12 1.5c.9 0 1.4 1.2 1.4 2.6v5l8.6 5.3v2l-8.6-2.7v4.9l2.4 1.9v1.6L12 21
     l-3.8 1.1v-1.6l2.4-1.9v-4.9L2 16.4v-2l8.6-5.3v-5c0-1.4.5-2.6 1.4-2.6z"/>`,

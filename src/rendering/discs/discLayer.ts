@@ -69,7 +69,7 @@ export function createDiscLayer(context: LayerContext): SkyLayer {
   }
 
   function computeRollRad(body: SkyBody, appearance: BodyAppearance, frame: RenderFrame): number {
-    vec3.transformMat3(steppedDirection, appearance.upAxisJ2000, frame.j2000ToEnu);
+    vec3.transformMat3(steppedDirection, appearance.upAxisJ2000, frame.skyFrame.j2000ToEnu);
     vec3.scaleAndAdd(steppedDirection, body.direction, steppedDirection, ROLL_STEP_RAD);
     projectDirection(centerPoint, frame.projection, body.direction);
     projectDirection(steppedPoint, frame.projection, steppedDirection);

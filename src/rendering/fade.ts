@@ -1,0 +1,6 @@
+export const FADE_DURATION_MS = 240;
+
+/** Moves `value` toward `target` by at most `step`. */
+export function stepToward(value: number, target: number, step: number): number {
+  return value < target ? Math.min(value + step, target) : Math.max(value - step, target);
+}

@@ -1,0 +1,35 @@
+import { vec3 } from 'gl-matrix';
+
+/** Converts `RRGGBB` values, separated by spaces, to consecutive components from 0 to 1. */
+export function parseColors(hexColors: string): Float32Array {
+  return Float32Array.from(hexColors.match(/\w\w/g) ?? [], (byte) => parseInt(byte, 16) / 255);
+}
+
+/** Night vision is applied in the shaders, so these have no red variants. */
+export const SKY_COLORS = {
+  white: parseColors('FFFFFF'),
+  gold: parseColors('E3B65F'),
+  daylightGold: parseColors('FFE3A3'),
+  highlight: parseColors('FFF6D6'),
+  line: parseColors('93B0E6'),
+  constellationName: parseColors('B4C5E8'),
+  deepSky: parseColors('C9B8EE'),
+  invisibleLayer: parseColors('F2C4A0'),
+  movingObject: parseColors('9FD8FF'),
+  planetHost: parseColors('7FE3C3'),
+};
+
+export const LOWEST_COLOR_INDEX = -0.3;
+export const COLOR_INDEX_STEP = 0.3;
+/** At B-V from `LOWEST_COLOR_INDEX`, in steps of `COLOR_INDEX_STEP`. */
+export const STAR_COLORS = parseColors(
+  '9DBAFF C2D5FF EAF0FF FFF6E4 FFE5BC FFD29C FFBE82 FFAE72 FFA468',
+);
+
+/** The colour of a star's label. `computeStarColor` in starShader.ts reads the same table. */
+export function computeStarLabelColor(colorIndex: number): vec3 {
+  const stopCount = STAR_COLORS.length / 3;
+  const position = (colorIndex - LOWEST_COLOR_INDEX) / COLOR_INDEX_STEP;
+  const stop = Math.min(Math.max(Math.round(position), 0), stopCount - 1);
+  return vec3.lerp(vec3.create(), STAR_COLORS.subarray(stop * 3), SKY_COLORS.white, 0.3);
+}

@@ -1,0 +1,93 @@
+import { type ReadonlyVec3, vec2, vec3 } from 'gl-matrix';
+
+import { writeJ2000Vector } from '../astronomy/frames';
+import { applyRefraction } from '../astronomy/refraction';
+import { type FixedPosition, writeFixedDirection } from '../astronomy/starPositions';
+import { clamp } from '../astronomy/units';
+import { CONSTELLATIONS } from '../catalog/constellations';
+import { createLazyGetter } from '../catalog/lookup';
+import { getStarTable } from '../catalog/stars';
+
+import { projectDirection } from './projection';
+import type { RenderFrame } from './skyLayer';
+
+const position = {
+  rightAscensionDeg: 0,
+  declinationDeg: 0,
+  properMotionRaMasPerYear: 0,
+  properMotionDecMasPerYear: 0,
+};
+const direction = vec3.create();
+
+/** A row of the star table. The next call overwrites the result. */
+export function readStarPosition(starIndex: number): FixedPosition {
+  const table = getStarTable();
+  position.rightAscensionDeg = table.rightAscensionDeg[starIndex]!;
+  position.declinationDeg = table.declinationDeg[starIndex]!;
+  position.properMotionRaMasPerYear = table.properMotionRaMasPerYear[starIndex]!;
+  position.properMotionDecMasPerYear = table.properMotionDecMasPerYear[starIndex]!;
+  return position;
+}
+
+/** The J2000 unit vector of every star, three components each. */
+export const getStarVectors = createLazyGetter(() => {
+  const { count } = getStarTable();
+  const vectors = new Float32Array(3 * count);
+  for (let starIndex = 0; starIndex < count; starIndex++) {
+    vectors.set(writeJ2000Vector(direction, readStarPosition(starIndex)), 3 * starIndex);
+  }
+  return vectors;
+});
+
+/** The stars that constellation lines join. They stay marked by day. */
+export const getFigureStarIndexes = createLazyGetter(
+  () => new Set(CONSTELLATIONS.flatMap((constellation) => constellation.segmentStarIndexes)),
+);
+
+export function isStarNearView(starIndex: number, frame: RenderFrame): boolean {
+  const vectors = getStarVectors();
+  const axis = frame.viewAxisJ2000;
+  const offset = 3 * starIndex;
+  const cosine =
+    vectors[offset]! * axis[0] + vectors[offset + 1]! * axis[1] + vectors[offset + 2]! * axis[2];
+  return cosine > frame.viewCosRadius;
+}
+
+/**
+ * Writes into `out` the rows of the stars up to `maxMagnitude` whose dot product with `axisJ2000`
+ * exceeds `minCosine`, brightest first, and returns their count.
+ */
+export function findStarsInCone(
+  out: Uint16Array,
+  axisJ2000: ReadonlyVec3,
+  minCosine: number,
+  maxMagnitude: number,
+): number {
+  const { count, magnitude } = getStarTable();
+  const vectors = getStarVectors();
+  const x = axisJ2000[0];
+  const y = axisJ2000[1];
+  const z = axisJ2000[2];
+  let foundCount = 0;
+  for (let starIndex = 0; starIndex < count && magnitude[starIndex]! <= maxMagnitude; starIndex++) {
+    const offset = 3 * starIndex;
+    if (vectors[offset]! * x + vectors[offset + 1]! * y + vectors[offset + 2]! * z > minCosine) {
+      out[foundCount++] = starIndex;
+      if (foundCount === out.length) break;
+    }
+  }
+  return foundCount;
+}
+
+/** Writes where the star shader draws a star into `screenPoint`, and returns its sine of altitude. */
+export function projectStar(screenPoint: vec2, starIndex: number, frame: RenderFrame): number {
+  writeFixedDirection(direction, readStarPosition(starIndex), frame.skyFrame);
+  projectDirection(screenPoint, frame.projection, applyRefraction(direction, direction));
+  return direction[2];
+}
+
+/** The radius in points of a star's core and the bright part of its halo in starShader.ts. */
+export function computeStarRadius(magnitude: number, zoom: number): number {
+  const coreRadius = (0.54 + 0.5 * (Math.max(0, 6.5 - magnitude) / 2.6) ** 1.66) * zoom ** 0.16;
+  return Math.min(coreRadius, 4.6) * (1 + clamp((5 - magnitude) / 5.2, 0, 1));
+}
