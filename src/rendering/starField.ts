@@ -1,4 +1,4 @@
-import { type ReadonlyVec3, vec2, vec3 } from 'gl-matrix';
+import { type ReadonlyVec3, type vec2, vec3 } from 'gl-matrix';
 
 import { writeJ2000Vector } from '../astronomy/frames';
 import { applyRefraction } from '../astronomy/refraction';
@@ -44,15 +44,6 @@ export const getFigureStarIndexes = createLazyGetter(
   () => new Set(CONSTELLATIONS.flatMap((constellation) => constellation.segmentStarIndexes)),
 );
 
-export function isStarNearView(starIndex: number, frame: RenderFrame): boolean {
-  const vectors = getStarVectors();
-  const axis = frame.viewAxisJ2000;
-  const offset = 3 * starIndex;
-  const cosine =
-    vectors[offset]! * axis[0] + vectors[offset + 1]! * axis[1] + vectors[offset + 2]! * axis[2];
-  return cosine > frame.viewCosRadius;
-}
-
 /**
  * Writes into `out` the rows of the stars up to `maxMagnitude` whose dot product with `axisJ2000`
  * exceeds `minCosine`, brightest first, and returns their count.
@@ -79,7 +70,7 @@ export function findStarsInCone(
   return foundCount;
 }
 
-/** Writes where the star shader draws a star into `screenPoint`, and returns its sine of altitude. */
+/** Writes where the star shader draws a star into `screenPoint`, and returns the sine of its altitude. */
 export function projectStar(screenPoint: vec2, starIndex: number, frame: RenderFrame): number {
   writeFixedDirection(direction, readStarPosition(starIndex), frame.skyFrame);
   projectDirection(screenPoint, frame.projection, applyRefraction(direction, direction));

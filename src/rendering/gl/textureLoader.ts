@@ -29,8 +29,8 @@ export interface TextureLoader {
   loadTexture(description: TextureDescription): ImageTexture;
   /** Uploads one fetched tile. Returns whether there was one. */
   uploadNextTile(): boolean;
-  /** Resolves when every requested tile is fetched, and rejects if one could not be. */
-  waitUntilFetched(): Promise<void>;
+  /** Uploads every requested tile, one per task. Rejects if one could not be fetched. */
+  uploadAllTiles(): Promise<void>;
   dispose(): void;
 }
 
@@ -87,15 +87,18 @@ export function createTextureLoader(
     return imageTexture;
   }
 
+  function uploadNextTile(): boolean {
+    const upload = uploadQueue.shift();
+    upload?.();
+    return upload !== undefined;
+  }
+
   return {
     loadTexture,
-    uploadNextTile() {
-      const upload = uploadQueue.shift();
-      upload?.();
-      return upload !== undefined;
-    },
-    async waitUntilFetched() {
+    uploadNextTile,
+    async uploadAllTiles() {
       await Promise.all(fetches);
+      while (uploadNextTile()) await new Promise((resolve) => setTimeout(resolve));
     },
     dispose() {
       isDisposed = true;

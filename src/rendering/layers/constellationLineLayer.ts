@@ -12,7 +12,7 @@ import { SKY_COLORS } from '../skyColors';
 import type { LayerContext, SkyLayer } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 import { getStarVectors, readStarPosition } from '../starField';
-import type { SkyContents } from '../targets/skyContents';
+import type { SkyContents } from '../tracking/skyContents';
 
 import { STAR_RADIUS_GLSL } from './starShader';
 

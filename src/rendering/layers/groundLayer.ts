@@ -10,7 +10,7 @@ import type { ImageTexture } from '../gl/textureLoader';
 import type { BundledImage } from '../graphicsContext';
 import type { LayerContext, RenderFrame, SkyLayer } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
-import type { SkyContents } from '../targets/skyContents';
+import type { SkyContents } from '../tracking/skyContents';
 
 import {
   CREST_SAMPLE_COUNT,

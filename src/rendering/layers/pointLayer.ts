@@ -2,7 +2,7 @@ import { setBlendMode } from '../gl/blending';
 import { createInstancedQuads } from '../gl/geometry';
 import { createShaderProgram } from '../gl/shaderProgram';
 import type { LayerContext, SkyLayer } from '../skyLayer';
-import type { SkyContents } from '../targets/skyContents';
+import type { SkyContents } from '../tracking/skyContents';
 
 import { STAR_FRAGMENT_GLSL, STAR_VERTEX_GLSL } from './starShader';
 
@@ -48,16 +48,16 @@ export function createPointLayer({ gl }: LayerContext, contents: SkyContents): S
   return {
     update() {
       pointCount = 0;
-      for (let index = 0; index < contents.targetCount && pointCount < MAX_POINT_COUNT; index++) {
-        const target = contents.targets[index]!;
-        if (target.pointOpacity === 0) continue;
+      for (let index = 0; index < contents.objectCount && pointCount < MAX_POINT_COUNT; index++) {
+        const object = contents.objects[index]!;
+        if (object.pointOpacity === 0) continue;
         const offset = STRIDE * pointCount++;
-        data[offset] = target.screenPoint[0];
-        data[offset + 1] = target.screenPoint[1];
-        data[offset + 2] = target.direction[2];
-        data[offset + 3] = Math.min(target.magnitude, FAINTEST_MAGNITUDE);
-        data[offset + 4] = COLOR_INDEXES[target.object.id] ?? SUNLIGHT_COLOR_INDEX;
-        data[offset + 5] = target.pointOpacity;
+        data[offset] = object.screenPoint[0];
+        data[offset + 1] = object.screenPoint[1];
+        data[offset + 2] = object.direction[2];
+        data[offset + 3] = Math.min(object.magnitude, FAINTEST_MAGNITUDE);
+        data[offset + 4] = COLOR_INDEXES[object.source.id] ?? SUNLIGHT_COLOR_INDEX;
+        data[offset + 5] = object.pointOpacity;
       }
       return false;
     },

@@ -1,0 +1,112 @@
+import { clamp } from '../astronomy/units';
+
+import { createDiscLayer } from './discs/discLayer';
+import { FADE_DURATION_MS } from './fade';
+import { createTextureLoader } from './gl/textureLoader';
+import type { LoadTextureSource } from './graphicsContext';
+import { createAnnotationLayer } from './layers/annotationLayer';
+import { createBackgroundLayer } from './layers/backgroundLayer';
+import { createConstellationLineLayer } from './layers/constellationLineLayer';
+import { createGroundLayer } from './layers/groundLayer';
+import { createPointLayer } from './layers/pointLayer';
+import { createStarLayer } from './layers/starLayer';
+import { createPlateLayer } from './plates/plateLayer';
+import type { LayerContext, RenderFrame, SkyLayer } from './skyLayer';
+import { createSkyModel, type SkyModel, type SkyQueries, type ViewSize } from './skyModel';
+import type { SkyScene } from './skyScene';
+import { LIVE_SKY_STYLE, type SkyStyle } from './skyStyle';
+
+/** The first frame after a rest, or a slow one, advances a fade by no more than this. */
+const MAX_FRAME_INTERVAL_MS = 80;
+
+interface SkyRendererOptions {
+  gl: WebGL2RenderingContext;
+  /** Of the view that `drawFrame` fills, in points. */
+  width: number;
+  height: number;
+  loadTextureSource: LoadTextureSource;
+  /** Called when a texture has arrived, so that a resting frame loop draws again. */
+  onNeedsRedraw: () => void;
+}
+
+export type StillOptions = ViewSize & Partial<SkyStyle>;
+
+/** It draws into the bound framebuffer. The caller presents the frame. */
+export interface SkyRenderer extends SkyQueries {
+  /** Returns true while a fade or a texture upload needs another frame. */
+  drawFrame(scene: SkyScene, frameTimeMs: number): boolean;
+  /** Draws one finished picture: every texture loaded and every fade complete. */
+  drawStill(scene: SkyScene, options: StillOptions): Promise<void>;
+  dispose(): void;
+}
+
+/** In drawing order. Textures load in the order of creation, so the labels' atlas goes first. */
+function createLayers(context: LayerContext, { contents, annotations }: SkyModel): SkyLayer[] {
+  const annotationLayer = createAnnotationLayer(context, annotations.sprites);
+  const groundLayer = createGroundLayer(context, contents);
+  return [
+    createBackgroundLayer(context),
+    createPlateLayer(context),
+    createConstellationLineLayer(context, contents),
+    createStarLayer(context),
+    createPointLayer(context, contents),
+    createDiscLayer(context),
+    groundLayer,
+    annotationLayer,
+  ];
+}
+
+export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
+  const { gl, width, height } = options;
+  const viewSize = { width, height, pixelsPerPoint: gl.drawingBufferWidth / width };
+  const textureLoader = createTextureLoader(gl, options.loadTextureSource, options.onNeedsRedraw);
+  const model = createSkyModel();
+  const layers = createLayers({ gl, textureLoader }, model);
+  let previousFrameTimeMs = -Infinity;
+
+  function updateLayers(frame: RenderFrame): boolean {
+    let needsAnotherFrame = false;
+    for (let index = 0; index < layers.length; index++) {
+      if (layers[index]!.update(frame)) needsAnotherFrame = true;
+    }
+    return needsAnotherFrame;
+  }
+
+  function drawLayers(frame: RenderFrame, widthPx: number, heightPx: number): void {
+    gl.viewport(0, 0, widthPx, heightPx);
+    gl.enable(gl.BLEND);
+    gl.clearColor(0, 0, 0, 0);
+    gl.clear(gl.COLOR_BUFFER_BIT);
+    for (let index = 0; index < layers.length; index++) layers[index]!.draw(frame);
+  }
+
+  return {
+    drawFrame(scene, frameTimeMs) {
+      const intervalMs = clamp(frameTimeMs - previousFrameTimeMs, 1, MAX_FRAME_INTERVAL_MS);
+      previousFrameTimeMs = frameTimeMs;
+      const hasUploaded = textureLoader.uploadNextTile();
+      const frame = model.update(scene, viewSize, LIVE_SKY_STYLE, intervalMs / FADE_DURATION_MS);
+      const areLayersFading = updateLayers(frame);
+      drawLayers(frame, gl.drawingBufferWidth, gl.drawingBufferHeight);
+      return hasUploaded || areLayersFading || model.needsAnotherFrame;
+    },
+
+    async drawStill(scene, { width, height, pixelsPerPoint, ...style }) {
+      const frame = model.update(scene, { width, height, pixelsPerPoint }, { ...LIVE_SKY_STYLE, ...style }, 1);
+      // A layer requests its textures in the first update that needs them.
+      updateLayers(frame);
+      await textureLoader.uploadAllTiles();
+      updateLayers(frame);
+      drawLayers(frame, Math.round(width * pixelsPerPoint), Math.round(height * pixelsPerPoint));
+    },
+
+    findTappedObject: model.findTappedObject,
+    findCenteredObject: model.findCenteredObject,
+    locateObject: model.locateObject,
+
+    dispose() {
+      layers.forEach((layer) => layer.dispose());
+      textureLoader.dispose();
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { vec3 } from 'gl-matrix';
+
+import { writeJ2000Vector } from '../../astronomy/frames';
+import type { MovingObject } from '../../astronomy/movingObject';
+import { CONSTELLATIONS } from '../../catalog/constellations';
+import { DEEP_SKY_OBJECTS } from '../../catalog/deepSky';
+import { INVISIBLE_OBJECTS, SPACECRAFT } from '../../catalog/invisibleLayer';
+import { getSkyObject } from '../../catalog/objects';
+import type { Constellation, DeepSkyObject, SkyObject } from '../../catalog/skyObject';
+import { SOLAR_SYSTEM_BODIES } from '../../catalog/solarSystem';
+import { getStar } from '../../catalog/stars';
+
+import { createTrackedObject, type TrackedObject } from './trackedObject';
+
+/** A catalogue object with the vector by which it is culled. */
+interface CatalogEntry<Source> {
+  source: Source;
+  object: TrackedObject;
+  directionJ2000: vec3;
+}
+
+/** Holds one `TrackedObject` per id. A star gets one when it is first needed. */
+export interface ObjectRegistry {
+  readonly bodies: readonly TrackedObject[];
+  readonly invisibleObjects: readonly TrackedObject[];
+  /** Most prominent first. */
+  readonly constellations: readonly CatalogEntry<Constellation>[];
+  readonly deepSkyObjects: readonly CatalogEntry<DeepSkyObject>[];
+  readonly movingObjects: readonly TrackedObject[];
+  getStarObject(starIndex: number): TrackedObject;
+  findObject(id: string): TrackedObject | undefined;
+  setMovingObjects(sources: readonly MovingObject[]): void;
+}
+
+export function createObjectRegistry(): ObjectRegistry {
+  const objectsById = new Map<string, TrackedObject>();
+  const objectsByStarIndex = new Map<number, TrackedObject>();
+  let movingObjectsById = new Map<string, TrackedObject>();
+  let movingSources: readonly MovingObject[] = [];
+
+  function register(source: SkyObject): TrackedObject {
+    const object = objectsById.get(source.id) ?? createTrackedObject(source);
+    objectsById.set(source.id, object);
+    return object;
+  }
+
+  function createEntry<Source extends Constellation | DeepSkyObject>(
+    source: Source,
+  ): CatalogEntry<Source> {
+    return { source, object: register(source), directionJ2000: writeJ2000Vector(vec3.create(), source) };
+  }
+
+  /** An object keeps its identity across refreshes, so that its label does not fade in again. */
+  function trackMovingObject(source: MovingObject): TrackedObject {
+    const object = movingObjectsById.get(source.id) ?? createTrackedObject(source);
+    object.source = source;
+    return object;
+  }
+
+  const registry = {
+    bodies: SOLAR_SYSTEM_BODIES.map(register),
+    invisibleObjects: [...SPACECRAFT, ...INVISIBLE_OBJECTS].map(register),
+    constellations: [...CONSTELLATIONS].sort((first, second) => first.rank - second.rank).map(createEntry),
+    deepSkyObjects: [...DEEP_SKY_OBJECTS]
+      .sort((first, second) => first.magnitude - second.magnitude)
+      .map(createEntry),
+    movingObjects: [] as TrackedObject[],
+
+    getStarObject(starIndex: number) {
+      if (!objectsByStarIndex.has(starIndex)) {
+        objectsByStarIndex.set(starIndex, register(getStar(starIndex)));
+      }
+      return objectsByStarIndex.get(starIndex)!;
+    },
+
+    findObject(id: string) {
+      const object = objectsById.get(id) ?? movingObjectsById.get(id);
+      if (object) return object;
+      const source = getSkyObject(id);
+      return source && register(source);
+    },
+
+    setMovingObjects(sources: readonly MovingObject[]) {
+      if (sources === movingSources) return;
+      movingSources = sources;
+      registry.movingObjects = sources.map(trackMovingObject);
+      movingObjectsById = new Map(registry.movingObjects.map((object) => [object.source.id, object]));
+    },
+  };
+  return registry;
+}
