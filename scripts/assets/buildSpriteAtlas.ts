@@ -23,6 +23,8 @@ const FONTS = {
   cinzel: { file: 'cinzel/500Medium/Cinzel_500Medium.ttf', characters: CAPITALS },
 };
 
+type FieldGenerator = Awaited<ReturnType<typeof Msdfgen.create>>;
+
 const overlays: OverlayOptions[] = [];
 const shelf = { x: 0, y: 0, height: 0 };
 
@@ -36,14 +38,23 @@ function addToAtlas(pixels: ArrayBufferLike, width: number, height: number): num
   }
   const { x, y } = shelf;
   if (width > 0) {
-    overlays.push({ input: Buffer.from(pixels), raw: { width, height, channels: 4 }, left: x, top: y });
+    overlays.push({
+      input: Buffer.from(pixels),
+      raw: { width, height, channels: 4 },
+      left: x,
+      top: y,
+    });
   }
   Object.assign(shelf, { x: x + width + 1, height: Math.max(shelf.height, height) });
   return [x, y, width, height];
 }
 
 /** By character: `[x, y, width, height]` in texels, then `[left, top, advance]` in ems, y down. */
-function addFont(msdfgen: Msdfgen, file: string, characters: string): Record<string, number[]> {
+function addFont(
+  msdfgen: FieldGenerator,
+  file: string,
+  characters: string,
+): Record<string, number[]> {
   msdfgen.loadFont(readFileSync(require.resolve(`@expo-google-fonts/${file}`)));
   msdfgen.loadGlyphs([...characters].map((character) => character.charCodeAt(0)));
   const options = { size: GLYPH_TEXELS_PER_EM, range: DISTANCE_RANGE, scanline: true };
@@ -52,7 +63,9 @@ function addFont(msdfgen: Msdfgen, file: string, characters: string): Record<str
       const field = msdfgen.computeGlpyhMsdfData(glyph, options);
       const { buffer } = msdfgen.generateBitmap(glyph, field);
       const top = field.yTranslate - field.height / GLYPH_TEXELS_PER_EM;
-      const placement = [-field.xTranslate, top, glyph.advance].map((ems) => Number(ems.toFixed(4)));
+      const placement = [-field.xTranslate, top, glyph.advance].map((ems) =>
+        Number(ems.toFixed(4)),
+      );
       return [
         String.fromCharCode(glyph.unicode),
         [...addToAtlas(buffer, field.width, field.height), ...placement],
@@ -76,7 +89,9 @@ async function buildSpriteAtlas(): Promise<void> {
     ]),
   );
 
-  await sharp({ create: { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: 3, background: '#000' } })
+  await sharp({
+    create: { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: 3, background: '#000' },
+  })
     .composite(overlays)
     .removeAlpha()
     .png({ compressionLevel: 9, adaptiveFiltering: true })

@@ -46,10 +46,7 @@ export function createDiscPictureRenderer(
 
   return {
     async drawPicture({ bodyId, timeMs, observer, size, pixelsPerPoint, isNightVision }) {
-      await textureLoader.waitUntilFetched();
-      while (textureLoader.uploadNextTile()) {
-        await new Promise((resolve) => setTimeout(resolve));
-      }
+      await textureLoader.uploadAllTiles();
       const appearance = computeBodyAppearance(bodyId, timeMs, observer);
       const halfSize = size / 2;
       batch.clear();

@@ -52,8 +52,8 @@ export function createPointLayer({ gl }: LayerContext, contents: SkyContents): S
         const object = contents.objects[index]!;
         if (object.pointOpacity === 0) continue;
         const offset = STRIDE * pointCount++;
-        data[offset] = object.screenPoint[0];
-        data[offset + 1] = object.screenPoint[1];
+        data[offset] = object.x;
+        data[offset + 1] = object.y;
         data[offset + 2] = object.direction[2];
         data[offset + 3] = Math.min(object.magnitude, FAINTEST_MAGNITUDE);
         data[offset + 4] = COLOR_INDEXES[object.source.id] ?? SUNLIGHT_COLOR_INDEX;
