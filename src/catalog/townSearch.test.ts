@@ -31,6 +31,18 @@ describe('searchTowns', () => {
     expect(searchTowns(query)[0].countryCode).toBe(expectedCountryCode);
   });
 
+  it('completes a name with the towns of the home time zone first', () => {
+    expect(
+      searchTowns('iz', 'Europe/Istanbul')
+        .slice(0, 3)
+        .map(({ name }) => name),
+    ).toEqual(['İzmir', 'İzmit', 'İznik']);
+  });
+
+  it('ranks a complete name by population, whatever the home time zone', () => {
+    expect(searchTowns('paris', 'America/Chicago')[0].countryCode).toBe('FR');
+  });
+
   it('accepts one typo', () => {
     expect(searchTowns('istnabul')[0].name).toBe('İstanbul');
   });

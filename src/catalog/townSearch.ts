@@ -49,13 +49,20 @@ function findQualifiedTowns(key: string): number[] {
   return [];
 }
 
-/** Matches names, and local or foreign names of large towns. Returns at most 50, best first. */
-export function searchTowns(query: string): Town[] {
+/**
+ * Matches names, and local or foreign names of large towns. Returns at most 50, best first. Among
+ * the towns that an unfinished name matches, those in `homeTimeZone` come first.
+ */
+export function searchTowns(query: string, homeTimeZone?: string): Town[] {
   const key = createQueryKey(query);
   if (!key) return [];
   const namedTowns = findNamedTowns(key);
+  const homeTowns = findPrefixMatches(searchData.names, key).filter(
+    (townIndex) => getTownAtIndex(townIndex).timeZone === homeTimeZone,
+  );
   return mergeMatches(
     namedTowns.length > 0 ? namedTowns : findQualifiedTowns(key),
+    homeTowns,
     searchKeyIndex(searchData.names, key),
     findPrefixMatches(searchData.aliases, key).map(toTownIndex),
   ).map(getTownAtIndex);

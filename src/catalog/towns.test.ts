@@ -2,7 +2,13 @@ import fc from 'fast-check';
 
 import townData from '../../assets/catalog/towns.json';
 import { isKnownTimeZone } from '../astronomy/timeZones';
-import { describeTownRegion, findNearestTown, getTown, getTownAtIndex } from './towns';
+import {
+  describeTownRegion,
+  findNearestTown,
+  getTown,
+  getTownAtIndex,
+  listTownsInTimeZone,
+} from './towns';
 
 const ISTANBUL_ID = 745044;
 const MUNICH_ID = 2867714;
@@ -90,5 +96,19 @@ describe('findNearestTown', () => {
     [0, Infinity],
   ])('rejects the position %d, %d', (latitudeDeg, longitudeDeg) => {
     expect(() => findNearestTown(latitudeDeg, longitudeDeg)).toThrow(RangeError);
+  });
+});
+
+describe('listTownsInTimeZone', () => {
+  it('lists the largest towns first', () => {
+    expect(
+      listTownsInTimeZone('Europe/Istanbul')
+        .slice(0, 2)
+        .map(({ name }) => name),
+    ).toEqual(['İstanbul', 'Ankara']);
+  });
+
+  it('lists nothing for an unknown zone', () => {
+    expect(listTownsInTimeZone('UTC')).toEqual([]);
   });
 });

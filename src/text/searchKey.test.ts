@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createSearchKey } from './searchKey';
+import { createSearchKey, measureMatchingPrefix } from './searchKey';
 
 describe('createSearchKey', () => {
   it.each([
@@ -23,5 +23,17 @@ describe('createSearchKey', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('measureMatchingPrefix', () => {
+  it.each([
+    ['İzmir', 'iz', 2],
+    ['Gießen', 'giess', 4],
+    ['St. Louis', 'st l', 5],
+    ['London', 'londra', 0],
+    ['London', '', 0],
+  ])('finds that "%s" matches "%s" for %i characters', (name, key, expectedLength) => {
+    expect(measureMatchingPrefix(name, key)).toBe(expectedLength);
   });
 });

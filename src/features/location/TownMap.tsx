@@ -68,7 +68,12 @@ export const TownMap = memo(function TownMap({
           style={[styles.marker, { left: x - DOT_SIZE / 2, top: y - RING_SIZE / 2 }]}
         >
           <View style={[styles.dot, styles.outlinedDot]} />
-          <AppText variant="micro" color="textPrimary" numberOfLines={1} style={styles.label}>
+          <AppText
+            variant="micro"
+            color="textPrimary"
+            numberOfLines={1}
+            style={[styles.label, styles.backedLabel]}
+          >
             {town.name}
           </AppText>
         </View>
@@ -124,6 +129,7 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.accentHighlight,
   },
   outlinedDot: { borderWidth: 1, borderColor: colors.background },
+  backedLabel: { overflow: 'hidden', borderRadius: spacing.xs, backgroundColor: colors.scrim },
   label: {
     flexShrink: 1,
     paddingHorizontal: spacing.xs,

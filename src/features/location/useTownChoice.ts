@@ -31,7 +31,7 @@ export function useTownChoice(initialTownId: number | undefined): TownChoice {
   const [tappedTown, setTappedTown] = useState<Town>();
   const isBlank = query.trim() === '';
   const towns = useMemo(
-    () => (isBlank ? listSuggestedTowns(initialTownId, timeZone) : searchTowns(query)),
+    () => (isBlank ? listSuggestedTowns(initialTownId, timeZone) : searchTowns(query, timeZone)),
     [isBlank, query, initialTownId, timeZone],
   );
 

@@ -1,6 +1,6 @@
 export const location = {
   title: 'Where are you looking up from?',
-  hint: 'Choose your town and we’ll set the stars for it.',
+  hint: 'Pick your town, and we’ll set the stars.',
   overline: {
     denied: 'Location is off',
     unavailable: 'No position found',
