@@ -25,6 +25,8 @@ const ANTISOLAR_U = 0.099;
 const LOWEST_ALTITUDE_DEG = 8;
 const SATURATION = 1.4;
 const TINT = [0.8, 0.93, 1.02] as const;
+/** The photograph was taken at sunrise, when the zenith is greyer than by day. */
+const ZENITH_COLOR = [0.12, 0.33, 0.7] as const;
 const HAZE_COLOR = [0.8, 0.87, 0.93] as const;
 
 /** The half of the sky that is opposite the photograph's Sun, with treetops replaced by sky. */
@@ -69,7 +71,8 @@ async function buildDaySky(): Promise<void> {
     createImage(OUTPUT_SIZE, (index, _, y) => {
       const altitudeDeg = (90 * y) / (OUTPUT_SIZE.height - 1);
       const saturated = mix(luma.values[index]!, resampled[channel].values[index]!, SATURATION);
-      const color = saturated * TINT[channel] * (1 - 0.22 * smoothstep(15, 80, altitudeDeg));
+      const tinted = saturated * TINT[channel] * (1 - 0.22 * smoothstep(15, 80, altitudeDeg));
+      const color = mix(tinted, ZENITH_COLOR[channel], 0.75 * smoothstep(25, 70, altitudeDeg));
       return mix(color, HAZE_COLOR[channel], 0.8 * Math.exp(-altitudeDeg / 6.5));
     }),
   );

@@ -31,7 +31,13 @@ function computeCrestDeg(ridgeIndex: number, turnFraction: number): number {
   let sum = 0;
   for (let octave = 0; octave < CREST_OCTAVE_COUNT; octave++) {
     const period = Math.round(cellCount * LACUNARITY ** octave);
-    const noise = sampleNoise(turnFraction * period, 0, period, ridgeIndex * 10 + octave, smoothness);
+    const noise = sampleNoise(
+      turnFraction * period,
+      0,
+      period,
+      ridgeIndex * 10 + octave,
+      smoothness,
+    );
     sum += (noise - 0.5) * octaveGain ** octave;
   }
   return clamp(baseDeg + amplitudeDeg * sum, LOWEST_CREST_DEG, HIGHEST_CREST_DEG);
@@ -41,7 +47,9 @@ async function buildCrests(): Promise<void> {
   const size = { width: CREST_SAMPLE_COUNT, height: RIDGES.length };
   const { values } = createImage(size, (_, x, ridgeIndex) => {
     const crestDeg = computeCrestDeg(ridgeIndex, x / CREST_SAMPLE_COUNT);
-    return Math.round((0xffff * (crestDeg - LOWEST_CREST_DEG)) / (HIGHEST_CREST_DEG - LOWEST_CREST_DEG));
+    return Math.round(
+      (0xffff * (crestDeg - LOWEST_CREST_DEG)) / (HIGHEST_CREST_DEG - LOWEST_CREST_DEG),
+    );
   });
   await encodeRgb([
     createImage(size, (index) => (values[index]! >> 8) / 255),
@@ -79,7 +87,9 @@ async function buildForest(): Promise<void> {
   const size = { width: FOREST_WIDTH, height: FOREST_HEIGHT };
   const trees = createImage(size, (_, x, y) => {
     const nearestTree = Math.floor(x / TREE_SPACING);
-    const distances = [-2, -1, 0, 1, 2].map((step) => computeTreeDistance(nearestTree + step, x, y));
+    const distances = [-2, -1, 0, 1, 2].map((step) =>
+      computeTreeDistance(nearestTree + step, x, y),
+    );
     return clamp(0.5 + Math.max(...distances) / FOREST_DISTANCE_RANGE, 0, 1);
   });
   const lights = createImage(size, () => 0);
@@ -106,10 +116,14 @@ async function buildRelief(): Promise<void> {
     sampleNoise((x * period) / RELIEF_WIDTH, (y * period) / RELIEF_WIDTH, period, seed);
   const rock = createImage(size, (_, x, y) => {
     // Gullies run downhill and wander.
-    const warpedX = x + 50 * sampleCells(x, y, 14, 90);
+    const warpedX = x + 70 * sampleCells(x, y, 14, 90);
     return [19, 41, 87, 181].reduce(
       (sum, period, octave) =>
-        sum - Math.abs(2 * sampleCells(warpedX, y * 0.7, period, 91 + octave) - 1) * 0.42 ** octave,
+        sum -
+        Math.abs(
+          2 * sampleCells(warpedX + 0.5 * y * (octave % 2), y * 1.1, period, 91 + octave) - 1,
+        ) *
+          0.4 ** octave,
       0,
     );
   });

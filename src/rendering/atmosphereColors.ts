@@ -36,6 +36,12 @@ const PALETTES = [
     sunAltitudeDeg: 3,
     toward: 'FFC27A FFD79A F2E2C0 BCD0DC 8DB2D8 6394CA 4878B8 3864A6 305A9C',
     away: 'C8B8B4 D0C4C0 B8C4D4 92B2D6 6E9ACC 5282BE 406EB0 3661A4 305A9C',
+    ground: '4C5676 11181F',
+  },
+  {
+    sunAltitudeDeg: 10,
+    toward: 'DCE6EC C8DCEE A5C8F0 74ACF0 5194EC 3C7EDA 2E68C0 265AAE 2152A6',
+    away: 'C4D8EC B4D0EE 96BEF0 6AA4EE 4C8EE8 3A7AD6 2E66BE 265AAE 2152A6',
     ground: '3C6584 10261F',
   },
 ].map(({ sunAltitudeDeg, toward, away, ground }) => ({
@@ -46,7 +52,10 @@ const PALETTES = [
 /** Writes the value of the `atmosphereColors` uniform for the Sun's altitude into `out`. */
 export function writeAtmosphereColors(out: Float32Array, sunAltitudeDeg: number): void {
   let upperIndex = 1;
-  while (upperIndex < PALETTES.length - 1 && PALETTES[upperIndex]!.sunAltitudeDeg < sunAltitudeDeg) {
+  while (
+    upperIndex < PALETTES.length - 1 &&
+    PALETTES[upperIndex]!.sunAltitudeDeg < sunAltitudeDeg
+  ) {
     upperIndex++;
   }
   const lower = PALETTES[upperIndex - 1]!;

@@ -15,6 +15,7 @@ const INITIAL_SCALARS = {
   sunObscuration: 0,
   yearsSinceJ2000: 0,
   limitingMagnitude: 0,
+  twilightDimming: 0,
   starScale: 1,
   ringNameOpacity: 0,
 };

@@ -21,6 +21,8 @@ const TOTALITY_SUN_ALTITUDE_DEG = -8;
 /** The eye notices an eclipse only near totality. */
 const ECLIPSE_DARKENING_EXPONENT = 14;
 const DAYLIGHT_LIMITING_MAGNITUDE = 3.8;
+/** A star this much brighter than the limiting magnitude is drawn at half opacity. */
+const HALF_FADE_MAGNITUDES = 0.6;
 const CAMERA_LIMITING_MAGNITUDE = 5.5;
 /** Covers refraction, aberration and a century of proper motion. */
 const VIEW_MARGIN_RAD = 1.2 * RADIANS_PER_DEGREE;
@@ -52,7 +54,7 @@ export function createRenderFrame(scene: SkyScene, ephemeris: Ephemeris): Render
     lightingSunAltitudeDeg: NIGHT_SUN_ALTITUDE_DEG,
     darknessFactor: 1,
     daylightFactor: 0,
-    limitingMagnitude: 0,
+    faintestStarMagnitude: 0,
     uniforms: createFrameUniforms(),
   };
 }
@@ -85,7 +87,10 @@ function updateBodies(frame: RenderFrame, ephemeris: Ephemeris): void {
 
 function computeLightingSunAltitudeDeg(frame: RenderFrame, sunObscuration: number): number {
   if (frame.style.forcesNight || frame.scene.isOverCamera) return NIGHT_SUN_ALTITUDE_DEG;
-  const altitudeDeg = Math.min(getAltitudeDeg(frame.bodies[0]!.direction), FULL_DAY_SUN_ALTITUDE_DEG);
+  const altitudeDeg = Math.min(
+    getAltitudeDeg(frame.bodies[0]!.direction),
+    FULL_DAY_SUN_ALTITUDE_DEG,
+  );
   const dropToTotalityDeg = Math.max(altitudeDeg - TOTALITY_SUN_ALTITUDE_DEG, 0);
   return altitudeDeg - dropToTotalityDeg * sunObscuration ** ECLIPSE_DARKENING_EXPONENT;
 }
@@ -96,9 +101,13 @@ function updateLighting(frame: RenderFrame, sunObscuration: number): void {
   frame.darknessFactor = smoothstep(-7, -17, sunAltitudeDeg);
   frame.daylightFactor = smoothstep(0, FULL_DAY_SUN_ALTITUDE_DEG, sunAltitudeDeg);
   const twilightLimit = 3.3 + 4.3 * smoothstep(-2, -16, sunAltitudeDeg);
-  frame.limitingMagnitude = frame.scene.isOverCamera
+  const limitingMagnitude = frame.scene.isOverCamera
     ? CAMERA_LIMITING_MAGNITUDE
     : Math.max(twilightLimit, DAYLIGHT_LIMITING_MAGNITUDE * frame.daylightFactor);
+  const dimming = 0.7 * (1 - frame.darknessFactor) + 0.7 * smoothstep(-6, 0, sunAltitudeDeg);
+  frame.faintestStarMagnitude = limitingMagnitude - dimming - HALF_FADE_MAGNITUDES;
+  frame.uniforms.limitingMagnitude = limitingMagnitude;
+  frame.uniforms.twilightDimming = dimming;
   frame.uniforms.sunObscuration = sunObscuration;
 }
 
@@ -109,7 +118,7 @@ function updateUniforms(frame: RenderFrame): void {
   uniforms.nightVisionFactor = Number(scene.isNightVision);
   uniforms.darknessFactor = frame.darknessFactor;
   uniforms.daylightFactor = frame.daylightFactor;
-  uniforms.limitingMagnitude = frame.limitingMagnitude;
+
   uniforms.starScale = frame.style.starScale;
   uniforms.pointsPerRadian = projection.pointsPerRadian;
   uniforms.perspectiveFactor = Number(projection.isPerspective);

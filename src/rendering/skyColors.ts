@@ -12,9 +12,9 @@ export const SKY_COLORS = {
   daylightGold: parseColors('FFE3A3'),
   highlight: parseColors('FFF6D6'),
   line: parseColors('93B0E6'),
-  constellationName: parseColors('B4C5E8'),
-  deepSky: parseColors('C9B8EE'),
-  invisibleLayer: parseColors('F2C4A0'),
+  constellationName: parseColors('BECDEC'),
+  deepSky: parseColors('D8CCF5'),
+  invisibleLayer: parseColors('FFDDBE'),
   movingObject: parseColors('9FD8FF'),
   planetHost: parseColors('7FE3C3'),
 };

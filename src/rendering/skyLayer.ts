@@ -45,8 +45,8 @@ export interface RenderFrame {
   darknessFactor: number;
   /** 0 until sunrise, 1 in full day. */
   daylightFactor: number;
-  /** Stars fade out toward this magnitude. */
-  limitingMagnitude: number;
+  /** The catalogue magnitude of the faintest star that shows. */
+  faintestStarMagnitude: number;
   /** The uniforms that layers share: `program.use(layerUniforms, frame.uniforms)`. */
   readonly uniforms: FrameUniforms;
 }

@@ -39,6 +39,12 @@ export const getStarVectors = createLazyGetter(() => {
   return vectors;
 });
 
+export function readStarVector(out: vec3, starIndex: number): vec3 {
+  const vectors = getStarVectors();
+  const offset = 3 * starIndex;
+  return vec3.set(out, vectors[offset]!, vectors[offset + 1]!, vectors[offset + 2]!);
+}
+
 /** The stars that constellation lines join. They stay marked by day. */
 export const getFigureStarIndexes = createLazyGetter(
   () => new Set(CONSTELLATIONS.flatMap((constellation) => constellation.segmentStarIndexes)),

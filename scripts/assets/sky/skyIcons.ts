@@ -12,9 +12,8 @@ export const SKY_ICONS = {
     <path fill="none" stroke-width=".7" d="M9 8.2l3-4.4 3 4.4M1 14.3h22M13 15l6 8M11 15l-3 6.5"/>
     <circle cx="12" cy="3.6" r=".9"/><rect x="9.5" y="12.8" width="5" height="3" rx=".5"/>
     <rect x="1" y="13.2" width="4" height="2.2" rx=".5"/><rect x="20.5" y="12.7" width="2.2" height="3.2" rx=".5"/></g>`,
-  blackHole: `<g transform="rotate(-14 12 12)" fill="none"><path stroke-width="1.7" d="M6.5 12.6a5.5 5.5 0 1 1 11 0"/>
-    <path stroke-width=".9" d="M7.7 15.6a5.5 5.5 0 0 0 8.6 0"/>
-    <path stroke-width="1.3" d="M4.6 10.8C2.4 11.2 1 11.7 1 12.2c0 1.1 5 1.9 11 1.9s11-.8 11-1.9c0-.5-1.4-1-3.6-1.4"/></g>`,
+  blackHole: `<path fill-rule="evenodd" d="M12 5.2a6.8 6.8 0 1 0 0 13.6 6.8 6.8 0 0 0 0-13.6zm.5 1a5 5 0 1 1 0 10 5 5 0 0 1 0-10z"/>
+    <path fill="none" stroke-width=".7" d="M3.4 9A9.4 9.4 0 0 1 17 2.8M20.6 15A9.4 9.4 0 0 1 7 21.2M19.4 6.2a9 9 0 0 1 3.1 5.3M4.6 17.8a9 9 0 0 1-3.1-5.3"/>`,
   deepField: `<path fill="none" stroke-width="1" d="M3 8V3h5m8 0h5v5m0 8v5h-5m-8 0H3v-5"/>
     <ellipse cx="10" cy="10" rx="3.2" ry="1.2" transform="rotate(-35 10 10)"/>
     <ellipse cx="15.5" cy="15" rx="2" ry=".8" transform="rotate(40 15.5 15)"/>

@@ -7,10 +7,11 @@ import { SKY_COLORS } from '../skyColors';
 import type { RenderFrame } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 import type { SkyContents } from '../tracking/skyContents';
+import { isFigure } from '../tracking/trackedObject';
 
 import { addCompass } from './compass';
 import { createLabelLayout, type Label, type LabelLayout } from './labelLayout';
-import { isFigure } from './labelStyles';
+
 import { addLabelRing, addMarkers } from './markers';
 import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';
 import { createPlanetHostMarks } from './planetHostMarks';
@@ -37,7 +38,11 @@ function reserveChrome(areas: OccupiedAreas, { scene: { reservedRects } }: Rende
 }
 
 /** Also tells the shaders where to recede behind the ring's name. Returns true during that fade. */
-function reserveCenterRing(areas: OccupiedAreas, contents: SkyContents, frame: RenderFrame): boolean {
+function reserveCenterRing(
+  areas: OccupiedAreas,
+  contents: SkyContents,
+  frame: RenderFrame,
+): boolean {
   const { uniforms, projection } = frame;
   const { centeredObject } = contents;
   if (centeredObject) {
@@ -56,23 +61,31 @@ function reserveObjects(areas: OccupiedAreas, contents: SkyContents): void {
   for (let index = 0; index < contents.objectCount; index++) {
     const { source, x, y, drawnRadius, isLabelled } = contents.objects[index]!;
     const isObstacle = isSolarSystemBody(source) || (isLabelled && source.kind !== 'deepSky');
-    if (isObstacle && drawnRadius >= MIN_OBSTACLE_RADIUS) areas.add(x, y, 2 * drawnRadius, 2 * drawnRadius);
+    if (isObstacle && drawnRadius >= MIN_OBSTACLE_RADIUS)
+      areas.add(x, y, 2 * drawnRadius, 2 * drawnRadius);
   }
 }
 
-function addLabel(sprites: SpriteList, label: Label, contents: SkyContents, frame: RenderFrame): void {
+function addLabel(
+  sprites: SpriteList,
+  label: Label,
+  contents: SkyContents,
+  frame: RenderFrame,
+): void {
   const { source } = label.object;
   let opacity = label.opacity;
   addLabelRing(sprites, label.object, opacity, frame);
-  vec3.lerp(labelColor, label.color, SKY_COLORS.white, isSolarSystemBody(source) ? 0 : frame.daylightFactor);
+  // Pale colours are lost on a bright sky or a camera picture.
+  const whiteness = frame.scene.isOverCamera ? 0.6 : 1 - smoothstep(0, 0.3, frame.darknessFactor);
+  vec3.lerp(labelColor, label.color, SKY_COLORS.white, isSolarSystemBody(source) ? 0 : whiteness);
   if (source === contents.highlightedFigure) {
     vec3.lerp(labelColor, SKY_COLORS.daylightGold, SKY_COLORS.gold, frame.darknessFactor);
   } else if (isFigure(source)) {
     const { centerX, centerY, isPerspective } = frame.projection;
     const focus = smoothstep(470, 130, Math.hypot(label.x - centerX, label.y - centerY));
-    opacity *= contents.figureOpacity * (isPerspective ? 1 : 0.5 + 0.4 * Math.max(focus, frame.daylightFactor));
+    opacity *= isPerspective ? 1 : 0.55 + 0.4 * Math.max(focus, frame.daylightFactor);
   } else if (source.kind === 'deepSky') {
-    opacity *= 0.8;
+    opacity *= 0.9;
   }
   sprites.setColor(labelColor, opacity);
   sprites.addRun(label.run, label.x, label.y, 0);

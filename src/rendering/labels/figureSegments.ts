@@ -1,8 +1,10 @@
 import { mat3, type ReadonlyVec3, vec2, vec3 } from 'gl-matrix';
 
+import { writeJ2000Vector } from '../../astronomy/frames';
+import type { Asterism, Constellation } from '../../catalog/skyObject';
 import { projectDirection } from '../projection';
 import type { RenderFrame } from '../skyLayer';
-import { getStarVectors } from '../starField';
+import { readStarVector } from '../starField';
 import type { SkyContents } from '../tracking/skyContents';
 
 const MAX_SEGMENT_COUNT = 128;
@@ -19,19 +21,29 @@ const centerJ2000 = vec3.create();
 const direction = vec3.create();
 const screenPoint = vec2.create();
 
+/** The mean angle between the stars of a figure and its centre. */
+export function computeFigureRadiusRad(figure: Constellation | Asterism): number {
+  const center = writeJ2000Vector(vec3.create(), figure);
+  const anglesRad = figure.segmentStarIndexes.map((starIndex) =>
+    vec3.angle(center, readStarVector(direction, starIndex)),
+  );
+  return anglesRad.reduce((sum, angleRad) => sum + angleRad, 0) / anglesRad.length;
+}
+
 /** Leaves out refraction and proper motion, which do not matter to a choice between positions. */
 function appendStar(starIndex: number, frame: RenderFrame): void {
-  const vectors = getStarVectors();
-  const offset = 3 * starIndex;
-  vec3.set(direction, vectors[offset]!, vectors[offset + 1]!, vectors[offset + 2]!);
-  vec3.transformMat3(direction, direction, frame.skyFrame.j2000ToEnu);
+  vec3.transformMat3(direction, readStarVector(direction, starIndex), frame.skyFrame.j2000ToEnu);
   projectDirection(screenPoint, frame.projection, direction);
   segments[segmentsLength++] = screenPoint[0];
   segments[segmentsLength++] = screenPoint[1];
 }
 
 /** Projects the constellation lines round the East-North-Up `center`, for `countCrossings`. */
-export function collectSegments(center: ReadonlyVec3, contents: SkyContents, frame: RenderFrame): void {
+export function collectSegments(
+  center: ReadonlyVec3,
+  contents: SkyContents,
+  frame: RenderFrame,
+): void {
   const { constellations } = contents.registry;
   vec3.transformMat3(centerJ2000, center, mat3.transpose(enuToJ2000, frame.skyFrame.j2000ToEnu));
   segmentsLength = 0;
@@ -55,10 +67,12 @@ export function countCrossings(x: number, y: number, width: number, height: numb
   for (let offset = 0; offset < segmentsLength; offset += STRIDE) {
     const startY = segments[offset + 1]! - y;
     const endY = segments[offset + 3]! - y;
-    if ((startY > halfHeight && endY > halfHeight) || (startY < -halfHeight && endY < -halfHeight)) continue;
+    if ((startY > halfHeight && endY > halfHeight) || (startY < -halfHeight && endY < -halfHeight))
+      continue;
     const startX = segments[offset]! - x;
     const endX = segments[offset + 2]! - x;
-    if ((startX > halfWidth && endX > halfWidth) || (startX < -halfWidth && endX < -halfWidth)) continue;
+    if ((startX > halfWidth && endX > halfWidth) || (startX < -halfWidth && endX < -halfWidth))
+      continue;
     // The segment's normal is the last axis that could separate it from the rectangle.
     const reach = halfWidth * Math.abs(endY - startY) + halfHeight * Math.abs(endX - startX);
     if (Math.abs(startX * endY - startY * endX) <= reach) crossingCount += segments[offset + 4]!;

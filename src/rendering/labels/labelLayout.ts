@@ -1,23 +1,27 @@
 import type { ReadonlyVec3 } from 'gl-matrix';
 
+import { clamp } from '../../astronomy/units';
+import type { Language } from '../../text/language';
 import { stepToward } from '../fade';
 import type { RenderFrame } from '../skyLayer';
 import type { SkyContents } from '../tracking/skyContents';
-import type { TrackedObject } from '../tracking/trackedObject';
+import { isFigure, type TrackedObject } from '../tracking/trackedObject';
 
-import { collectSegments, countCrossings } from './figureSegments';
-import { createLabelRun, getObjectColor, isFigure } from './labelStyles';
+import { collectSegments, computeFigureRadiusRad, countCrossings } from './figureSegments';
+import { createLabelRun, getObjectColor } from './labelStyles';
 import { getMarkedRadius } from './markers';
 import type { OccupiedAreas } from './occupiedAreas';
 import type { TextRun } from './textRun';
 
 /** Directions from an object to its label, as x and y pairs, best first. */
 const SIDES = [1, 0, -1, 0, 0, 1, 0, -1, 0.75, 0.75, -0.75, 0.75, 0.75, -0.75, -0.75, -0.75];
-/** Offsets in points from the centre of a figure to its name. */
+/** Offsets from the centre of a figure to its name, in radii of the figure. */
 const FIGURE_OFFSETS = [
-  ...[0, 0, 0, 24, 0, -24, 44, 0, -44, 0, 0, 48, 0, -48, 44, 33, -44, 33, 44, -33, -44, -33],
-  ...[0, 66, 0, -66, 66, 60, -66, 60, 66, -60, -66, -60, 90, 0, -90, 0],
+  ...[0, 0, 0, 0.4, 0, -0.4, 0.7, 0, -0.7, 0, 0, 0.8, 0, -0.8],
+  ...[0.7, 0.5, -0.7, 0.5, 0.7, -0.5, -0.7, -0.5, 0, 1.2, 0, -1.2, 1.2, 0, -1.2, 0],
 ];
+const MIN_FIGURE_RADIUS = 16;
+const MAX_FIGURE_RADIUS = 80;
 const OBJECT_GAP = 6;
 /** A label needs more room to appear than to stay, so that it does not flicker. */
 const APPEAR_CLEARANCE = 5;
@@ -30,9 +34,11 @@ const LOWEST_CHART_LABEL_SINE = 0.22;
 export interface Label {
   readonly object: TrackedObject;
   readonly color: ReadonlyVec3;
-  text: string;
-  language: string;
-  run: TextRun;
+  readonly text: string;
+  readonly language: Language;
+  readonly run: TextRun;
+  /** 0 unless the object is a constellation or an asterism. */
+  readonly figureRadiusRad: number;
   /** The centre, in points. */
   x: number;
   y: number;
@@ -52,12 +58,19 @@ export interface LabelLayout {
   update(contents: SkyContents, frame: RenderFrame, areas: OccupiedAreas): boolean;
 }
 
-function moveLabel(label: Label, placementIndex: number, contents: SkyContents, frame: RenderFrame): void {
+function moveLabel(
+  label: Label,
+  placementIndex: number,
+  contents: SkyContents,
+  frame: RenderFrame,
+): void {
   const { object, run } = label;
   label.placementIndex = placementIndex;
   if (isFigure(object.source)) {
-    label.x = object.x + FIGURE_OFFSETS[2 * placementIndex]!;
-    label.y = object.y + FIGURE_OFFSETS[2 * placementIndex + 1]!;
+    const trueRadius = label.figureRadiusRad * frame.projection.pointsPerRadian;
+    const radius = clamp(trueRadius, MIN_FIGURE_RADIUS, MAX_FIGURE_RADIUS);
+    label.x = object.x + radius * FIGURE_OFFSETS[2 * placementIndex]!;
+    label.y = object.y + radius * FIGURE_OFFSETS[2 * placementIndex + 1]!;
     return;
   }
   const distance = getMarkedRadius(object, contents, frame) + OBJECT_GAP;
@@ -67,7 +80,12 @@ function moveLabel(label: Label, placementIndex: number, contents: SkyContents, 
   label.y = object.y + sideY * distance + (Math.sign(sideY) * run.height) / 2;
 }
 
-function hasRoom({ x, y, run }: Label, clearance: number, frame: RenderFrame, areas: OccupiedAreas): boolean {
+function hasRoom(
+  { x, y, run }: Label,
+  clearance: number,
+  frame: RenderFrame,
+  areas: OccupiedAreas,
+): boolean {
   const width = run.width + 2 * clearance;
   const height = run.height + 2 * clearance;
   const view = frame.projection;
@@ -79,7 +97,12 @@ function hasRoom({ x, y, run }: Label, clearance: number, frame: RenderFrame, ar
 }
 
 /** Moves `label` to the free position that crosses the fewest lines. Returns false if none is free. */
-function choosePlacement(label: Label, contents: SkyContents, frame: RenderFrame, areas: OccupiedAreas): boolean {
+function choosePlacement(
+  label: Label,
+  contents: SkyContents,
+  frame: RenderFrame,
+  areas: OccupiedAreas,
+): boolean {
   const placementCount = (isFigure(label.object.source) ? FIGURE_OFFSETS : SIDES).length / 2;
   let bestIndex = -1;
   let bestCost = Infinity;
@@ -110,6 +133,7 @@ export function createLabelLayout(): LabelLayout {
         text,
         language,
         run: createLabelRun(object.source, language),
+        figureRadiusRad: isFigure(object.source) ? computeFigureRadiusRad(object.source) : 0,
         x: 0,
         y: 0,
         opacity: 0,
@@ -163,9 +187,15 @@ export function createLabelLayout(): LabelLayout {
 }
 
 /** The object whose label is under (`x`, `y`). */
-export function findLabelledObject(layout: LabelLayout, x: number, y: number): TrackedObject | undefined {
+export function findLabelledObject(
+  layout: LabelLayout,
+  x: number,
+  y: number,
+): TrackedObject | undefined {
   return layout.labels
     .slice(0, layout.labelCount)
-    .find(({ run, ...label }) => 2 * Math.abs(label.x - x) <= run.width && 2 * Math.abs(label.y - y) <= run.height)
-    ?.object;
+    .find(
+      ({ run, ...label }) =>
+        2 * Math.abs(label.x - x) <= run.width && 2 * Math.abs(label.y - y) <= run.height,
+    )?.object;
 }

@@ -10,10 +10,6 @@ const BODY_TEXT: TextStyle = { font: 'interSemiBold', size: 13, tracking: 0.1 };
 const OBJECT_TEXT: TextStyle = { font: 'interMedium', size: 11, tracking: 0.25 };
 const FIGURE_TEXT: TextStyle = { font: 'cinzel', size: 12, tracking: 2 };
 
-export function isFigure({ kind }: SkyTarget): boolean {
-  return kind === 'constellation' || kind === 'asterism';
-}
-
 export function createLabelRun(source: SkyTarget, language: Language): TextRun {
   const name = source.name[language];
   switch (source.kind) {

@@ -9,9 +9,9 @@ import { SKY_COLORS } from '../skyColors';
 import type { RenderFrame } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 import type { SkyContents } from '../tracking/skyContents';
-import type { TrackedObject } from '../tracking/trackedObject';
+import { isFigure, type TrackedObject } from '../tracking/trackedObject';
 
-import { getObjectColor, isFigure } from './labelStyles';
+import { getObjectColor } from './labelStyles';
 import type { SpriteList } from './spriteList';
 import { createIconRun } from './textRun';
 
@@ -33,11 +33,18 @@ const laterDirection = vec3.create();
 const laterPoint = vec2.create();
 
 function hasSelectionRing(object: TrackedObject, contents: SkyContents): boolean {
-  return (object === contents.selectedObject || object === contents.guideTarget) && !isFigure(object.source);
+  return (
+    (object === contents.selectedObject || object === contents.guideTarget) &&
+    !isFigure(object.source)
+  );
 }
 
 /** The radius of an object together with the ring round it. */
-export function getMarkedRadius(object: TrackedObject, contents: SkyContents, frame: RenderFrame): number {
+export function getMarkedRadius(
+  object: TrackedObject,
+  contents: SkyContents,
+  frame: RenderFrame,
+): number {
   if (hasSelectionRing(object, contents)) {
     return Math.max(MIN_SELECTION_RADIUS, object.drawnRadius + SELECTION_CLEARANCE);
   }
@@ -47,7 +54,11 @@ export function getMarkedRadius(object: TrackedObject, contents: SkyContents, fr
 }
 
 /** Clockwise from the top of the screen. */
-function computeHeadingRad(object: TrackedObject, aircraft: MovingObject, frame: RenderFrame): number {
+function computeHeadingRad(
+  object: TrackedObject,
+  aircraft: MovingObject,
+  frame: RenderFrame,
+): number {
   aircraft.writeDirection(laterDirection, frame.scene.timeMs + HEADING_INTERVAL_MS);
   projectDirection(laterPoint, frame.projection, applyRefraction(laterDirection, laterDirection));
   return Math.atan2(laterPoint[0] - object.x, object.y - laterPoint[1]);
@@ -61,7 +72,10 @@ function addObjectMarker(sprites: SpriteList, object: TrackedObject, frame: Rend
       return sprites.addRun(ICONS.aircraft, x, y, computeHeadingRad(object, source, frame));
     case 'satellite':
       // One in Earth's shadow has no point of light, and is marked faintly.
-      sprites.setColor(getObjectColor(source), 0.4 + (source.isLabelled ? 0.6 : 0.15) * object.pointOpacity);
+      sprites.setColor(
+        getObjectColor(source),
+        0.4 + (source.isLabelled ? 0.6 : 0.15) * object.pointOpacity,
+      );
       return source.isLabelled
         ? sprites.addRun(ICONS.satellite, x, y, 0)
         : sprites.addRing(x, y, object.drawnRadius, 0.7, 0);
@@ -95,11 +109,16 @@ export function addMarkers(sprites: SpriteList, contents: SkyContents, frame: Re
 /** A mark gives way once the object is large enough to show for itself. */
 function getDeepSkyMarkOpacity({ majorAxisArcmin }: DeepSkyObject, frame: RenderFrame): number {
   const diameter = (majorAxisArcmin / 60) * RADIANS_PER_DEGREE * frame.projection.pointsPerRadian;
-  return 0.6 * smoothstep(40, 24, diameter);
+  return 0.7 * smoothstep(40, 24, diameter);
 }
 
 /** Adds the ring that fades with a label: round a deep-sky object, or by day round a point. */
-export function addLabelRing(sprites: SpriteList, object: TrackedObject, opacity: number, frame: RenderFrame): void {
+export function addLabelRing(
+  sprites: SpriteList,
+  object: TrackedObject,
+  opacity: number,
+  frame: RenderFrame,
+): void {
   const { source, x, y } = object;
   if (source.kind === 'deepSky') {
     sprites.setColor(SKY_COLORS.deepSky, opacity * getDeepSkyMarkOpacity(source, frame));

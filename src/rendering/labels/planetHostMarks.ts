@@ -3,7 +3,7 @@ import { vec2, vec3 } from 'gl-matrix';
 import { getStarTable } from '../../catalog/stars';
 import { SKY_COLORS } from '../skyColors';
 import type { RenderFrame } from '../skyLayer';
-import { computeStarRadius, getStarVectors, projectStar } from '../starField';
+import { computeStarRadius, projectStar, readStarVector } from '../starField';
 
 import type { SpriteList } from './spriteList';
 
@@ -35,22 +35,27 @@ export function createPlanetHostMarks(): (sprites: SpriteList, frame: RenderFram
       hostIds = planetHostIds;
       starIndexes = findStarIndexes(hostIds);
     }
-    const limit = Math.min(MAGNITUDE_LIMIT_AT_1X + Math.log2(zoom), frame.limitingMagnitude - 1);
-    const vectors = getStarVectors();
+    const limit = Math.min(MAGNITUDE_LIMIT_AT_1X + Math.log2(zoom), frame.faintestStarMagnitude);
+
     const magnitudes = getStarTable().magnitude;
     sprites.setColor(SKY_COLORS.planetHost, 0.7);
     for (let index = 0; index < starIndexes.length; index++) {
       const starIndex = starIndexes[index]!;
       const magnitude = magnitudes[starIndex]!;
       if (magnitude > limit) return;
-      const offset = 3 * starIndex;
-      vec3.set(starVector, vectors[offset]!, vectors[offset + 1]!, vectors[offset + 2]!);
+      readStarVector(starVector, starIndex);
       if (vec3.dot(starVector, frame.viewAxisJ2000) < frame.viewCosRadius) continue;
       if (projectStar(screenPoint, starIndex, frame) < LOWEST_SINE) continue;
       const radius = computeStarRadius(magnitude, zoom) + ORBIT_CLEARANCE;
       const planetOffset = radius * Math.SQRT1_2;
       sprites.addRing(screenPoint[0], screenPoint[1], radius, 0.6, 0);
-      sprites.addRing(screenPoint[0] + planetOffset, screenPoint[1] - planetOffset, 0, PLANET_DIAMETER, 0);
+      sprites.addRing(
+        screenPoint[0] + planetOffset,
+        screenPoint[1] - planetOffset,
+        0,
+        PLANET_DIAMETER,
+        0,
+      );
     }
   };
 }

@@ -7,10 +7,17 @@ import { SPRITE_ATTRIBUTE_SIZES, type SpriteList } from '../labels/spriteList';
 import { SPRITE_FRAGMENT_GLSL, SPRITE_VERTEX_GLSL } from '../labels/spriteShader';
 import type { LayerContext, SkyLayer } from '../skyLayer';
 
-const ATLAS_TEXTURE = { width: atlas.size, height: atlas.size, tiles: [{ image: atlasImage, x: 0, y: 0 }] };
+const ATLAS_TEXTURE = {
+  width: atlas.size,
+  height: atlas.size,
+  tiles: [{ image: atlasImage, x: 0, y: 0 }],
+};
 
 /** Labels, markers and compass points. All shadows are drawn first, so that none covers a letter. */
-export function createAnnotationLayer({ gl, textureLoader }: LayerContext, sprites: SpriteList): SkyLayer {
+export function createAnnotationLayer(
+  { gl, textureLoader }: LayerContext,
+  sprites: SpriteList,
+): SkyLayer {
   const program = createShaderProgram(gl, SPRITE_VERTEX_GLSL, SPRITE_FRAGMENT_GLSL);
   const quads = createInstancedQuads(gl, SPRITE_ATTRIBUTE_SIZES, 'dynamic');
   const atlasTexture = textureLoader.loadTexture(ATLAS_TEXTURE);
@@ -19,7 +26,7 @@ export function createAnnotationLayer({ gl, textureLoader }: LayerContext, sprit
 
   return {
     update({ darknessFactor, scene }) {
-      shadowUniforms.shadowOpacity = scene.isOverCamera ? 0.8 : 0.2 + 0.3 * darknessFactor;
+      shadowUniforms.shadowOpacity = scene.isOverCamera ? 0.8 : 0.2 + 0.38 * darknessFactor;
       return false;
     },
     draw(frame) {

@@ -109,6 +109,11 @@ void main() {
 }
 `;
 
+/** The photograph recedes as zoom magnifies it into a blur. */
+function computeMilkyWayZoomOpacity(zoom: number): number {
+  return Math.min(1, (1.8 / zoom) ** 0.8) * smoothstep(10, 4, zoom);
+}
+
 /** The atmosphere, the Sun's glare and the Milky Way, in one opaque pass. */
 export function createBackgroundLayer({ gl, textureLoader }: LayerContext): SkyLayer {
   const program = createShaderProgram(gl, VERTEX_GLSL, FRAGMENT_GLSL);
@@ -130,7 +135,7 @@ export function createBackgroundLayer({ gl, textureLoader }: LayerContext): SkyL
       const fadeTarget = Number(milkyWay.isLoaded);
       milkyWayFade = stepToward(milkyWayFade, fadeTarget, frame.fadeStep);
       uniforms.milkyWayOpacity =
-        milkyWayFade * frame.darknessFactor * smoothstep(9, 3, frame.scene.zoom);
+        milkyWayFade * frame.darknessFactor * computeMilkyWayZoomOpacity(frame.scene.zoom);
       uniforms.daySkyOpacity = daySky.isLoaded ? frame.daylightFactor : 0;
       uniforms.glareOpacity =
         smoothstep(-4, 3, frame.lightingSunAltitudeDeg) * (1 - frame.uniforms.sunObscuration);

@@ -11,7 +11,7 @@ import { COMMON_GLSL, PROJECTION_GLSL, REFRACTION_GLSL, RING_NAME_GLSL } from '.
 import { SKY_COLORS } from '../skyColors';
 import type { LayerContext, SkyLayer } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
-import { getStarVectors, readStarPosition } from '../starField';
+import { readStarPosition, readStarVector } from '../starField';
 import type { SkyContents } from '../tracking/skyContents';
 
 import { STAR_RADIUS_GLSL } from './starShader';
@@ -100,15 +100,15 @@ void main() {
 `;
 
 function createSegmentData(): Float32Array {
-  const vectors = getStarVectors();
+  const position = vec3.create();
   const { magnitude } = getStarTable();
   const properMotion = vec3.create();
   const data: number[] = [];
   FIGURES.forEach(({ segmentStarIndexes }, figureIndex) => {
     segmentStarIndexes.forEach((starIndex, endIndex) => {
-      const offset = 3 * starIndex;
+      readStarVector(position, starIndex);
       writeProperMotion(properMotion, readStarPosition(starIndex));
-      data.push(vectors[offset]!, vectors[offset + 1]!, vectors[offset + 2]!, magnitude[starIndex]!);
+      data.push(position[0], position[1], position[2], magnitude[starIndex]!);
       data.push(properMotion[0], properMotion[1], properMotion[2]);
       if (endIndex % 2 === 1) data.push(figureIndex);
     });
@@ -117,7 +117,10 @@ function createSegmentData(): Float32Array {
 }
 
 /** The 88 line figures, with the highlighted one in gold. */
-export function createConstellationLineLayer({ gl }: LayerContext, contents: SkyContents): SkyLayer {
+export function createConstellationLineLayer(
+  { gl }: LayerContext,
+  contents: SkyContents,
+): SkyLayer {
   const program = createShaderProgram(gl, VERTEX_GLSL, FRAGMENT_GLSL);
   const mesh = createQuadMesh(gl, ATTRIBUTE_SIZES, createSegmentData());
   const highlights = vec4.fromValues(-1, 1, -1, 0);
@@ -142,7 +145,7 @@ export function createConstellationLineLayer({ gl }: LayerContext, contents: Sky
 
       vec3.lerp(uniforms.lineColor, SKY_COLORS.line, SKY_COLORS.white, daylightFactor);
       vec3.lerp(uniforms.goldColor, SKY_COLORS.daylightGold, SKY_COLORS.gold, darknessFactor);
-      uniforms.belowHorizonOpacity = 1 - contents.groundOpacity;
+      uniforms.belowHorizonOpacity = Math.min(1, 2 * (1 - contents.groundOpacity));
       uniforms.layerOpacity = style.hiddenLayers.includes('constellationLines')
         ? 0
         : contents.figureOpacity * smoothstep(10, 5, scene.zoom);

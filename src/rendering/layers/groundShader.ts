@@ -127,7 +127,9 @@ void main() {
   azimuthDeg = degrees(atan(direction.x, direction.y)) + 360.0;
   altitudeDeg = degrees(atan(direction.z, length(direction.xy)));
 
-  if (altitudeDeg < -3.0) addWoodedRidge(4, 90.0, nearColor, 0.0);
+  if (altitudeDeg < -3.0) {
+    addWoodedRidge(4, 90.0, nearColor * mix(1.0, 0.6, smoothRamp(-12.0, -40.0, altitudeDeg)), 0.0);
+  }
   if (altitudeDeg < -1.5 && ground.a < 1.0) addWoodedRidge(3, 36.0, mix(nearColor, middleColor, 0.26), 0.3);
   if (ground.a < 1.0) addBareRidge(2, mix(nearColor, middleColor, 0.62), 0.55, 0.1);
   if (ground.a < 1.0) addBareRidge(1, mix(middleColor, hazeColor, 0.06), 0.7, 0.3);

@@ -24,6 +24,8 @@ const float MIN_CORE_RADIUS_PX = 0.8;
 uniform vec3 starColors[COLOR_COUNT];
 // The Moon's centre and radius in points.
 uniform vec3 moonDisc;
+// In magnitudes.
+uniform float twilightDimming;
 
 // The offset from the star in core radii, then as a fraction of the quad.
 out vec4 offsets;
@@ -41,7 +43,7 @@ void emitStar(
 ) {
   // Extinction is capped, so that a planet on the horizon and the sky under the ground stay readable.
   float extraAirMass = min(computeAirMass(sinAltitude) - 1.0, 14.0) * (1.0 - daylightFactor);
-  float nightMagnitude = magnitude + 0.14 * extraAirMass + 0.7 * (1.0 - darknessFactor);
+  float nightMagnitude = magnitude + 0.14 * extraAirMass + twilightDimming;
   float seenMagnitude = mix(nightMagnitude, max(magnitude, 0.2) + 1.1, daylightFactor);
 
   opacity *= clamp(0.42 + 0.24 * (6.5 - seenMagnitude) + 0.12 * log2(zoom), 0.08, 1.0);

@@ -1,12 +1,13 @@
 import { mat3, type ReadonlyVec3, vec3 } from 'gl-matrix';
 
 import { findConstellationAt } from '../../astronomy/constellationLookup';
+import { isMovingObject } from '../../astronomy/objectPosition';
 import { removeRefraction } from '../../astronomy/refraction';
 import { getConstellation } from '../../catalog/constellations';
 import type { Asterism, Constellation } from '../../catalog/skyObject';
 import type { RenderFrame } from '../skyLayer';
 
-import type { TrackedObject } from './trackedObject';
+import { isFigure, type TrackedObject } from './trackedObject';
 
 /** About 0.1°. The boundary search is too slow to repeat for a direction that has barely moved. */
 const SAME_DIRECTION_DISTANCE = 0.002;
@@ -14,14 +15,20 @@ const SAME_DIRECTION_DISTANCE = 0.002;
 const airlessDirection = vec3.create();
 
 /** Creates a function that finds the constellation in a refracted direction, and remembers it. */
-export function createConstellationFinder(): (direction: ReadonlyVec3, frame: RenderFrame) => Constellation {
+export function createConstellationFinder(): (
+  direction: ReadonlyVec3,
+  frame: RenderFrame,
+) => Constellation {
   const directionJ2000 = vec3.create();
   const previousDirectionJ2000 = vec3.create();
   const enuToJ2000 = mat3.create();
   let constellation: Constellation | undefined;
   return (direction, { skyFrame }) => {
     vec3.transformMat3(directionJ2000, direction, mat3.transpose(enuToJ2000, skyFrame.j2000ToEnu));
-    if (!constellation || vec3.distance(directionJ2000, previousDirectionJ2000) > SAME_DIRECTION_DISTANCE) {
+    if (
+      !constellation ||
+      vec3.distance(directionJ2000, previousDirectionJ2000) > SAME_DIRECTION_DISTANCE
+    ) {
       vec3.copy(previousDirectionJ2000, directionJ2000);
       removeRefraction(airlessDirection, direction);
       constellation = getConstellation(findConstellationAt(airlessDirection, skyFrame));
@@ -39,7 +46,7 @@ export function findHighlightedFigure(
 ): Constellation | Asterism | undefined {
   if (!object) return undefined;
   const { source } = object;
-  if (source.kind === 'constellation' || source.kind === 'asterism') return source;
-  if (source.kind === 'satellite' || source.kind === 'aircraft') return undefined;
+  if (isFigure(source)) return source;
+  if (isMovingObject(source)) return undefined;
   return findObjectConstellation(object.direction, frame);
 }

@@ -4,11 +4,16 @@ import { RADIANS_PER_DEGREE } from '../../astronomy/units';
 import { getStarTable } from '../../catalog/stars';
 import { unprojectPoint } from '../projection';
 import type { RenderFrame } from '../skyLayer';
-import { computeStarRadius, findStarsInCone, getFigureStarIndexes, projectStar } from '../starField';
+import {
+  computeStarRadius,
+  findStarsInCone,
+  getFigureStarIndexes,
+  projectStar,
+} from '../starField';
 
 import { createConstellationFinder } from './highlightedFigure';
 import { isCoveredByGround, type SkyContents } from './skyContents';
-import type { TrackedObject } from './trackedObject';
+import { isFigure, type TrackedObject } from './trackedObject';
 
 /** At 1×; it is divided by the zoom. */
 const HIT_RADIUS_RAD = 3 * RADIANS_PER_DEGREE;
@@ -22,11 +27,15 @@ const PREVIOUS_OBJECT_BONUS = 0.3;
 const EDGE_OF_RING_PENALTY = 1.5;
 const DEEP_SKY_PENALTY = 1;
 const SOUGHT_OBJECT_MAGNITUDE = -30;
-/** A planet or a marked object ranks at least as high as a star of this magnitude. */
+// However faint, a marked object ranks at least as high as a star of these magnitudes.
 const MARKED_OBJECT_MAGNITUDE = 2;
+const DEEP_SKY_MAGNITUDE = 2.9;
 
 /** At 1× the ring always holds some faint star, so it would never name a constellation. */
 const RING_STAR_LIMIT_AT_1X = 4.5;
+
+/** Stars this bright can be found even when the dusk is too bright to show them. */
+const ALWAYS_NAMED_MAGNITUDE = 2.1;
 
 const starIndexes = new Uint16Array(128);
 const searchDirection = vec3.create();
@@ -50,19 +59,22 @@ function findStarsNear(frame: RenderFrame, x: number, y: number, maxMagnitude: n
 function measureToStar(frame: RenderFrame, starIndex: number, x: number, y: number): number {
   const magnitude = getStarTable().magnitude[starIndex]!;
   const isMarkedByDay = frame.daylightFactor > 0.5 && getFigureStarIndexes().has(starIndex);
-  if (magnitude > frame.limitingMagnitude - 1 && !isMarkedByDay) return Infinity;
+  if (magnitude > Math.max(frame.faintestStarMagnitude, ALWAYS_NAMED_MAGNITUDE) && !isMarkedByDay)
+    return Infinity;
   projectStar(starPoint, starIndex, frame);
   const moon = frame.bodies[1]!;
   if (vec2.distance(starPoint, moon.screenPoint) < moon.drawnRadius) return Infinity;
-  return Math.hypot(starPoint[0] - x, starPoint[1] - y) - computeStarRadius(magnitude, frame.scene.zoom);
+  return (
+    Math.hypot(starPoint[0] - x, starPoint[1] - y) - computeStarRadius(magnitude, frame.scene.zoom)
+  );
 }
 
 /** From (`x`, `y`) to an object's drawn edge, negative inside it. A line figure has no edge. */
 function measureToObject(object: TrackedObject, x: number, y: number): number {
-  const { kind } = object.source;
-  if (kind === 'constellation' || kind === 'asterism') return Infinity;
+  if (isFigure(object.source)) return Infinity;
   // A deep-sky object is measured from its centre, so that the stars in it can still be picked.
-  const radius = kind === 'deepSky' ? Math.min(object.drawnRadius, 5) : object.drawnRadius;
+  const radius =
+    object.source.kind === 'deepSky' ? Math.min(object.drawnRadius, 5) : object.drawnRadius;
   return Math.hypot(object.x - x, object.y - y) - radius;
 }
 
@@ -83,7 +95,10 @@ export function findTappedObject(
       nearestDistance = distance;
     }
   }
-  const isOnGround = isCoveredByGround(contents, unprojectPoint(searchDirection, frame.projection, x, y));
+  const isOnGround = isCoveredByGround(
+    contents,
+    unprojectPoint(searchDirection, frame.projection, x, y),
+  );
   const starCount = isOnGround ? 0 : findStarsNear(frame, x, y, Infinity);
   for (let index = 0; index < starCount; index++) {
     const distance = measureToStar(frame, starIndexes[index]!, x, y);
@@ -101,7 +116,7 @@ function getRankingMagnitude(contents: SkyContents, object: TrackedObject): numb
     case 'star':
       return object.magnitude;
     case 'deepSky':
-      return Math.min(object.magnitude + DEEP_SKY_PENALTY, RING_STAR_LIMIT_AT_1X);
+      return Math.min(object.magnitude + DEEP_SKY_PENALTY, DEEP_SKY_MAGNITUDE);
     default:
       return Math.min(object.magnitude, MARKED_OBJECT_MAGNITUDE);
   }
@@ -129,7 +144,11 @@ export function findCenteredObject(
     const object = contents.objects[index]!;
     if (object.source.kind === 'star' && object !== contents.guideTarget) continue;
     const radiusRatio = measureToObject(object, centerX, centerY) / radius;
-    const rank = computeRingRank(getRankingMagnitude(contents, object), radiusRatio, object.source.id === previousId);
+    const rank = computeRingRank(
+      getRankingMagnitude(contents, object),
+      radiusRatio,
+      object.source.id === previousId,
+    );
     if (rank < bestRank) {
       bestObject = object;
       bestRank = rank;
@@ -137,7 +156,12 @@ export function findCenteredObject(
   }
 
   const starLimit = RING_STAR_LIMIT_AT_1X + Math.log2(frame.scene.zoom);
-  const starCount = findStarsNear(frame, centerX, centerY, Math.min(starLimit, bestRank + PREVIOUS_OBJECT_BONUS));
+  const starCount = findStarsNear(
+    frame,
+    centerX,
+    centerY,
+    Math.min(starLimit, bestRank + PREVIOUS_OBJECT_BONUS),
+  );
   for (let index = 0; index < starCount; index++) {
     const radiusRatio = measureToStar(frame, starIndexes[index]!, centerX, centerY) / radius;
     if (radiusRatio > RELEASE_RADIUS_RATIO) continue;

@@ -13,7 +13,13 @@ import { findStarsInCone } from '../starField';
 
 import { findHighlightedFigure } from './highlightedFigure';
 import { createObjectRegistry, type ObjectRegistry } from './objectRegistry';
-import { isBehindGround, projectObject, type TrackedObject, updateLocation } from './trackedObject';
+import {
+  isBehindGround,
+  isFigure,
+  projectObject,
+  type TrackedObject,
+  updateLocation,
+} from './trackedObject';
 
 const SEE_THROUGH_GROUND_OPACITY = 0.45;
 const OPAQUE_GROUND_THRESHOLD = 0.75;
@@ -133,7 +139,10 @@ function addMovingObjects(contents: SkyContents, frame: RenderFrame): void {
     if (object.frameNumber === contents.frameNumber) continue;
     const source = object.source as MovingObject;
     object.magnitude = source.writeDirection(object.direction, frame.scene.timeMs);
-    if (object.direction[2] > 0 && vec3.dot(object.direction, frame.viewAxis) > frame.viewCosRadius) {
+    if (
+      object.direction[2] > 0 &&
+      vec3.dot(object.direction, frame.viewAxis) > frame.viewCosRadius
+    ) {
       projectObject(object, frame);
       const isDrawn = source.isLabelled || source.kind === 'aircraft' || object.pointOpacity > 0;
       if (isDrawn) addLocated(contents, frame, object, source.isLabelled);
@@ -144,15 +153,26 @@ function addMovingObjects(contents: SkyContents, frame: RenderFrame): void {
 function addInvisibleObjects(contents: SkyContents, frame: RenderFrame): void {
   const { invisibleObjects } = contents.registry;
   for (let index = 0; index < invisibleObjects.length; index++) {
-    addLocated(contents, frame, locateById(contents, frame, invisibleObjects[index]!.source.id), true);
+    addLocated(
+      contents,
+      frame,
+      locateById(contents, frame, invisibleObjects[index]!.source.id),
+      true,
+    );
   }
 }
 
 function addStars(contents: SkyContents, frame: RenderFrame): void {
   const zoomSteps = Math.log2(Math.max(frame.scene.zoom, 1));
-  const limit = Math.min(1.7 + 0.45 * zoomSteps + 0.18 * zoomSteps ** 2, frame.limitingMagnitude - 1.8);
+  const zoomLimit = 1.7 * Math.min(frame.scene.zoom, 1) + 0.45 * zoomSteps + 0.18 * zoomSteps ** 2;
+  const limit = Math.min(zoomLimit, frame.faintestStarMagnitude);
   const { viewAxisJ2000, viewCosRadius } = frame;
-  const count = findStarsInCone(starIndexes, viewAxisJ2000, viewCosRadius, limit + FADE_OUT_MAGNITUDES);
+  const count = findStarsInCone(
+    starIndexes,
+    viewAxisJ2000,
+    viewCosRadius,
+    limit + FADE_OUT_MAGNITUDES,
+  );
   for (let index = 0; index < count; index++) {
     const star = contents.registry.getStarObject(starIndexes[index]!);
     updateLocation(star, frame);
@@ -164,7 +184,7 @@ function addConstellations(contents: SkyContents, frame: RenderFrame): void {
   const { constellations } = contents.registry;
   const { zoom } = frame.scene;
   const maxRank = zoom < 1 ? 1 : zoom < DETAIL_ZOOM ? 2 : 3;
-  const showsNames = zoom < MAX_CONSTELLATION_NAME_ZOOM && contents.figureOpacity > 0.1;
+  const showsNames = zoom < MAX_CONSTELLATION_NAME_ZOOM && contents.figureOpacity > 0.6;
   for (let index = 0; index < constellations.length; index++) {
     const { source, object, directionJ2000 } = constellations[index]!;
     if (vec3.dot(directionJ2000, frame.viewAxisJ2000) < frame.viewCosRadius) continue;
@@ -189,7 +209,10 @@ function addDeepSkyObjects(contents: SkyContents, frame: RenderFrame): void {
     const { source, object, directionJ2000 } = deepSkyObjects[index]!;
     if (source.magnitude > limit + FADE_OUT_MAGNITUDES) return;
     const excess = getMarkingMagnitude(source) - limit;
-    if (excess < FADE_OUT_MAGNITUDES && vec3.dot(directionJ2000, frame.viewAxisJ2000) > frame.viewCosRadius) {
+    if (
+      excess < FADE_OUT_MAGNITUDES &&
+      vec3.dot(directionJ2000, frame.viewAxisJ2000) > frame.viewCosRadius
+    ) {
       updateLocation(object, frame);
       addLocated(contents, frame, object, excess <= 0);
     }
@@ -204,9 +227,16 @@ export function updateSkyContents(contents: SkyContents, frame: RenderFrame): vo
   contents.centeredObject = locateById(contents, frame, scene.centeredObjectId);
   contents.selectedObject = locateById(contents, frame, scene.selectedObjectId);
   contents.guideTarget = locateById(contents, frame, scene.guideTargetId);
-  contents.highlightedFigure = findHighlightedFigure(contents.selectedObject ?? contents.centeredObject, frame);
+  const soughtObject = contents.selectedObject ?? contents.guideTarget;
+  const isFigureSought = soughtObject !== undefined && isFigure(soughtObject.source);
+  contents.highlightedFigure = findHighlightedFigure(
+    isFigureSought ? soughtObject : (contents.selectedObject ?? contents.centeredObject),
+    frame,
+  );
   contents.groundOpacity = computeGroundOpacity(contents, frame);
-  contents.figureOpacity = Math.max(frame.darknessFactor, frame.daylightFactor);
+  contents.figureOpacity = isFigureSought
+    ? 1
+    : smoothstep(0, 0.6, Math.max(frame.darknessFactor, frame.daylightFactor));
 
   addLocated(contents, frame, contents.selectedObject, true);
   addLocated(contents, frame, contents.guideTarget, true);

@@ -12,7 +12,7 @@ import {
 import { applyRefraction } from '../../astronomy/refraction';
 import { type FixedPosition, writeFixedDirection } from '../../astronomy/starPositions';
 import { clamp, DAY_MS, RADIANS_PER_DEGREE } from '../../astronomy/units';
-import type { SkyObject, SolarSystemBody } from '../../catalog/skyObject';
+import type { Asterism, Constellation, SkyObject, SolarSystemBody } from '../../catalog/skyObject';
 import { getDiscOpacity } from '../discs/discLayout';
 import { DISC_STYLES } from '../discs/discStyles';
 import { HIGHEST_CREST_DEG } from '../layers/groundLayout';
@@ -82,6 +82,10 @@ export function createTrackedObject(source: SkyTarget): TrackedObject {
   };
 }
 
+export function isFigure(source: SkyTarget): source is Constellation | Asterism {
+  return source.kind === 'constellation' || source.kind === 'asterism';
+}
+
 export function isBehindGround(direction: vec3): boolean {
   return (
     direction[2] < HIGHEST_CREST_SINE &&
@@ -118,7 +122,10 @@ function locateBody(object: TrackedObject, source: SolarSystemBody, frame: Rende
   object.magnitude = body.magnitude;
   object.pointOpacity = 1 - getDiscOpacity(body);
   object.isEnlarged = body.isEnlarged && object.pointOpacity < 0.5;
-  const pointRadius = Math.max(computeStarRadius(body.magnitude, frame.scene.zoom), MIN_PLANET_RADIUS);
+  const pointRadius = Math.max(
+    computeStarRadius(body.magnitude, frame.scene.zoom),
+    MIN_PLANET_RADIUS,
+  );
   object.drawnRadius = Math.max(
     body.drawnRadius * DISC_STYLES[body.id].extent,
     object.pointOpacity * pointRadius,
@@ -139,7 +146,11 @@ function getCachedPosition(
 
 /** Finishes the location of an object whose `direction` holds its airless direction. */
 export function projectObject(object: TrackedObject, frame: RenderFrame): void {
-  projectDirection(screenPoint, frame.projection, applyRefraction(object.direction, object.direction));
+  projectDirection(
+    screenPoint,
+    frame.projection,
+    applyRefraction(object.direction, object.direction),
+  );
   object.x = screenPoint[0];
   object.y = screenPoint[1];
   object.drawnRadius = computeDrawnRadius(object, frame);
