@@ -1,0 +1,54 @@
+import { expect, loadApp, openApp, setPreviewState, test } from './support/app';
+import { chooseTown } from './support/town';
+
+// Canopus stands here over Cape Town at the default time, and never rises over Istanbul.
+const CANOPUS_FROM_CAPE_TOWN = { azimuth: 136.7, altitude: 57.3 };
+
+test('acceptance check 2: with location denied, a town picker appears and the sky renders for the chosen town', async ({
+  page,
+}) => {
+  await loadApp(page, { location: 'denied', ...CANOPUS_FROM_CAPE_TOWN });
+  await expect(page.getByTestId('town-picker')).toContainText('LOCATION IS OFF');
+  await expect(page.getByTestId('sky-view')).toHaveCount(0);
+
+  await chooseTown(page, 'cape town');
+
+  await expect(page.getByTestId('place-chip')).toContainText('Cape Town');
+  await expect(page.getByTestId('center-ring-label')).toHaveText(/canopus/i);
+});
+
+test('keeps a chosen town after a restart, until the user returns to their position', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.getByTestId('place-chip').click();
+  await chooseTown(page, 'tromso');
+  await expect(page.getByTestId('place-chip')).toContainText('Tromsø');
+
+  await openApp(page);
+  await expect(page.getByTestId('place-chip')).toContainText('Tromsø');
+
+  await page.getByTestId('place-chip').click();
+  await page.getByTestId('use-my-position').click();
+  await expect(page.getByTestId('place-chip')).toContainText('İstanbul');
+});
+
+test('labels the last known position until a slow fix arrives', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByTestId('place-chip')).toContainText('İstanbul');
+
+  await openApp(page, { location: 'slow', lat: 39.92, lon: 32.85 });
+  await expect(page.getByTestId('place-chip')).toContainText(/last known/i);
+
+  await setPreviewState(page, { location: 'granted' });
+  await expect(page.getByTestId('place-chip')).toContainText('Ankara');
+});
+
+test('shows the name that the system gives the place on request', async ({ page }) => {
+  await openApp(page, { placeName: 'Fatih' });
+  await page.getByTestId('place-chip').click();
+  await page.getByTestId('look-up-place-name').click();
+  await page.getByTestId('confirm-button').click();
+  await page.getByTestId('screen-back').click();
+  await expect(page.getByTestId('place-chip')).toContainText('Fatih');
+});
