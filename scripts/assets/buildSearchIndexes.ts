@@ -1,5 +1,6 @@
 // Reads the output of buildSkyCatalog.ts, so it runs after that script.
 import { createKeyIndex } from '../../src/catalog/keyIndex';
+
 import { writeCatalogFile } from './catalog/files';
 import { listObjectEntries } from './catalog/objectNames';
 import { listTownAliases, readTowns } from './catalog/towns';

@@ -1,5 +1,6 @@
 import asterismRows from '../../assets/catalog/asterisms.json';
 import constellationRows from '../../assets/catalog/constellations.json';
+
 import type { Asterism, Constellation } from './skyObject';
 
 export const CONSTELLATIONS: readonly Constellation[] = constellationRows.map((row) => ({

@@ -1,4 +1,5 @@
 import deepSkyRows from '../../assets/catalog/deepSky.json';
+
 import type { DeepSkyObject, DeepSkyType } from './skyObject';
 
 /** The 110 Messier objects, then the bright objects that Messier did not list. */

@@ -1,4 +1,5 @@
 import eventTable from '../../assets/catalog/events.json';
+
 import type { BodyId } from './skyObject';
 
 export interface GlobalEclipse {

@@ -1,4 +1,5 @@
 import { createSearchKey } from '../text/searchKey';
+
 import { getElement } from './lookup';
 
 const SEPARATOR = '|';

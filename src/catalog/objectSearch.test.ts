@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { NON_STELLAR_OBJECTS } from './objects';
 import { searchObjects } from './objectSearch';
+import { NON_STELLAR_OBJECTS } from './objects';
 import { getStar, NAMED_STARS } from './stars';
 
 const searchIds = (query) => searchObjects(query).map(({ id }) => id);

@@ -1,4 +1,5 @@
 import searchData from '../../assets/catalog/objectSearch.json';
+
 import { createQueryKey, searchKeyIndex } from './keyIndex';
 import { getElement } from './lookup';
 import { getSkyObject } from './objects';

@@ -1,4 +1,5 @@
 import type { Language, LocalizedText } from '../text/language';
+
 import { getConstellation } from './constellations';
 import type { DeepSkyType, InvisibleObject, SkyObject } from './skyObject';
 import { getStarTypeName } from './starType';

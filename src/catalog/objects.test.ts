@@ -1,7 +1,7 @@
 import { CONSTELLATIONS, getConstellation } from './constellations';
 import { DEEP_SKY_OBJECTS } from './deepSky';
-import { getSkyObject, NON_STELLAR_OBJECTS } from './objects';
 import { describeObjectCaption, describeObjectType } from './objectType';
+import { getSkyObject, NON_STELLAR_OBJECTS } from './objects';
 import { getStar } from './stars';
 
 describe('getSkyObject', () => {

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../text/language';
+
 import type { Provenance } from './figure';
 
 /** Equator, equinox and epoch J2000. */

@@ -1,4 +1,5 @@
 import type { LocalizedText } from '../text/language';
+
 import type { Star } from './skyObject';
 
 const COLORS: Record<string, LocalizedText> = {

@@ -1,6 +1,7 @@
 import starData from '../../assets/catalog/stars.json';
 import type { LocalizedText } from '../text/language';
 import { getGreekLetterName } from '../text/searchKey';
+
 import { getConstellation } from './constellations';
 import type { Provenance } from './figure';
 import { createLazyGetter, getElement } from './lookup';

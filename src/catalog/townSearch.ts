@@ -1,5 +1,6 @@
 import searchData from '../../assets/catalog/townSearch.json';
 import { createSearchKey } from '../text/searchKey';
+
 import {
   createQueryKey,
   findExactMatches,

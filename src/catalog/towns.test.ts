@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import townData from '../../assets/catalog/towns.json';
 import { isKnownTimeZone } from '../astronomy/timeZones';
+
 import {
   describeTownRegion,
   findNearestTown,

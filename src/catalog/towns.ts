@@ -1,5 +1,6 @@
 import townData from '../../assets/catalog/towns.json';
 import type { Language, LocalizedText } from '../text/language';
+
 import { findEntries } from './keyIndex';
 import { getElement } from './lookup';
 

@@ -2,6 +2,7 @@ import { getConstellation } from '../../../src/catalog/constellations';
 import { NON_STELLAR_OBJECTS } from '../../../src/catalog/objects';
 import type { SkyObject, Star } from '../../../src/catalog/skyObject';
 import { getStar, getStarTable, T_CORONAE_BOREALIS } from '../../../src/catalog/stars';
+
 import { readStarNames } from './stars';
 
 const ALIASES: Record<string, string[]> = {

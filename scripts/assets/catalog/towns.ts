@@ -1,4 +1,5 @@
 import { createSearchKey } from '../../../src/text/searchKey';
+
 import { readPackageFile } from './files';
 
 const MIN_POPULATION = 15_000;

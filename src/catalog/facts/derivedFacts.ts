@@ -2,6 +2,7 @@ import { formatSignificant } from '../../text/formatNumber';
 import type { LocalizedText } from '../../text/language';
 import type { MeteorShower, SkyObject, Star } from '../skyObject';
 import { getStar } from '../stars';
+
 import type { Fact } from './fact';
 import { HIPPARCOS, IMO_CALENDAR, SEDS_MESSIER } from './factSources';
 

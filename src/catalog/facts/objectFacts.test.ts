@@ -4,6 +4,7 @@ import { INVISIBLE_OBJECTS, SPACECRAFT } from '../invisibleLayer';
 import { getSkyObject, NON_STELLAR_OBJECTS } from '../objects';
 import { SOLAR_SYSTEM_BODIES } from '../solarSystem';
 import { getStar, getStarTable, T_CORONAE_BOREALIS } from '../stars';
+
 import { getObjectFacts } from './objectFacts';
 
 const TIME_MS = Date.UTC(2027, 0, 15);

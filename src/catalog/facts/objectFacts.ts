@@ -1,5 +1,6 @@
 import type { Source } from '../figure';
 import type { SkyObject } from '../skyObject';
+
 import { CONSTELLATION_FACTS } from './constellationFacts';
 import { DEEP_SKY_FACTS } from './deepSkyFacts';
 import { deriveFacts } from './derivedFacts';

@@ -7,9 +7,9 @@ import { requestConfirmation } from '../../components/ConfirmationHost';
 import { useServices } from '../../state/servicesContext';
 import { useSiteStore } from '../../state/siteStore';
 
+import { TownPicker } from './TownPicker';
 import { chooseTown, locateUser, refreshSite } from './locate';
 import { lookUpPlaceName } from './placeName';
-import { TownPicker } from './TownPicker';
 
 /** Chooses where the user is. It has no `onClose` at launch, when there is nothing behind it. */
 export function SitePicker({ onClose }: { onClose?: () => void }): ReactElement {

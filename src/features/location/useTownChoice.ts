@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { getTown, listTownsInTimeZone, type Town } from '../../catalog/towns';
 import { searchTowns } from '../../catalog/townSearch';
+import { getTown, listTownsInTimeZone, type Town } from '../../catalog/towns';
 import { useServices } from '../../state/servicesContext';
 import { useSiteStore } from '../../state/siteStore';
 
