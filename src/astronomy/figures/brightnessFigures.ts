@@ -49,7 +49,7 @@ const DEEP_SKY_MAGNITUDE_METHOD: Method = {
   sources: [DEEP_SKY_CATALOGS],
 };
 
-const SATELLITE_MAGNITUDE_METHOD: Method = {
+export const SATELLITE_MAGNITUDE_METHOD: Method = {
   provenance: 'estimated',
   description: {
     en: 'A typical brightness, scaled by its distance and by the angle at which the Sun lights it.',

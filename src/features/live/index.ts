@@ -1,6 +1,15 @@
+export { AircraftDetails } from './AircraftDetails';
+export { DeepSpaceLinks } from './DeepSpaceLinks';
 export { DEEP_SPACE_STATIONS } from './deepSpaceStations';
+export { DeepSpaceLinkCard, PassesCard, SunCard } from './LiveCards';
 export { useCloudForecast, useDeepSpaceNetwork, useNearbyPlanes, useSunImage } from './liveHooks';
 export { LiveNote } from './LiveNote';
+export { LiveObjectDetails } from './LiveObjectDetails';
 export { LiveOffCard } from './LiveOffCard';
 export { LiveLayerRows, LiveSettingsRow } from './LiveRows';
+export { LiveSkyLayers } from './LiveSkyLayers';
+export { createCloudFigure } from './passFigures';
+export { PassStrip } from './PassStrip';
+export { RecentSun } from './RecentSun';
+export { StationPasses } from './StationPasses';
 export { useStationOrbit, useStationPasses } from './useSatellitePasses';

@@ -1,2 +1,3 @@
 export { ObjectPhoto } from './ObjectPhoto';
 export { ObjectPicture } from './ObjectPicture';
+export { Glow } from './drawings/Drawing';
