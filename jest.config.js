@@ -4,6 +4,8 @@ const esModulePackages = ['p-queue', 'p-timeout', 'magvar'];
 
 const nodeProject = {
   testEnvironment: 'node',
+  // Looking Math up through Jest's sandbox makes the ephemeris five times slower.
+  sandboxInjectedGlobals: ['Math'],
   transform: expoPreset.transform,
   transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')})/)`],
 };

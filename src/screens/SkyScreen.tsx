@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { SkyView } from '../features/sky';
 
 export function SkyScreen(): ReactElement {
-  return <Screen title="Sky">{null}</Screen>;
+  return <SkyView />;
 }

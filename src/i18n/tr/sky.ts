@@ -1,3 +1,62 @@
 import type { sky as english } from '../en/sky';
 
-export const sky: typeof english = {};
+export const sky: typeof english = {
+  view: 'Gökyüzü',
+  followSensors: 'Telefonumu izle',
+  enlarged: 'Büyütülmüş',
+  ring: {
+    hint: 'Ayrıntılarını açar',
+    belowHorizon: '{{caption}}, ufkun altında',
+    hiddenByDaylight: '{{constellation}} takımyıldızında, gün ışığında gizli',
+    sunWarning: 'Asla doğrudan bakma',
+    moon: '{{phase}}, {{value}} aydınlık',
+    enlarged: '{{caption}} · büyütülmüş',
+    satellite: 'Uydu',
+    aircraft: 'Uçak',
+  },
+  zoom: { in: 'Yakınlaştır', out: 'Uzaklaştır' },
+  menu: {
+    open: 'Diğer',
+    search: 'Ara',
+    nightVision: 'Gece görüşü',
+    nightVisionDetail: 'Loş kırmızı ışık gözünü karanlığa alışık tutar',
+    sounds: 'Gökyüzü sesleri',
+    soundsDetail: 'Hedefe yaklaştıkça sesler sıklaşır',
+    nightPhoto: 'Gece fotoğrafı',
+    invisibleLayer: 'Görünmeyen katman',
+    invisibleLayerDetail: 'Uzak uzay araçları, derin alan, kara delik',
+  },
+  camera: {
+    turnOn: 'Kamera görünümünü aç',
+    turnOff: 'Kamera görünümünü kapat',
+    deniedOverline: 'Kamera kapalı',
+    denied:
+      'Adları gerçek gökyüzünün üstünde görmek için kameraya izin ver. Hiçbir şey kaydedilmez.',
+    failed: 'Kamera açılamadı. Başka bir uygulama kullanıyor olabilir.',
+    notInNightVision: 'Kamera kırmızıya çevrilemiyor. Kullanmak için gece görüşünü kapat.',
+    needsSensors: 'Kamera görünümü için pusula gerekir; bu telefonda pusula bulunamadı.',
+  },
+  notices: {
+    noSensors: 'Pusula yok. Etrafa bakmak için sürükle.',
+    calibrate: 'Pusula kararsız. Telefonunu metalden uzakta, sekiz çizer gibi salla.',
+    lastKnown: 'Bilinen son konumun kullanılıyor',
+  },
+  align: {
+    overline: 'Pusulayı hizala',
+    instruction: '{{name}} gerçek gökyüzünde neredeyse telefonunu tam oraya doğrult.',
+    confirm: 'Buraya hizala',
+    done: '{{name}} ile hizalandı. ⋯ menüsünden geri alabilirsin.',
+    tooHigh: 'Hizalamak için tepeye çok yakın. Daha alçakta bir şey seç.',
+    reset: 'Pusula hizasını sıfırla',
+  },
+  time: {
+    chipHint: 'Yeri ya da zamanı değiştirir',
+    notNow: 'Başka bir an',
+    backToNow: 'Şimdiye dön',
+    previousDay: 'Önceki gün',
+    nextDay: 'Sonraki gün',
+    pickDate: 'tarih seç',
+    scrubber: 'Gecenin saati',
+    changePlace: 'Yeri değiştir',
+  },
+};

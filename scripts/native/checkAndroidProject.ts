@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { XMLParser } from 'fast-xml-parser';
+
+const EXPECTED_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'HIGH_SAMPLING_RATE_SENSORS',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+const MODULES_DIRECTORY = path.join(__dirname, '../../node_modules');
+
+interface Manifest {
+  'uses-permission'?: { name: string; node?: string }[];
+  application: {
+    activity: { 'intent-filter'?: { autoVerify?: string; data?: Record<string, string>[] }[] }[];
+  };
+}
+
+const manifestParser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  isArray: (name) => ['uses-permission', 'activity', 'intent-filter', 'data'].includes(name),
+});
+
+function readManifest(filePath: string): Manifest {
+  return manifestParser.parse(readFileSync(filePath, 'utf8')).manifest;
+}
+
+/** Gradle merges the libraries' manifests into the app's, less what the app marks for removal. */
+function listMergedPermissions(appManifest: Manifest): string[] {
+  const libraryManifests = readdirSync(MODULES_DIRECTORY)
+    .map((name) => path.join(MODULES_DIRECTORY, name, 'android/src/main/AndroidManifest.xml'))
+    .filter((filePath) => existsSync(filePath))
+    .map(readManifest);
+  const entries = [appManifest, ...libraryManifests].flatMap(
+    (manifest) => manifest['uses-permission'] ?? [],
+  );
+  const names = new Set(entries.map(({ name }) => name));
+  entries.filter(({ node }) => node === 'remove').forEach(({ name }) => names.delete(name));
+  return [...names].map((name) => name.replace('android.permission.', '')).sort();
+}
+
+export function checkAndroidProject(androidDirectory: string, linkHost: string): void {
+  const manifest = readManifest(path.join(androidDirectory, 'app/src/main/AndroidManifest.xml'));
+  assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
+
+  const filters = manifest.application.activity.flatMap(
+    (activity) => activity['intent-filter'] ?? [],
+  );
+  assert(
+    filters.some(({ data }) => data?.some(({ scheme }) => scheme === 'starthread')),
+    'No intent filter has the starthread scheme',
+  );
+  assert.deepEqual(filters.find(({ autoVerify }) => autoVerify === 'true')?.data, [
+    { scheme: 'https', host: linkHost, pathPrefix: '/m/' },
+  ]);
+}

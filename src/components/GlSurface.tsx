@@ -1,0 +1,50 @@
+import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../state/servicesContext';
+
+interface GlSurfaceProps {
+  /** In points. */
+  width: number;
+  height: number;
+  /** Builds every GL resource and returns their disposer. Runs again for each new context. */
+  setUp: (gl: ExpoWebGLRenderingContext) => () => void;
+}
+
+/** A GL view that follows expo-gl's rules on context lifetime. */
+export function GlSurface(props: GlSurfaceProps): ReactElement {
+  // The drawing buffer's size is fixed when the context is created.
+  return <SizedGlSurface key={`${props.width}×${props.height}`} {...props} />;
+}
+
+function SizedGlSurface({ setUp }: GlSurfaceProps): ReactElement {
+  const { appState } = useServices();
+  const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
+  const setUpContext = useEffectEvent(setUp);
+
+  useEffect(() => {
+    if (!gl) return undefined;
+    let dispose: (() => void) | undefined;
+    // Set-up makes blocking calls, and iOS stalls those while a permission prompt covers the app.
+    function setUpIfActive(): void {
+      if (gl && appState.isActive()) dispose ??= setUpContext(gl);
+    }
+    setUpIfActive();
+    const unsubscribe = appState.subscribe(setUpIfActive);
+    return () => {
+      unsubscribe();
+      dispose?.();
+    };
+  }, [gl, appState]);
+
+  return (
+    <GLView
+      // View flattening would re-parent the native view, which destroys its context on iOS.
+      collapsable={false}
+      msaaSamples={0}
+      onContextCreate={setGl}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
+import type { ReactElement } from 'react';
+
+import { GlSurface } from '../../components/GlSurface';
+import { createSkyRenderer } from '../../rendering/skyRenderer';
+import { useServices } from '../../state/servicesContext';
+
+import type { SkyController } from './skyController';
+
+interface SkyCanvasProps {
+  controller: SkyController;
+  width: number;
+  height: number;
+}
+
+export function SkyCanvas({ controller, width, height }: SkyCanvasProps): ReactElement {
+  const { assetLoader } = useServices();
+
+  function setUpRenderer(gl: ExpoWebGLRenderingContext): () => void {
+    const renderer = createSkyRenderer({
+      gl,
+      width,
+      height,
+      loadTextureSource: assetLoader.loadTextureSource,
+      onNeedsRedraw: controller.requestFrame,
+    });
+    controller.setSurface({ renderer, present: () => gl.endFrameEXP() });
+    return () => {
+      controller.setSurface(null);
+      renderer.dispose();
+    };
+  }
+
+  return <GlSurface width={width} height={height} setUp={setUpRenderer} />;
+}

@@ -1,0 +1,124 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '../../components/useBackButton';
+import { useBottomInset } from '../../components/useBottomInset';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
+import { useObject } from '../../state/findObject';
+import { useSkyStore } from '../../state/skyStore';
+import { sizes, spacing } from '../../theme';
+import { GuidePill, GuideThread } from '../guide';
+
+import { AlignmentPrompt } from './AlignmentPrompt';
+import { CameraDeniedPanel } from './CameraDeniedPanel';
+import { CenterRing } from './CenterRing';
+import type { SkyController } from './skyController';
+import { SkyMenu } from './SkyMenu';
+import { SkyNotices } from './SkyNotices';
+import { closePanel, useSkyViewStore } from './skyViewStore';
+import { TimePanel } from './TimePanel';
+import { TopBar } from './TopBar';
+import { ViewControls } from './ViewControls';
+
+/** The ring's resting height: the middle of the sky that the top row and bottom card leave free. */
+const RESTING_CENTER_FRACTION = 0.462;
+const SIDE_MARGIN = spacing.screen - 3;
+
+interface SkyChromeProps {
+  controller: SkyController;
+  width: number;
+  height: number;
+  isOverCamera: boolean;
+}
+
+/** Everything above the sky. It tells the controller which parts of the sky it covers. */
+export function SkyChrome({
+  controller,
+  width,
+  height,
+  isOverCamera,
+}: SkyChromeProps): ReactElement {
+  const topInset = useSafeAreaInsets().top + spacing.xs;
+  const bottomInset = useBottomInset();
+  const openPanel = useSkyViewStore((view) => view.openPanel);
+  const aligningObject = useObject(useSkyViewStore((view) => view.aligningObjectId));
+  const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
+  const isGuiding = useSkyStore((sky) => sky.guideTargetId !== null);
+  const isNow = useSkyStore((sky) => sky.timeTravel === null);
+  const [topHeight, setTopHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [tonightHeight, setTonightHeight] = useState(0);
+  useBackButton(useIsScreenVisible() && openPanel !== null, closePanel);
+
+  const bottomCard = selectBottomCard();
+  const controlsBottom =
+    bottomCard === 'objectSheet'
+      ? sheetHeight
+      : bottomInset + (bottomCard === 'tonight' ? tonightHeight : spacing.sm);
+  const centerY = findCenterY();
+
+  function selectBottomCard(): 'objectSheet' | 'alignment' | 'time' | 'guide' | 'tonight' | null {
+    if (hasSelection) return 'objectSheet';
+    if (aligningObject) return 'alignment';
+    if (openPanel === 'time') return 'time';
+    if (isGuiding) return 'guide';
+    return isNow ? 'tonight' : null;
+  }
+
+  function findCenterY(): number {
+    if (isOverCamera) return height / 2;
+    if (!hasSelection) return height * RESTING_CENTER_FRACTION;
+    return (topInset + sizes.touchTarget + height - sheetHeight - spacing.xl) / 2;
+  }
+
+  useEffect(() => controller.setCenterY(centerY), [controller, centerY]);
+
+  useEffect(() => {
+    const bottomHeight = controlsBottom + controlsHeight;
+    controller.updateScene({
+      reservedRects: [
+        { x: 0, y: 0, width, height: topInset + topHeight },
+        { x: 0, y: height - bottomHeight, width, height: bottomHeight },
+      ],
+    });
+  }, [controller, width, height, topInset, topHeight, controlsBottom, controlsHeight]);
+
+  return (
+    <>
+      {bottomCard !== 'objectSheet' && <GuideThread width={width} height={height} />}
+      <CenterRing initialCenterY={centerY} />
+      <View
+        style={[styles.column, { top: topInset }]}
+        onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}
+      >
+        <TopBar />
+        <SkyNotices />
+      </View>
+      <View
+        style={[styles.column, { bottom: controlsBottom }]}
+        onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+      >
+        <ViewControls controller={controller} isOverCamera={isOverCamera} />
+        {bottomCard === 'alignment' && aligningObject && (
+          <AlignmentPrompt controller={controller} object={aligningObject} />
+        )}
+        {bottomCard === 'time' && <TimePanel controller={controller} />}
+        {bottomCard === 'guide' && <GuidePill />}
+      </View>
+      {openPanel === 'menu' && <SkyMenu controller={controller} />}
+      {openPanel === 'cameraDenied' && <CameraDeniedPanel />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    left: SIDE_MARGIN,
+    right: SIDE_MARGIN,
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});
