@@ -28,3 +28,6 @@ export const BODY_COLORS: Record<BodyId, string> = {
   uranus: '#A8DDE3',
   neptune: '#78A7E6',
 };
+
+/** Stands in for the sky while a picture of it renders. */
+export const SKY_PLACEHOLDER_COLORS = { zenith: '#040B20', horizon: '#0F2046' };

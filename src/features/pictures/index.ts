@@ -1,3 +1,5 @@
 export { ObjectPhoto } from './ObjectPhoto';
 export { ObjectPicture } from './ObjectPicture';
 export { Glow } from './drawings/Drawing';
+export { SkyChart } from './SkyChart';
+export { SkyPicture } from './SkyPicture';

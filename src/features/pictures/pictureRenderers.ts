@@ -4,10 +4,12 @@ import {
   type DiscPictureRenderer,
 } from '../../rendering/discs/discPictureRenderer';
 import type { LoadTextureSource } from '../../rendering/graphicsContext';
+import { createSkyRenderer, type SkyRenderer } from '../../rendering/skyRenderer';
 
 /** The renderers of one offscreen context, each created when a picture first needs it. */
 export interface PictureRenderers {
   getDiscRenderer(): DiscPictureRenderer;
+  getSkyRenderer(): SkyRenderer;
 }
 
 export function createPictureRenderers(
@@ -16,5 +18,15 @@ export function createPictureRenderers(
 ): PictureRenderers {
   return {
     getDiscRenderer: createLazyGetter(() => createDiscPictureRenderer(gl, loadTextureSource)),
+    getSkyRenderer: createLazyGetter(() =>
+      // The size is that of animated frames, which are never drawn here.
+      createSkyRenderer({
+        gl,
+        loadTextureSource,
+        width: 1,
+        height: 1,
+        onNeedsRedraw: () => undefined,
+      }),
+    ),
   };
 }

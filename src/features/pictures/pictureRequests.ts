@@ -1,14 +1,25 @@
 import type { BodyId } from '../../astronomy/bodies';
 import type { Observer } from '../../astronomy/observer';
-import { MINUTE_MS } from '../../astronomy/units';
+import { clamp, MINUTE_MS } from '../../astronomy/units';
+import { createOrientation, writeUprightOrientation } from '../../orientation/viewOrientation';
+import { ALL_SKY_ZOOM } from '../../rendering/projection';
+import type { SkyScene } from '../../rendering/skyScene';
+import type { SkyStyle } from '../../rendering/skyStyle';
 import { toSnapshotLength } from '../../services/offscreenGl';
 
 import type { PictureRequest } from './pictureQueue';
+import { scaleToLayoutWidth, type SkyFraming } from './skyFraming';
 
 /** A planet turns by at most a few degrees in this time. Eclipses need the exact minute. */
 const PLANET_TIME_STEP_MS = 10 * MINUTE_MS;
+/** The zenith, seen while facing south: north is up and east is left. */
+const CHART_VIEW = { azimuthDeg: 180, altitudeDeg: 90, zoom: ALL_SKY_ZOOM };
+/** A chart has `CHART_STAR_SCALE` at this diameter in points, and smaller stars below it. */
+const FULL_CHART_DIAMETER = 320;
+const CHART_STAR_SCALE = 0.8;
+const POSTER_STAR_SCALE = 0.8;
 
-export interface PictureConditions {
+interface PictureConditions {
   timeMs: number;
   observer: Observer;
   pixelRatio: number;
@@ -44,5 +55,94 @@ export function createDiscRequest(
       renderers
         .getDiscRenderer()
         .drawPicture({ ...rounded, bodyId, size, pixelsPerPoint: sizePx / size }),
+  };
+}
+
+function createScene(
+  framing: SkyFraming,
+  { timeMs, observer, isNightVision }: PictureConditions,
+): SkyScene {
+  const { view, height, centerY = height / 2 } = framing;
+  return {
+    orientation: writeUprightOrientation(createOrientation(), view.azimuthDeg, view.altitudeDeg),
+    zoom: view.zoom,
+    centerY,
+    isOverCamera: false,
+    timeMs,
+    observer,
+    isNightVision,
+    language: 'en',
+    showsInvisibleLayer: false,
+    centeredObjectId: null,
+    selectedObjectId: framing.objectId ?? null,
+    guideTargetId: null,
+    reservedRects: [],
+    movingObjects: [],
+    planetHostIds: [],
+  };
+}
+
+/** `widthPx` sets the resolution of `framing`, whose lengths are in points. */
+function createStillRequest(
+  framing: SkyFraming,
+  widthPx: number,
+  style: SkyStyle,
+  conditions: PictureConditions,
+): Omit<PictureRequest, 'key' | 'isPersistent'> {
+  const pixelsPerPoint = widthPx / framing.width;
+  const heightPx = toSnapshotLength(Math.round(framing.height * pixelsPerPoint));
+  const size = { width: framing.width, height: heightPx / pixelsPerPoint, pixelsPerPoint };
+  return {
+    widthPx,
+    heightPx,
+    // JPEG's subsampled colour would leak green and blue around red stars.
+    format: conditions.isNightVision ? 'png' : 'jpeg',
+    draw: (renderers) =>
+      renderers.getSkyRenderer().drawStill(createScene(framing, conditions), { ...size, ...style }),
+  };
+}
+
+export function createChartRequest(
+  diameter: number,
+  conditions: PictureConditions,
+): PictureRequest {
+  const framing = { view: CHART_VIEW, width: diameter, height: diameter };
+  const style: SkyStyle = {
+    hiddenLayers: ['constellationLines', 'ground', 'labels'],
+    starScale: CHART_STAR_SCALE * clamp(Math.sqrt(diameter / FULL_CHART_DIAMETER), 0.5, 1),
+    forcesNight: true,
+  };
+  const widthPx = toSnapshotLength(diameter * conditions.pixelRatio);
+  return {
+    ...createStillRequest(framing, widthPx, style, conditions),
+    key: createKey('chart', conditions, [diameter]),
+    isPersistent: true,
+  };
+}
+
+export function createSkyRequest(
+  framing: SkyFraming,
+  conditions: PictureConditions,
+): PictureRequest {
+  const { view, width, height, centerY = 'middle', objectId } = framing;
+  const style: SkyStyle = {
+    hiddenLayers: ['compass', 'labels'],
+    starScale: POSTER_STAR_SCALE,
+    forcesNight: false,
+  };
+  const widthPx = toSnapshotLength(Math.round(width * conditions.pixelRatio));
+  const viewParameters = [view.azimuthDeg, view.altitudeDeg, view.zoom].map((value) =>
+    value.toFixed(2),
+  );
+  return {
+    ...createStillRequest(scaleToLayoutWidth(framing), widthPx, style, conditions),
+    key: createKey('sky', conditions, [
+      ...viewParameters,
+      width,
+      height,
+      centerY,
+      objectId ?? 'none',
+    ]),
+    isPersistent: false,
   };
 }

@@ -1,3 +1,7 @@
 import type { pictures as english } from '../en/pictures';
 
-export const pictures: typeof english = {};
+export const pictures: typeof english = {
+  skyChart: 'Tüm gökyüzünün haritası, kuzey yukarıda',
+  skyPicture: 'Gökyüzünün resmi',
+  failed: 'Resim çizilemedi.',
+};

@@ -36,10 +36,10 @@ vec4 shadeSun(vec2 point) {
   float height = max(length(point) - 1.0, 0.0);
   vec2 nearestLimb = point / max(length(point), 1e-3);
   float exposedLimb = smoothRamp(-0.1, 0.25, distance(nearestLimb, detail.xy) - moonRadius);
-  vec3 light = vec3(1.0, 0.82, 0.48) * 0.6 * exp(-height / 0.16) * exposedLimb;
+  vec3 light = vec3(1.0, 0.72, 0.3) * 0.62 * exp(-height / 0.16) * exposedLimb;
   if (totality > 0.0) light = mix(light, computeCorona(point), totality);
   vec4 color = emitLight(light * computeGlowWindow(point));
-  color = mix(color, vec4(computePhotosphere(point), 1.0), sunCoverage);
+  color = mix(color, vec4(computePhotosphere(point), 1.0), sunCoverage * (1.0 - moonCoverage));
 
   // Until totality the Moon shows only where it stands in front of the Sun.
   vec3 silhouette = mix(vec3(0.012, 0.02, 0.05), vec3(0.1, 0.17, 0.3), daylightFactor);

@@ -1,18 +1,14 @@
-const STAR_COLORS = [
-  { colorIndex: -0.3, color: '#9DBAFF' },
-  { colorIndex: 0, color: '#C2D5FF' },
-  { colorIndex: 0.3, color: '#EAF0FF' },
-  { colorIndex: 0.6, color: '#FFF6E4' },
-  { colorIndex: 1, color: '#FFDFAE' },
-  { colorIndex: 1.5, color: '#FFBE82' },
-  { colorIndex: 2, color: '#FFA468' },
-];
+import { clamp } from '../../../astronomy/units';
+import { COLOR_INDEX_STEP, LOWEST_COLOR_INDEX, STAR_COLORS } from '../../../rendering/skyColors';
 
-/** The `#RRGGBB` colour of a star with this B-V. */
+/** The `#RRGGBB` colour that the sky view gives a star with this B-V. */
 export function getStarColor(colorIndex: number): string {
-  return STAR_COLORS.reduce((nearest, stop) =>
-    Math.abs(stop.colorIndex - colorIndex) < Math.abs(nearest.colorIndex - colorIndex)
-      ? stop
-      : nearest,
-  ).color;
+  const position = Math.round((colorIndex - LOWEST_COLOR_INDEX) / COLOR_INDEX_STEP);
+  const offset = 3 * clamp(position, 0, STAR_COLORS.length / 3 - 1);
+  const bytes = Array.from(STAR_COLORS.subarray(offset, offset + 3), (channel) =>
+    Math.round(255 * channel)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${bytes.join('')}`;
 }
