@@ -2,7 +2,7 @@ import { createMemoryFiles } from '../../../test/memoryFiles';
 
 import { createPictureQueue, IDLE_TIMEOUT_MS } from './pictureQueue';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
 function setUpServices() {

@@ -10,7 +10,7 @@ import { ObjectPicture, SkyChart, SkyPicture } from '.';
 const MOMENT = { timeMs: Date.parse('2027-01-15T19:00Z'), observer: ISTANBUL };
 const FRAMING = { view: { azimuthDeg: 180, altitudeDeg: 30, zoom: 1 }, width: 360, height: 640 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
 /** Services whose GL context cannot be created. With `isCached`, every picture is already a file. */

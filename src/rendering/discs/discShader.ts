@@ -39,6 +39,8 @@ void main() {
   bodyToDisc = mat3(primeMeridian, cross(northPole, primeMeridian), northPole);
   detail = instanceDetail;
   float extraAirMass = min(computeAirMass(style.w), 16.0) - 1.0;
+  // A small Sun stays white at any altitude, or it would be darker than its own glare.
+  if (kind == ${DISC_KINDS.sun}) extraAirMass *= smoothRamp(18.0, 50.0, radius);
   tint = style.z * vec4(exp(-extraAirMass * vec3(0.0, 0.018, 0.05)), 1.0);
 
   discPoint = QUAD_CORNER * quadRadius;

@@ -21,7 +21,7 @@ vec3 computePhotosphere(vec2 point) {
   float limbDarkening = pow(max(1.0 - dot(point, point), 0.0), 0.4);
   // A small Sun is seen through its own glare; a large one as through a filter.
   vec3 filtered = mix(vec3(1.0, 0.66, 0.24), vec3(1.0, 0.97, 0.82), limbDarkening);
-  return mix(vec3(1.0, 0.98, 0.9), filtered, max(smoothRamp(18.0, 50.0, radius), 1.0 - glowsInAir));
+  return mix(vec3(1.0), filtered, max(smoothRamp(18.0, 50.0, radius), 1.0 - glowsInAir));
 }
 
 vec4 shadeSun(vec2 point) {

@@ -90,7 +90,7 @@ export function createPlateLayer({ gl, textureLoader }: LayerContext): SkyLayer 
   return {
     update({ scene, darknessFactor, fadeStep }) {
       uniforms.layerOpacity = 0;
-      if (scene.zoom < MIN_ZOOM || darknessFactor === 0) return false;
+      if (scene.isOverCamera || scene.zoom < MIN_ZOOM || darknessFactor === 0) return false;
       atlasTexture ??= textureLoader.loadTexture(ATLAS_TEXTURE);
       if (!atlasTexture.isLoaded) return false;
       fadeFraction = Math.min(1, fadeFraction + fadeStep);
