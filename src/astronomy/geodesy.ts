@@ -30,3 +30,12 @@ export function computeGroundCourse(from: GroundPosition, to: GroundPosition): G
     bearingDeg: normalizeDegrees(Math.atan2(east, north) / RADIANS_PER_DEGREE),
   };
 }
+
+/** `points` must not be empty. */
+export function findNearestPoint<Point extends GroundPosition>(
+  origin: GroundPosition,
+  points: readonly Point[],
+): Point {
+  const distancesKm = points.map((point) => computeGroundCourse(origin, point).distanceKm);
+  return points[distancesKm.indexOf(Math.min(...distancesKm))]!;
+}

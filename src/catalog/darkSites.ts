@@ -103,3 +103,9 @@ export const DARK_SITES: readonly DarkSite[] = ROWS.map(
     designation,
   }),
 );
+
+export function getDarkSite(name: string): DarkSite {
+  const site = DARK_SITES.find((candidate) => candidate.name === name);
+  if (!site) throw new RangeError(`No dark site has the name "${name}".`);
+  return site;
+}

@@ -43,3 +43,10 @@ export interface CentralPath {
 export const GLOBAL_EVENTS = eventTable.events as GlobalEvent[];
 
 export const CENTRAL_PATHS: CentralPath[] = eventTable.centralPaths;
+
+/** No two events share an instant, so it serves as their id. */
+export function getGlobalEvent(timeMs: number): GlobalEvent {
+  const event = GLOBAL_EVENTS.find((candidate) => candidate.timeMs === timeMs);
+  if (!event) throw new RangeError(`No event has timeMs ${timeMs}.`);
+  return event;
+}

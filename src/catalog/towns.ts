@@ -24,6 +24,10 @@ export interface Town {
   timeZone: string;
 }
 
+export function getCountryName(countryCode: string): LocalizedText {
+  return COUNTRY_NAMES[countryCode] ?? { en: countryCode, tr: countryCode };
+}
+
 /** Decodes one row of the town table, which is sorted by descending population. */
 export function getTownAtIndex(townIndex: number): Town {
   const [name = '', region = '', countryCode = '', timeZoneIndex, elevationM] = townData.rows
@@ -34,7 +38,7 @@ export function getTownAtIndex(townIndex: number): Town {
     name,
     region,
     countryCode,
-    countryName: COUNTRY_NAMES[countryCode] ?? { en: countryCode, tr: countryCode },
+    countryName: getCountryName(countryCode),
     latitudeDeg: getElement(townData.latitudeMillideg, townIndex) / 1000,
     longitudeDeg: getElement(townData.longitudeMillideg, townIndex) / 1000,
     elevationM: Number(elevationM),

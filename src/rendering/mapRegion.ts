@@ -25,7 +25,6 @@ export interface MapRegion extends MapSize {
 }
 
 const MAX_LATITUDE_DEG = 85.0511;
-const MIN_FITTED_SPAN_DEG = 16;
 
 export function toWorldPoint({ latitudeDeg, longitudeDeg }: Position): MapPoint {
   const latitudeRad = clamp(latitudeDeg, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG) * RADIANS_PER_DEGREE;
@@ -53,6 +52,7 @@ export function fitMapRegion(
   positions: readonly [Position, ...Position[]],
   { width, height }: MapSize,
   padding: number,
+  minSpanDeg = 16,
 ): MapRegion {
   const points = positions.map(toWorldPoint);
   const xs = points.map(({ x }) => wrapWorldX(x, points[0]!.x));
@@ -62,7 +62,7 @@ export function fitMapRegion(
   const worldSize = Math.min(
     Math.max(1, width - 2 * padding) / (right - left),
     Math.max(1, height - 2 * padding) / (bottom - top),
-    (width * 360) / MIN_FITTED_SPAN_DEG,
+    (width * 360) / minSpanDeg,
   );
   return { width, height, centerX: (left + right) / 2, centerY: (top + bottom) / 2, worldSize };
 }

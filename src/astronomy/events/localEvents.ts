@@ -1,4 +1,5 @@
 import { GLOBAL_EVENTS, type GlobalEclipse, type GlobalEvent } from '../../catalog/globalEvents';
+import { METEOR_SHOWERS } from '../../catalog/showers';
 import type { Observer } from '../observer';
 import { toApparentAltitudeDeg } from '../refraction';
 import type { SlicedTask } from '../slices';
@@ -69,8 +70,18 @@ export function isEclipseEvent(event: SkyEvent): event is EclipseEvent {
   return 'local' in event;
 }
 
+/** Rules out what it can before the costly local circumstances are computed. */
+function canMatchFilter(event: GlobalEvent, filter: EventFilter): boolean {
+  if (filter !== 'highlights') return filter === FILTER_BY_KIND[event.kind];
+  if (event.kind === 'lunarEclipse') return event.eclipseKind !== 'penumbral';
+  if (event.kind !== 'shower') return true;
+  return METEOR_SHOWERS.some(
+    ({ id, peakZhr }) => id === event.showerId && peakZhr >= HIGHLIGHT_LIMITS.minDarkSiteRate,
+  );
+}
+
 function isHighlight(event: SkyEvent): boolean {
-  if (isEclipseEvent(event)) return event.visibleKind !== 'penumbral';
+  if (isEclipseEvent(event)) return true;
   if (event.kind === 'shower') return event.darkSiteRate >= HIGHLIGHT_LIMITS.minDarkSiteRate;
   return (
     event.magnitude <= HIGHLIGHT_LIMITS.maxMagnitude &&
@@ -90,7 +101,7 @@ export function* searchEvents(
   const { nowMs, filter, conditions } = query;
   for (const globalEvent of GLOBAL_EVENTS) {
     if (globalEvent.timeMs < nowMs - DAY_MS) continue;
-    if (filter !== 'highlights' && filter !== FILTER_BY_KIND[globalEvent.kind]) continue;
+    if (!canMatchFilter(globalEvent, filter)) continue;
     if (!cache.has(globalEvent)) {
       cache.set(globalEvent, yield* findLocalEvent(globalEvent, conditions));
       yield;

@@ -56,7 +56,7 @@ export function* findPlanetEvent(
   yield;
   const frame = computeSkyFrame(timeMs, observer);
   const [planetId, partnerId] = event.planetIds;
-  const { direction, magnitude, distanceKm } = computeBodyState(planetId, frame);
+  const { direction, magnitude } = computeBodyState(planetId, frame);
   const partner = partnerId && computeBodyState(partnerId, frame);
   if (partner && Math.max(magnitude, partner.magnitude) > MAX_CONJUNCTION_MAGNITUDE) return null;
   return {
@@ -66,6 +66,5 @@ export function* findPlanetEvent(
       : event.separationDeg,
     viewing: { timeMs, objectId: planetId, ...toHorizontal(applyRefraction([0, 0, 0], direction)) },
     magnitude,
-    distanceKm,
   };
 }

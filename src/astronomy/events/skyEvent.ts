@@ -49,7 +49,6 @@ export interface ShowerEvent extends GlobalShowerPeak {
 export interface PlanetEvent extends GlobalPlanetEvent {
   viewing: Viewing;
   magnitude: number;
-  distanceKm: number;
 }
 
 /** A global event with its circumstances for one observer. `timeMs` identifies it. */

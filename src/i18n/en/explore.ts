@@ -1,1 +1,39 @@
-export const explore = {};
+export const explore = {
+  nightSide: 'The night side, now',
+  daySide: 'The day side, now',
+  day: 'Day',
+  night: 'Night',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  recenter: 'Back to my place',
+  showCards: 'Show journeys, events and dark skies',
+  showMap: 'Show the map',
+  cluster: '{{layer}}: {{amount}} close together. Zoom in',
+  layer: {
+    darkSites: 'Dark sites',
+    events: 'Events',
+    station: 'Station',
+    planes: 'Planes',
+    deepSpace: 'Deep space',
+    sun: 'Sun',
+  },
+  marker: {
+    totalEclipse: 'Total eclipse',
+    annularEclipse: 'Annular eclipse',
+    station: 'Space station',
+    stationNow: 'Where it is now',
+    sun: 'The Sun',
+    sunOverhead: 'Straight overhead here',
+  },
+  card: {
+    plane: 'In the air near you',
+    nextPass: 'Next in your sky: {{date}}, {{time}}',
+    openDeepSpace: 'See every craft on the line',
+    openSun: 'See the Sun up close',
+  },
+  note: {
+    loading: 'Loading…',
+    unavailable: '{{layer}}: no live data. Try again',
+    noPlanes: 'No planes reported near you',
+  },
+};

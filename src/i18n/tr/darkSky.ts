@@ -1,3 +1,59 @@
 import type { darkSky as english } from '../en/darkSky';
 
-export const darkSky: typeof english = {};
+export const darkSky: typeof english = {
+  title: 'Karanlık gökyüzü bul',
+  cardOverline: 'Işıklardan uzakta',
+  startingFrom: '{{town}} çıkışlı',
+  searching: 'En yakın karanlık gökyüzü aranıyor…',
+  course: '{{value}} {{direction}} yönünde',
+  planVisit: 'Göğünü ve en iyi gecelerini gör',
+  nearest: {
+    overline: 'En yakın karanlık bölge',
+    title: 'En yakın yerleşim: {{town}}',
+    note: 'Uydu görüntüsünden bulundu. Yola çıkmadan önce yolları ve giriş koşullarını kontrol et.',
+  },
+  inside: {
+    title: 'Zaten karanlık bir göğün altındasın',
+    note: 'Yakındaki lambalardan uzaklaş ve gözlerine yirmi dakika ver.',
+  },
+  darkness: {
+    city: 'şehir göğü',
+    suburb: 'banliyö göğü',
+    rural: 'kırsal gök',
+    dark: 'karanlık gök',
+  },
+  stars: {
+    title: 'Ne görürdün',
+    here: 'Burada',
+    there: 'Orada',
+    count: '{{value}} yıldız',
+    gain: 'Aynı anda yaklaşık {{value}} yıldız daha',
+    noGain: 'Oranın göğü seninkinden daha karanlık değil.',
+  },
+  nights: {
+    title: 'Sıradaki Ay’sız geceler',
+    duration: '{{value}} Ay’sız karanlık',
+    chartCaption: 'Her çubuk bir gece. Çubuk ne kadar uzunsa gecenin o kadar büyük bölümü Ay’sız.',
+    none: {
+      overline: 'Karanlık gece yok',
+      message:
+        'Burada önümüzdeki otuz gecenin hepsini Güneş ya da Ay aydınlatıyor. Birkaç hafta sonra yeniden bak.',
+    },
+  },
+  sites: { title: 'Bilinen yerler, en yakından', more: 'Daha fazla yer göster' },
+  designation: {
+    park: 'Karanlık gök parkı',
+    reserve: 'Karanlık gök rezervi',
+    sanctuary: 'Karanlık gök sığınağı',
+    preserve: 'Karanlık gök koruma alanı',
+    observatory: 'Gözlemevi bölgesi',
+    uncertified: 'Gözlem noktası',
+  },
+  siteNote: {
+    certified: 'DarkSky International belgeli. Nokta bir girişi değil, geniş bir alanı gösterir.',
+    preserve:
+      'Kanada Kraliyet Astronomi Derneği belgeli. Nokta bir girişi değil, geniş bir alanı gösterir.',
+    observatory: 'Burada çalışan bir gözlemevi var; ziyarete açık olmayabilir.',
+    uncertified: 'Gözlemcilerin önerdiği, belgesi olmayan bir yer. Konumu yaklaşıktır.',
+  },
+};

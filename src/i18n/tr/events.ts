@@ -1,3 +1,113 @@
 import type { events as english } from '../en/events';
 
-export const events: typeof english = {};
+export const events: typeof english = {
+  screenTitle: '2030’a dek gök olayları',
+  seenFrom: '{{town}} göğünde',
+  cardOverline: 'Yakında',
+  alerts: 'Uyarılar',
+  loading: 'Gökyüzün hesaplanıyor…',
+  footnote: 'Yalnızca {{town}} göğünde görülebilenler listelenir. Saatler yereldir.',
+  empty: {
+    overline: 'Sırada olay yok',
+    message: '2030 sonuna kadar {{town}} göğünde bu türden başka bir olay görünmüyor.',
+  },
+  notVisible: { overline: 'Buradan görünmüyor', message: '{{town}} göğünde görünmeyecek.' },
+  filter: { highlights: 'Seçmeler', eclipses: 'Tutulma', meteors: 'Göktaşı', planets: 'Gezegen' },
+  countdown: {
+    today: 'bugün',
+    tomorrow: 'yarın',
+    days: '{{amount}} gün sonra',
+    months: '{{amount}} ay sonra',
+  },
+  eclipseKind: { penumbral: 'Yarı gölgeli', partial: 'Parçalı', annular: 'Halkalı', total: 'Tam' },
+  title: {
+    solarEclipse: '{{kind}} Güneş tutulması',
+    lunarEclipse: '{{kind}} Ay tutulması',
+    shower: '{{name}} zirvede',
+    opposition: '{{name}} en parlak hâlinde',
+    morning: '{{name}} sabah göğünde',
+    evening: '{{name}} akşam göğünde',
+    conjunction: '{{name}} ile {{otherName}} buluşuyor',
+  },
+  summary: {
+    moon: '{{time}} · örtülme {{value}}',
+    umbra: '{{time}} · {{value}} gölgede',
+    penumbra: '{{time}} · {{value}} yarı gölgede',
+    shower: '{{time}} · saatte yaklaşık {{value}}',
+    moonlitShower: 'Ay parlak · saatte yaklaşık {{value}}',
+    opposition: 'En iyi saat {{time}} · {{value}} kadir',
+    elongation: '{{time}} · Güneş’ten {{value}} uzakta',
+    conjunction: '{{time}} · araları {{value}}',
+  },
+  covered: '{{value}} örtülüyor',
+  coveredInTown: '{{town}} göğünde Güneş {{value}} örtülüyor',
+  coverage: {
+    moon: 'Güneş’in örtülen bölümü',
+    umbra: 'Ay’ın Dünya’nın gölgesindeki bölümü',
+    penumbra: 'Ay’ın yarı gölgedeki bölümü',
+  },
+  safety: {
+    short: 'Yalnızca tutulma gözlüğüyle bak.',
+    lunar: 'Çıplak gözle güvenle izleyebilirsin.',
+    title: 'Güneş’e asla doğrudan bakma',
+    long: 'İnce bir dilimi bile kör edebilir. ISO 12312-2 işaretli tutulma gözlüğü kullan. Güneş gözlüğü yetmez; dürbün, teleskop ve kameralara ayrı güneş filtresi gerekir.',
+    totality: 'Gözlüğü yalnızca Güneş tamamen örtülüyken çıkar.',
+  },
+  contactTimes: 'Yerel saatler · {{town}}',
+  contact: {
+    partialBegin: 'Tutulma başlıyor',
+    centralBegin: '{{centralPhase}} başlıyor',
+    peak: 'Tutulmanın ortası',
+    centralEnd: '{{centralPhase}} bitiyor',
+    partialEnd: 'Tutulma bitiyor',
+    rising: 'Tutulmuş olarak doğuyor',
+    setting: 'Tutulmuş olarak batıyor',
+  },
+  centralPhase: { total: 'Tam tutulma', annular: 'Ateş çemberi' },
+  centralDuration: '{{centralPhase}} süresi',
+  path: {
+    title: 'Gölgenin yolu',
+    total:
+      'Şeridin içinde Ay, Güneş’i tamamen örter. Noktalı çizgi senden şeridin ortasına uzanır.',
+    annular:
+      'Şeridin içinde Güneş bir halkaya dönüşür. Noktalı çizgi senden şeridin ortasına uzanır.',
+  },
+  viewing: 'En iyi saat {{time}} · {{value}} yüksekte',
+  shower: {
+    night: '{{dates}} gecesi',
+    chartCaption:
+      'Gece boyunca saat saat göktaşları. Çubukların soluk bölümü ay ışığında kaybolur.',
+    ownSky: 'Senin göğünde',
+    darkSite: 'Karanlık bir yerde',
+    perHour: 'Saatte en çok göktaşı',
+    moonLit: '{{value}} aydınlık',
+    moon: {
+      none: 'Ay engel olmuyor',
+      moderate: 'Ay sönük göktaşlarını gizliyor',
+      strong: 'Parlak Ay çoğunu gizliyor',
+    },
+  },
+  planet: {
+    elongation: 'Güneş’e açısal uzaklık',
+    conjunction: 'Aralarındaki açı',
+    magnitude: 'Parlaklık (kadir)',
+    needsBinoculars: 'Dürbün ya da teleskop gerekir',
+    distance: 'Uzaklık',
+  },
+  about: {
+    opposition:
+      'Karşı konumda Dünya, gezegen ile Güneş’in arasından geçer. Gezegen en yakın ve en parlak dönemindedir; öncesinde ve sonrasında da haftalarca güzel görünür.',
+    elongation:
+      'En büyük uzanımda gezegen, bu turunda Güneş’in parıltısından en çok uzaklaştığı yerdedir. Ufku açık bir yer bul.',
+    conjunction:
+      'Kavuşumda iki gezegen bizim bakış yönümüzde hizalanır. Uzayda ise aralarında yine milyonlarca kilometre vardır.',
+    shower:
+      'Göktaşları bu noktadan saçılır ama gökyüzünün her yerinde belirir. Arkana yaslan ve gözlerine karanlığa alışması için yirmi dakika ver.',
+    lunarEclipse:
+      'Ay, Dünya’nın gölgesinden geçer. Gölgenin derinlerinde, Dünya’daki bütün gün doğumlarının ve gün batımlarının ışığıyla kızarır. Çıplak gözle güvenle izleyebilirsin.',
+    penumbral:
+      'Ay, Dünya’nın gölgesinin yalnızca soluk dış bölümünden geçer. Tutulmanın ortasında bir kenarındaki hafif kararmayı ara.',
+  },
+  details: 'Ayrıntıları gör',
+  showInSky: 'Gökyüzünde göster',
+};

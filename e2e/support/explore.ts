@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Waits until neither the camera nor the sheet has moved between two polls. */
+export async function waitForStillMap(page: Page) {
+  let previousLayout = '';
+  await expect(async () => {
+    const boxes = ['map-user', 'explore-sheet-toggle'].map((id) =>
+      page.getByTestId(id).boundingBox(),
+    );
+    const layout = JSON.stringify(await Promise.all(boxes));
+    const isStill = layout === previousLayout;
+    previousLayout = layout;
+    expect(isStill).toBe(true);
+  }).toPass({ intervals: [250] });
+}
+
+export async function openExplore(page: Page) {
+  await page.getByTestId('tab-explore').click();
+  await waitForStillMap(page);
+}
+
+export async function toggleLayer(page: Page, layer: string) {
+  await page.getByTestId(`layer-${layer}`).click();
+  await waitForStillMap(page);
+}
+
+/** Pulls the sheet of the Explore tab up, and opens one of its cards. */
+export async function openExploreCard(page: Page, testId: string) {
+  await openExplore(page);
+  await page.getByTestId('explore-sheet-toggle').click();
+  await waitForStillMap(page);
+  await page.getByTestId(testId).click();
+}

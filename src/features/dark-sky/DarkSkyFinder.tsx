@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { LoadingState } from '../../components/StateCard';
+import { useSite } from '../../state/siteStore';
+import { useSkyDarkness } from '../../state/useSkyDarkness';
+
+import { CourseFigure } from './CourseFigure';
+import { DarkSiteList } from './DarkSiteList';
+import { DestinationCard } from './DestinationCard';
+import { MoonlessNights } from './MoonlessNights';
+import { StarComparison } from './StarComparison';
+import { useNearestDarkArea } from './useNearestDarkArea';
+
+/** Where the nearest dark sky is, what it would show, when to go, and the listed sites. */
+export function DarkSkyFinder(): ReactElement {
+  const { t } = useTranslation();
+  const site = useSite();
+  const skyDarkness = useSkyDarkness(site);
+  const area = useNearestDarkArea();
+  if (!area) return <LoadingState message={t('darkSky.searching')} />;
+
+  return (
+    <>
+      <DestinationCard
+        destination={area.containsUser ? site : area}
+        note={t(area.containsUser ? 'darkSky.inside.note' : 'darkSky.nearest.note')}
+      >
+        <AppText variant="overline">{t('darkSky.nearest.overline')}</AppText>
+        <AppText variant="subheading" testID="nearest-dark-area">
+          {area.containsUser
+            ? t('darkSky.inside.title')
+            : t('darkSky.nearest.title', { town: area.townName })}
+        </AppText>
+        {!area.containsUser && <CourseFigure course={area} destination="area" />}
+      </DestinationCard>
+      <StarComparison here={skyDarkness} there={area.containsUser ? undefined : 'dark'} />
+      <MoonlessNights observer={site} timeZone={site.timeZone} />
+      <DarkSiteList />
+    </>
+  );
+}

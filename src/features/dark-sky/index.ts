@@ -1,0 +1,4 @@
+export { DarkSiteCard } from './DarkSiteCard';
+export { DarkSiteDetail } from './DarkSiteDetail';
+export { DarkSkyCard } from './DarkSkyCard';
+export { DarkSkyFinder } from './DarkSkyFinder';
