@@ -1,12 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import {
+  NightPosterComposer,
+  ObjectPosterComposer,
+  StoredPosterComposer,
+} from '../features/poster';
 
-export function PosterComposerScreen(
-  _props: StaticScreenProps<
-    { objectId: string; timeMs: number } | { nightId: string } | { posterId: string }
-  >,
-): ReactElement {
-  return <Screen title="PosterComposer">{null}</Screen>;
+type PosterSource =
+  { objectId: string; timeMs: number } | { nightId: string } | { posterId: string };
+
+export function PosterComposerScreen({
+  route: { params },
+}: StaticScreenProps<PosterSource>): ReactElement {
+  if ('nightId' in params) return <NightPosterComposer {...params} />;
+  if ('posterId' in params) return <StoredPosterComposer {...params} />;
+  return <ObjectPosterComposer {...params} />;
 }

@@ -37,10 +37,6 @@ export function listPosters(storage: Storage, limit: number): Promise<Poster[]> 
   );
 }
 
-export function countPosters(storage: Storage): Promise<number> {
-  return storage.read((queries) => queries.$count(posters));
-}
-
 /** A poster that a shared sky refers to is kept, because that sky's upload and list row need it. */
 export async function deletePoster(
   storage: Storage,

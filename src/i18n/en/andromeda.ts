@@ -1,1 +1,24 @@
-export const andromeda = {};
+export const andromeda = {
+  overline: 'Toward Andromeda',
+  title: 'A message in light',
+  invitation: 'What would you say to another galaxy?',
+  symbolic: 'A symbolic trip at the speed of light',
+  since: 'A symbolic trip, since {{date}}',
+  private: 'It never leaves this phone.',
+  explanation:
+    'Write a few words, then follow how far they would have come at the speed of light. The trip is symbolic: your message never leaves this phone.',
+  write: 'Write a message',
+  field: 'Your message',
+  placeholder: 'We were here.',
+  tooLong: 'Keep it to {{limit}} characters.',
+  send: 'Let it go',
+  milestones: 'As far as',
+  passedAfter: 'after {{duration}}',
+  reachedIn: 'in {{duration}}',
+  days: '{{amount}} days',
+  years: '{{amount}} years',
+  guide: 'Find Andromeda in the sky',
+  otherMessages: 'Your other messages',
+  deleteTitle: 'Delete this message?',
+  deleteMessage: 'Its words and the distance it has come will be gone.',
+};

@@ -1,1 +1,68 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: {
+    sky: 'Your sky',
+    live: 'Live and alerts',
+    outside: 'Under the stars',
+    locale: 'Language and units',
+    app: 'Starthread',
+  },
+  place: 'Place',
+  alerts: 'Alerts',
+  darkness: {
+    title: 'Sky darkness',
+    automatic: 'Estimate darkness from night lights',
+    detail: 'Darkness sets tonight’s odds and best sight. Every star is drawn either way.',
+    city: 'City',
+    suburb: 'Suburb',
+    rural: 'Rural',
+    dark: 'Dark site',
+  },
+  nightVision: { title: 'Night vision', detail: 'Dim red, so your eyes stay used to the dark' },
+  sounds: { title: 'Sky sounds', detail: 'Pings that quicken as you near a target' },
+  speak: { title: 'Speak sky', detail: 'Says what you are pointing at' },
+  language: { title: 'Language', automatic: 'Same as phone' },
+  units: { title: 'Units', metric: 'Kilometres', imperial: 'Miles' },
+  about: 'Starthread {{version}}\nNo account, no ads, no tracking.',
+  backup: {
+    title: 'Backup and restore',
+    introduction:
+      'Your keepsakes live on this phone, with no account. One file carries them all to the next.',
+    contents: 'On this phone',
+    kinds: {
+      nights: 'Saved nights',
+      posters: 'Posters',
+      sentSkies: 'Sent skies',
+      people: 'People',
+      sightings: 'Finds',
+      meteorSessions: 'Meteor sessions',
+      messages: 'Messages to Andromeda',
+    },
+    privacy:
+      'The file holds your names, places and posters, unencrypted, so keep it somewhere private. Restoring adds what is missing and replaces nothing.',
+    export: 'Save a backup',
+    import: 'Restore from a file',
+    restored: 'Restored',
+    restoredRecords:
+      'Your keepsakes are back. Anything that was waiting to be sent is now a draft.',
+    restoredNothing: 'Everything in that backup was already on this phone.',
+    added: '{{amount}} restored',
+    unchanged: 'Nothing was changed',
+    failures: {
+      foreign: 'That file is not a Starthread backup. Look for one named “starthread-backup”.',
+      newerVersion: 'That backup was made by a newer Starthread. Update the app, then try again.',
+      truncated: 'That backup stops before its end. Copy or download the file again.',
+      damaged: 'That backup was damaged or edited after it was saved. Try another copy.',
+      exportFailed: 'The backup could not be written. Your phone may be out of space.',
+      restoreFailed: 'That file could not be read or stored. Your phone may be out of space.',
+    },
+  },
+  credits: {
+    title: 'Credits',
+    introduction: 'Every star and picture here was measured or taken by someone. With thanks to:',
+    kinds: { data: 'Data', image: 'Images', font: 'Type and icons' },
+    modelWritten:
+      'Images were cropped, resized or reprojected for the app. The facts and the Turkish text are model-written.',
+    linkFailed: 'That page could not be opened.',
+  },
+};

@@ -1,3 +1,42 @@
 import type { yearInLight as english } from '../en/yearInLight';
 
-export const yearInLight: typeof english = {};
+export const yearInLight: typeof english = {
+  title: 'Işıkla Geçen Yılın',
+  storyTitle: 'Işıkla Geçen Yılım',
+  card: {
+    title: 'Işıkla Geçen Yıl',
+    empty: 'İlk keşfinle başlar',
+    nights_one: '{{year}} yılında bir gece',
+    nights_other: '{{year}} yılında {{count}} gece',
+  },
+  nightsLookedUp_one: 'gece göğe baktın',
+  nightsLookedUp_other: 'gece göğe baktın',
+  storyNights_one: 'gece göğe baktım',
+  storyNights_other: 'gece göğe baktım',
+  emptyHub: 'Henüz yazılmamış bir yıl',
+  firstDay:
+    'Rehberle bir şey bulduğun ya da göktaşı saydığın her gece bu çarka altın bir iplik eklenir.',
+  findSomething: 'Bu gece bir şey bul',
+  legend: { nights: 'Göğe baktığın süre', moonlight: 'Mehtaplı geceler' },
+  began: 'Her şey {{date}} gecesi başladı.',
+  busiestMonth: '{{month}} senin ayındı.',
+  longestNight: '{{date}} gecesi ilk bakışınla sonuncusu arasında {{duration}} geçti.',
+  objectsFound_one: 'cisim bulundu',
+  objectsFound_other: 'cisim bulundu',
+  meteorsCounted_one: 'göktaşı sayıldı',
+  meteorsCounted_other: 'göktaşı sayıldı',
+  nightsWith_one: '{{name}} gecesi',
+  nightsWith_other: '{{name}} gecesi',
+  oldestLight: 'En eski ışığın',
+  storyOldestLight: 'En eski ışığım',
+  years: '{{amount}} yıl',
+  found: '{{date}}, {{town}}',
+  sightings: {
+    title: 'Bulduğun her şey',
+    empty: 'Henüz bir şey bulmadın',
+    satellite: 'Bir uydu',
+    aircraft: 'Bir uçak',
+    deleteTitle: 'Bu kayıt silinsin mi?',
+    deleteMessage: 'Artık yıl özetinde sayılmayacak.',
+  },
+};

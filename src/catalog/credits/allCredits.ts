@@ -1,0 +1,16 @@
+import { CATALOG_CREDITS } from './catalog';
+import type { Credit } from './credit';
+import { DISC_CREDITS } from './discs';
+import { FONT_CREDITS } from './fonts';
+import { LIVE_CREDITS } from './live';
+import { MAP_CREDITS } from './map';
+import { SKY_CREDITS } from './sky';
+
+export const ALL_CREDITS: readonly Credit[] = [
+  ...CATALOG_CREDITS,
+  ...DISC_CREDITS,
+  ...FONT_CREDITS,
+  ...LIVE_CREDITS,
+  ...MAP_CREDITS,
+  ...SKY_CREDITS,
+];

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { PictureCard } from '../../components/PictureCard';
+import { Touchable } from '../../components/Touchable';
+import { useLanguage } from '../../i18n';
+import { useSite } from '../../state/siteStore';
+import { formatDate } from '../../text/formatDateTime';
+import { spacing } from '../../theme';
+import { ObjectPhoto } from '../pictures';
+
+import { ANDROMEDA_ID } from './messageProgress';
+import { TravelledDistance } from './TravelledDistance';
+import { useAndromedaMessages } from './useAndromedaMessages';
+
+export function AndromedaCard(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { timeZone } = useSite();
+  const query = useAndromedaMessages();
+  const message = query.data?.[0];
+  const invitation = query.status === 'ready' ? t('andromeda.invitation') : '';
+
+  return (
+    <PictureCard picture={<ObjectPhoto objectId={ANDROMEDA_ID} style={StyleSheet.absoluteFill} />}>
+      <View style={styles.text}>
+        <AppText variant="overline">{t('andromeda.overline')}</AppText>
+        <AppText variant="prose" numberOfLines={2}>
+          {message ? `“${message.text}”` : invitation}
+        </AppText>
+      </View>
+      <Touchable
+        accessibilityLabel={t('andromeda.title')}
+        onPress={() => navigation.navigate('Andromeda')}
+        style={StyleSheet.absoluteFill}
+        testID="andromeda-card"
+      />
+      {message && <TravelledDistance sentAtMs={message.sentAtMs} variant="valueLarge" />}
+      <View style={styles.text}>
+        <AppText variant="caption">
+          {message
+            ? t('andromeda.since', { date: formatDate(message.sentAtMs, timeZone, language) })
+            : t('andromeda.symbolic')}
+        </AppText>
+      </View>
+    </PictureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '68%', gap: spacing.xs, pointerEvents: 'none' },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { MINUTE_MS } from '../../astronomy/units';
+import { FigureValue } from '../../components/FigureValue';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
+import { useCurrentTime } from '../../state/useCurrentTime';
+import type { TextVariant } from '../../theme';
+
+import { createTravelFigure } from './messageProgress';
+
+/** Ticks once a second while its screen is visible. */
+export function TravelledDistance({
+  sentAtMs,
+  variant,
+}: {
+  sentAtMs: number;
+  variant: TextVariant;
+}): ReactElement {
+  const nowMs = useCurrentTime(useIsScreenVisible() ? 1000 : MINUTE_MS);
+  return (
+    <FigureValue
+      figure={createTravelFigure(sentAtMs, nowMs)}
+      variant={variant}
+      style={{ alignSelf: 'flex-start' }}
+      testID="andromeda-distance"
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { AndromedaCard } from './AndromedaCard';
+export { AndromedaView } from './AndromedaView';
+export { MessageEditor } from './MessageEditor';

@@ -1,0 +1,2 @@
+export { SettingsGroups } from './SettingsGroups';
+export { SkyDarknessPicker } from './SkyDarknessPicker';

@@ -1,0 +1,3 @@
+export { SightingList } from './SightingList';
+export { YearInLightCard } from './YearInLightCard';
+export { YearInLightView } from './YearInLightView';

@@ -1,0 +1,10 @@
+import { useSite } from '../../state/siteStore';
+import { useCurrentTime } from '../../state/useCurrentTime';
+import { getNightDate } from '../../storage/nightDate';
+
+import { getNightYear } from './yearSummary';
+
+/** The year that a sighting made now would count toward. */
+export function useCurrentYear(): number {
+  return getNightYear(getNightDate(useCurrentTime(), useSite().timeZone));
+}

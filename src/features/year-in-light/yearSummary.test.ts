@@ -1,0 +1,106 @@
+import { openMemoryStorage } from '../../../test/memoryDatabase';
+import { createSampleRow } from '../../../test/sampleRecords';
+import { HOUR_MS } from '../../astronomy/units';
+import { meteors } from '../../storage/schema/meteors';
+import { meteorSessions } from '../../storage/schema/meteorSessions';
+import { addSighting } from '../../storage/sightingRepository';
+
+import { describeLightAge, describeYear } from './describeYear';
+import { readYearSummary } from './yearSummary';
+
+async function storeSightings(entries) {
+  const storage = await openMemoryStorage();
+  for (const [objectId, time] of entries) {
+    await addSighting(storage, {
+      id: objectId + time,
+      objectId,
+      timeMs: Date.parse(`${time}+03:00`),
+      photonsPerSecond: null,
+      townName: 'Kaş',
+      timeZone: 'Europe/Istanbul',
+    });
+  }
+  return storage;
+}
+
+const summarize = async (entries) => readYearSummary(await storeSightings(entries), 2026);
+
+test('a year with no records has the first-day text', async () => {
+  const summary = await summarize([]);
+  expect(summary).toMatchObject({ nights: [], objectCount: 0, favorite: null, farthest: null });
+  expect(describeYear(summary, 'en')).toMatch(/^Each night you/);
+});
+
+test('records of other years count only toward the earliest year', async () => {
+  const summary = await summarize([
+    ['mars', '2024-05-01T22:00'],
+    ['moon', '2026-05-01T22:00'],
+  ]);
+  expect(summary).toMatchObject({
+    earliestYear: 2024,
+    objectCount: 1,
+    nights: [{ nightDate: '2026-05-01' }],
+  });
+});
+
+test('a meteor session and a sighting on one night make one night', async () => {
+  const storage = await storeSightings([['saturn', '2026-08-12T22:00']]);
+  const startedAtMs = Date.parse('2026-08-13T00:00+03:00');
+  await storage.write(async (queries) => {
+    await queries
+      .insert(meteorSessions)
+      .values({
+        ...createSampleRow(meteorSessions),
+        startedAtMs,
+        endedAtMs: startedAtMs + HOUR_MS,
+      });
+    await queries
+      .insert(meteors)
+      .values(['a', 'b'].map((id) => ({ ...createSampleRow(meteors), id })));
+  });
+  expect(await readYearSummary(storage, 2026)).toMatchObject({
+    meteorCount: 2,
+    nights: [{ nightDate: '2026-08-12', durationMs: 3 * HOUR_MS }],
+  });
+});
+
+test('the favourite is the object found on the most nights, not the most times', async () => {
+  const { favorite } = await summarize([
+    ['mars', '2026-05-01T21:00'],
+    ['mars', '2026-05-01T22:00'],
+    ['mars', '2026-05-01T23:00'],
+    ['saturn', '2026-05-02T22:00'],
+    ['saturn', '2026-05-03T22:00'],
+  ]);
+  expect(favorite).toMatchObject({ object: { id: 'saturn' }, nightCount: 2 });
+});
+
+test('the oldest light ignores targets that no eye can see', async () => {
+  const { farthest } = await summarize([
+    ['sagittarius-a-star', '2026-08-01T22:00'],
+    ['satellite-25544', '2026-08-01T22:05'],
+    ['hip-91262', '2026-08-01T22:10'],
+    ['saturn', '2026-08-01T22:20'],
+  ]);
+  expect(describeLightAge(farthest.distance, 'en')).toBe('25 years');
+});
+
+test('with only planets found, the oldest light is given in hours and minutes', async () => {
+  const { farthest } = await summarize([
+    ['moon', '2026-10-04T22:00'],
+    ['saturn', '2026-10-04T22:20'],
+  ]);
+  expect(describeLightAge(farthest.distance, 'en')).toBe('1 h 10 min');
+});
+
+test('the description names the busiest month and the longest night', async () => {
+  const summary = await summarize([
+    ['moon', '2026-03-01T22:00'],
+    ['moon', '2026-08-02T22:00'],
+    ['moon', '2026-08-12T22:00'],
+    ['saturn', '2026-08-13T01:00'],
+  ]);
+  expect(describeYear(summary, 'en')).toBe(
+    'August was yours. On 12 Aug, 3 h passed between your first look and your last.',
+  );
+});

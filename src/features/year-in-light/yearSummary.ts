@@ -1,0 +1,155 @@
+import { createEarthDistanceFigure } from '../../astronomy/figures/earthDistanceFigure';
+import { isSolarSystemBody } from '../../astronomy/objectPosition';
+import { KM_PER_LIGHT_YEAR } from '../../astronomy/units';
+import type { Figure } from '../../catalog/figure';
+import { getSkyObject } from '../../catalog/objects';
+import type { SkyObject } from '../../catalog/skyObject';
+import { listMeteorTotals, type MeteorTotal } from '../../storage/meteorTotals';
+import { meteors } from '../../storage/schema/meteors';
+import { meteorSessions } from '../../storage/schema/meteorSessions';
+import { type Sighting, sightings } from '../../storage/schema/sightings';
+import {
+  findEarliestSightingDate,
+  findFirstSighting,
+  listSightedObjects,
+  listSightingNights,
+  type SightedObject,
+} from '../../storage/sightingRepository';
+import type { Storage } from '../../storage/storage';
+
+export const YEAR_TABLES = [sightings, meteorSessions, meteors];
+
+/** A night with a sighting or a meteor session. */
+export interface ObservedNight {
+  nightDate: string;
+  /** From the first record of the night to the last. */
+  durationMs: number;
+}
+
+export interface YearSummary {
+  year: number;
+  earliestYear: number;
+  /** In date order. */
+  nights: ObservedNight[];
+  objectCount: number;
+  meteorCount: number;
+  /** The catalogue object that was found on the most nights. */
+  favorite: { object: SkyObject; nightCount: number } | null;
+  /** The farthest object found, of those whose light an eye can catch. */
+  farthest: { object: SkyObject; distance: Figure; sighting: Sighting } | null;
+}
+
+type NightSpan = Pick<MeteorTotal, 'nightDate' | 'firstTimeMs' | 'lastTimeMs'>;
+
+export function getNightYear(nightDate: string): number {
+  return Number(nightDate.slice(0, 4));
+}
+
+function mergeNights(spans: NightSpan[]): ObservedNight[] {
+  const spansByDate = new Map<string, NightSpan>();
+  for (const span of spans) {
+    const merged = spansByDate.get(span.nightDate) ?? span;
+    spansByDate.set(span.nightDate, {
+      nightDate: span.nightDate,
+      firstTimeMs: Math.min(merged.firstTimeMs, span.firstTimeMs),
+      lastTimeMs: Math.max(merged.lastTimeMs, span.lastTimeMs),
+    });
+  }
+  return [...spansByDate.values()]
+    .map(({ nightDate, firstTimeMs, lastTimeMs }) => ({
+      nightDate,
+      durationMs: lastTimeMs - firstTimeMs,
+    }))
+    .sort((first, second) => (first.nightDate < second.nightDate ? -1 : 1));
+}
+
+function selectYear(totals: MeteorTotal[], year: number): MeteorTotal[] {
+  return totals.filter(({ nightDate }) => getNightYear(nightDate) === year);
+}
+
+export async function readObservedNights(storage: Storage, year: number): Promise<ObservedNight[]> {
+  const [sightingNights, meteorTotals] = await Promise.all([
+    listSightingNights(storage, year),
+    listMeteorTotals(storage),
+  ]);
+  return mergeNights([...sightingNights, ...selectYear(meteorTotals, year)]);
+}
+
+function selectLargest<Item>(items: Item[], getSize: (item: Item) => number): Item | null {
+  return items.reduce<Item | null>(
+    (largest, item) => (largest === null || getSize(item) > getSize(largest) ? item : largest),
+    null,
+  );
+}
+
+function resolveObjects(
+  sightedObjects: SightedObject[],
+): { object: SkyObject; nightCount: number }[] {
+  return sightedObjects.flatMap(({ objectId, nightCount }) => {
+    const object = getSkyObject(objectId);
+    return object ? [{ object, nightCount }] : [];
+  });
+}
+
+/** Zero when the distance is unknown or no light from the object can be seen. */
+function estimateDistanceLy(object: SkyObject, timeMs: number): number {
+  if (object.kind === 'star' || object.kind === 'deepSky') return object.distanceLy ?? 0;
+  if (!isSolarSystemBody(object)) return 0;
+  return (createEarthDistanceFigure(object, timeMs)?.value ?? 0) / KM_PER_LIGHT_YEAR;
+}
+
+async function findFarthest(
+  storage: Storage,
+  year: number,
+  objects: SkyObject[],
+): Promise<YearSummary['farthest']> {
+  const candidates = objects
+    .map((object) => ({ object, distanceLy: estimateDistanceLy(object, Date.UTC(year, 6)) }))
+    .filter(({ distanceLy }) => distanceLy > 0);
+  const object = selectLargest(candidates, ({ distanceLy }) => distanceLy)?.object;
+  const sighting = object && (await findFirstSighting(storage, year, object.id));
+  const distance = sighting && createEarthDistanceFigure(object, sighting.timeMs);
+  return distance ? { object, distance, sighting } : null;
+}
+
+export async function readYearSummary(storage: Storage, year: number): Promise<YearSummary> {
+  const [sightingNights, sightedObjects, meteorTotals, earliestSightingDate] = await Promise.all([
+    listSightingNights(storage, year),
+    listSightedObjects(storage, year),
+    listMeteorTotals(storage),
+    findEarliestSightingDate(storage),
+  ]);
+  const yearMeteorTotals = selectYear(meteorTotals, year);
+  const catalogObjects = resolveObjects(sightedObjects);
+  const nightDates = [
+    earliestSightingDate ?? `${year}`,
+    ...meteorTotals.map(({ nightDate }) => nightDate),
+  ];
+
+  return {
+    year,
+    earliestYear: Math.min(year, ...nightDates.map(getNightYear)),
+    nights: mergeNights([...sightingNights, ...yearMeteorTotals]),
+    objectCount: sightedObjects.length,
+    meteorCount: yearMeteorTotals.reduce((sum, { meteorCount }) => sum + meteorCount, 0),
+    favorite: selectLargest(catalogObjects, ({ nightCount }) => nightCount),
+    farthest: await findFarthest(
+      storage,
+      year,
+      catalogObjects.map(({ object }) => object),
+    ),
+  };
+}
+
+export function findLongestNight(nights: ObservedNight[]): ObservedNight | null {
+  return selectLargest(nights, ({ durationMs }) => durationMs);
+}
+
+/** The month, from 0 to 11, with the most nights; the earliest of a tie. */
+export function findBusiestMonth(nights: ObservedNight[]): number | null {
+  const months = nights.map(({ nightDate }) => new Date(nightDate).getUTCMonth());
+  return selectLargest(
+    [...new Set(months)],
+    (month) => months.filter((other) => other === month).length,
+  );
+}
