@@ -150,6 +150,7 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
         label={t('nights.editor.place')}
         town={draft.town}
         onChange={(town) => updateDraft({ town, occurrence: null })}
+        testID="night-town"
       />
     </Screen>
   );
