@@ -1,11 +1,12 @@
 import { IMO_CALENDAR } from '../../catalog/facts/factSources';
 import type { Figure, Method } from '../../catalog/figure';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
+import type { HorizontalCoordinates } from '../directions';
 import { computeShootingStarChance } from '../meteors';
 import type { MeteorHour } from '../tonight/meteorOutlook';
 import type { Sight } from '../tonight/sights';
 
-import { createPositionFigure, ORBIT_METHOD } from './positionFigures';
+import { createPositionFigure, createTimeFigure, HORIZON_TIME_METHOD, ORBIT_METHOD, TWILIGHT_TIME_METHOD } from './positionFigures';
 import { KRISCIUNAS_1991, PATAT_2006, SCHAEFER_1990 } from './sources';
 
 /** No chance is shown as certain. */
@@ -121,8 +122,8 @@ export function createLimitingMagnitudeFigure(limitingMagnitude: number): Figure
   };
 }
 
-export function createPeakPositionFigure({ kind, objectId, peak }: Sight): Figure {
-  return createPositionFigure(objectId, peak, kind === 'station' ? ORBIT_METHOD : undefined);
+export function createSightPositionFigure({ kind, objectId }: Sight, point: HorizontalCoordinates): Figure {
+  return createPositionFigure(objectId, point, kind === 'station' ? ORBIT_METHOD : undefined);
 }
 
 /** The best moment, with the ends of the window as related values. */
@@ -151,5 +152,35 @@ export function createWindowFigure(
       },
     ],
     objectId,
+  };
+}
+
+const MOON_CROSSING_CAPTIONS = {
+  moonrise: { en: 'when the Moon rises', tr: 'Ay’ın doğduğu an' },
+  moonset: { en: 'when the Moon sets', tr: 'Ay’ın battığı an' },
+};
+
+export function createMoonCrossingFigure(crossing: 'moonrise' | 'moonset', timeMs: number, timeZone: string): Figure {
+  return { ...createTimeFigure(timeMs, timeZone, MOON_CROSSING_CAPTIONS[crossing], HORIZON_TIME_METHOD), objectId: 'moon' };
+}
+
+const TWILIGHT_CAPTIONS = {
+  dusk: { en: 'when the first stars come out', tr: 'ilk yıldızların belirdiği an' },
+  fullDarkness: { en: 'when the last of the twilight is gone', tr: 'alacakaranlığın tümüyle bittiği an' },
+  dawn: { en: 'when the last stars fade', tr: 'son yıldızların silindiği an' },
+};
+
+export function createTwilightFigure(event: keyof typeof TWILIGHT_CAPTIONS, timeMs: number, timeZone: string): Figure {
+  return createTimeFigure(timeMs, timeZone, TWILIGHT_CAPTIONS[event], TWILIGHT_TIME_METHOD);
+}
+
+/** The date on which a polar day or a run of white nights ends. */
+export function createNextDuskFigure(timeMs: number, timeZone: string): Figure {
+  return {
+    unit: 'date',
+    value: timeMs,
+    timeZone,
+    caption: TWILIGHT_CAPTIONS.dusk,
+    method: { ...TWILIGHT_TIME_METHOD, certainty: { en: 'Within a day', tr: 'Bir gün içinde' } },
   };
 }

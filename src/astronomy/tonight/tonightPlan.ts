@@ -1,5 +1,6 @@
 import { getSkyObject } from '../../catalog/objects';
 import type { SkyObject } from '../../catalog/skyObject';
+import { getAltitudeDeg } from '../directions';
 import { computeObjectPosition } from '../objectPosition';
 import type { Observer } from '../observer';
 import { findTransitMs } from '../riseSet';
@@ -11,7 +12,7 @@ import { DAY_MS, MINUTE_MS } from '../units';
 import type { SkyPoint } from './candidates';
 import { forecastMeteors, type MeteorHour } from './meteorOutlook';
 import { findNightEvents, type NightEvents } from './nightEvents';
-import { getCloudFraction, listSampleTimes, type ObservingConditions } from './nightSample';
+import { computeNightSample, getCloudFraction, listSampleTimes, type ObservingConditions } from './nightSample';
 import { type RankedSights, rankSights, type Sight, type StationPass } from './sights';
 
 const TRACK_STEP_MS = 20 * MINUTE_MS;
@@ -32,6 +33,10 @@ export interface NightPlan extends RankedSights, NightEvents {
   /** The best sight's path from dusk to dawn. Empty for a station pass. */
   track: SkyPoint[];
   meteorHours: MeteorHour[];
+  /** At the start of the night. */
+  isMoonUp: boolean;
+  /** At the best sight's peak. */
+  limitingMagnitude: number;
   /** At the start of the best sight's window. Null when the sky state is unknown. */
   cloudFraction: number | null;
 }
@@ -59,7 +64,7 @@ function* findNextDusk(nowMs: number, observer: Observer): SlicedTask<number | n
   return null;
 }
 
-function computeSkyPoint(object: SkyObject, timeMs: number, observer: Observer): SkyPoint {
+export function computeSkyPoint(object: SkyObject, timeMs: number, observer: Observer): SkyPoint {
   const { azimuthDeg, altitudeDeg } = computeObjectPosition(object, timeMs, observer);
   return { timeMs, azimuthDeg, altitudeDeg };
 }
@@ -105,6 +110,9 @@ export function* planTonight(input: TonightInput): SlicedTask<TonightPlan> {
   const wholeNight = { startMs: events.duskMs ?? night.startMs, endMs: night.endMs };
   const track = object ? yield* computeTrack(object, wholeNight, observer) : [];
   const bestSight = object ? refinePeak(sights.bestSight, object, observer) : sights.bestSight;
+  yield;
+  const isMoonUp = getAltitudeDeg(computeNightSample(night.startMs, input).moon.direction) > 0;
+  const { limitingMagnitude } = computeNightSample(bestSight.peak.timeMs, input);
   const cloudFraction = getCloudFraction(input.cloudForecast, bestSight.window.startMs);
   return {
     status: 'night',
@@ -113,7 +121,7 @@ export function* planTonight(input: TonightInput): SlicedTask<TonightPlan> {
     ...sights,
     bestSight,
     track,
-    meteorHours,
+    meteorHours, isMoonUp, limitingMagnitude,
     cloudFraction,
   };
 }

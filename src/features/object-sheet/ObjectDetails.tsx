@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getSentenceName } from '../../astronomy/figures/sentenceName';
+import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
+import { Row, RowGroup } from '../../components/Row';
+import { alignOnObject } from '../../state/skyStore';
+import { spacing } from '../../theme';
+import { LiveObjectDetails } from '../live';
+
+import { EyeSafetyWarning, isUnsafeToLookAt, LightCard } from './LightCard';
+import { createObjectCells } from './objectCells';
+import { ObjectFact } from './ObjectFact';
+import type { ObjectView } from './objectView';
+import { createPositionCells } from './positionCells';
+
+const COLUMN_WEIGHTS = [1, 1.55, 1.05];
+
+/** A fainter object is too easily mistaken for a neighbour. */
+const MAX_ALIGNMENT_MAGNITUDE = 3;
+
+function isAlignmentTarget({ target, position: { isUp, magnitude }, isNow }: ObjectView): boolean {
+  const isCompact = target.kind === 'star' || target.kind === 'planet' || target.kind === 'moon';
+  return isNow && isUp && isCompact && magnitude !== null && magnitude <= MAX_ALIGNMENT_MAGNITUDE;
+}
+
+/** The scrolling part of the sheet. */
+export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
+  const { target, language, t } = view;
+  const isUnsafe = isUnsafeToLookAt(view);
+  const objectCells = createObjectCells(view);
+  const positionCells = createPositionCells(view);
+  const rows = objectCells.length + positionCells.length <= 2 ? [[...objectCells, ...positionCells]] : [objectCells, positionCells];
+
+  return (
+    <>
+      {isUnsafe && <EyeSafetyWarning view={view} />}
+      <LightCard view={view} />
+      {rows.flat().length > 0 && (
+        <Card style={styles.figures}>
+          <FigureGrid rows={rows} columnWeights={COLUMN_WEIGHTS} />
+        </Card>
+      )}
+      <LiveObjectDetails objectId={target.id} />
+      <ObjectFact view={view} />
+      {!isUnsafe && isAlignmentTarget(view) && (
+        <RowGroup>
+          <Row
+            icon="locate-outline"
+            title={t('objectSheet.align')}
+            detail={t('objectSheet.alignDetail', { name: language === 'en' ? getSentenceName(target) : target.name[language] })}
+            onPress={() => alignOnObject(target.id)}
+            testID="object-align"
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { paddingVertical: spacing.md },
+});

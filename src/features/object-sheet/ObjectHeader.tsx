@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getMoonPhaseName } from '../../astronomy/moonPhase';
+import { isMovingObject } from '../../astronomy/objectPosition';
+import { getConstellation } from '../../catalog/constellations';
+import { describeObjectCaption, describeObjectType } from '../../catalog/objectType';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { spacing } from '../../theme';
+import { MOON_PHASE_NAMES } from '../../text/moonPhaseNames';
+
+import type { ObjectView } from './objectView';
+
+function describeType({ target, timeMs, language, t }: ObjectView): string {
+  if (isMovingObject(target)) return t(`objectSheet.${target.kind}`);
+  if (target.kind === 'moon') return MOON_PHASE_NAMES[getMoonPhaseName(timeMs)][language];
+  return describeObjectType(target, language);
+}
+
+/** "Planet · in Pisces". */
+function describeOverline(view: ObjectView): string {
+  const { target, position, language, t } = view;
+  if (target.kind === 'constellation') return describeObjectCaption(target, language);
+  if (target.kind === 'aircraft') return describeType(view);
+  const constellation = getConstellation(position.constellation).name[language];
+  return t('objectSheet.overline', { type: describeType(view), constellation });
+}
+
+export function ObjectHeader({ view, onClose }: { view: ObjectView; onClose: () => void }): ReactElement {
+  const { target, language, t } = view;
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="overline" testID="object-type">
+          {describeOverline(view)}
+        </AppText>
+        <View style={styles.nameRow}>
+          <AppText variant="title" role="heading" style={styles.name} testID="object-name">
+            {target.name[language]}
+          </AppText>
+          {target.kind === 'deepSky' && target.hasProperName && <AppText variant="label" color="textCaption">{target.designation}</AppText>}
+        </View>
+      </View>
+      <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} testID="object-sheet-close" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingLeft: spacing.screen, paddingRight: spacing.screen - 3, paddingBottom: spacing.sm },
+  titles: { flex: 1 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import { computeBodyState } from '../../astronomy/bodies';
+import { createMagnitudeFigure } from '../../astronomy/figures/brightnessFigures';
+import { createApparentSizeFigure, createLightTimeFigure, createPeakRateFigure, createRingTiltFigure, createShowerPeakFigure } from '../../astronomy/figures/detailFigures';
+import { createDistanceFigure } from '../../astronomy/figures/distanceFigures';
+import { createIlluminationFigure } from '../../astronomy/figures/positionFigures';
+import { computeSkyFrame } from '../../astronomy/frames';
+import type { Asterism, Constellation } from '../../catalog/skyObject';
+import { getStar } from '../../catalog/stars';
+import type { FigureCell } from '../../components/FigureGrid';
+
+import type { ObjectView } from './objectView';
+
+/** The star table is sorted by brightness. */
+function createBrightestStarCells(pattern: Constellation | Asterism, { t, language, position }: ObjectView): FigureCell[] {
+  const star = getStar(Math.min(...pattern.segmentStarIndexes));
+  const magnitude = createMagnitudeFigure(star, { ...position, magnitude: star.magnitude });
+  return [
+    { label: t('objectSheet.brightestStar'), text: star.name[language] },
+    ...(magnitude ? [{ label: t('objectSheet.itsMagnitude'), figure: magnitude }] : []),
+  ];
+}
+
+/** The figures that only this kind of object has. */
+function createSpecificCells(view: ObjectView): FigureCell[] {
+  const { target, position, timeMs, site, t } = view;
+  if (target.id === 'saturn') return [{ label: t('objectSheet.ringTilt'), figure: createRingTiltFigure(timeMs) }];
+  if (target.id === 'moon' || target.id === 'mercury' || target.id === 'venus') {
+    const { illuminatedFraction } = computeBodyState(target.id, computeSkyFrame(timeMs, site));
+    return [{ label: t('objectSheet.lit'), figure: createIlluminationFigure(target.id, illuminatedFraction) }];
+  }
+
+  switch (target.kind) {
+    case 'star':
+      return [{ label: t('objectSheet.designation'), text: target.designation }];
+    case 'deepSky':
+      return target.majorAxisArcmin > 0 ? [{ label: t('objectSheet.size'), figure: createApparentSizeFigure(target) }] : [];
+    case 'constellation':
+    case 'asterism':
+      return createBrightestStarCells(target, view);
+    case 'shower':
+      return [
+        { label: t('objectSheet.nextPeak'), figure: createShowerPeakFigure(target, timeMs, site.timeZone) },
+        { label: t('objectSheet.peakRate'), figure: createPeakRateFigure(target), formatPhrase: (value) => t('objectSheet.perHour', { value }) },
+      ];
+    default: {
+      const distance = createDistanceFigure(target, position);
+      return distance?.unit === 'kilometers' ? [{ label: t('objectSheet.lightTime'), figure: createLightTimeFigure(distance) }] : [];
+    }
+  }
+}
+
+function createDistanceCells({ target, position, t }: ObjectView): FigureCell[] {
+  const cell = { label: t('objectSheet.distance'), testID: 'object-distance' };
+  const figure = createDistanceFigure(target, position);
+  if (figure) return [{ ...cell, figure }];
+  return target.kind === 'star' || target.kind === 'deepSky' ? [{ ...cell, text: t('objectSheet.unknown') }] : [];
+}
+
+/** What the object is like: magnitude, distance and one more figure, where it has them. */
+export function createObjectCells(view: ObjectView): FigureCell[] {
+  const magnitude = createMagnitudeFigure(view.target, view.position);
+  return [
+    ...(magnitude ? [{ label: view.t('objectSheet.magnitude'), figure: magnitude, testID: 'object-magnitude' }] : []),
+    ...createDistanceCells(view),
+    ...createSpecificCells(view),
+  ];
+}

@@ -1,0 +1,1 @@
+export { TonightCard } from './TonightCard';
