@@ -22,7 +22,7 @@ const FAMILIES = [
 ];
 
 /** The station's node lies this far east of the Sun, which gives most latitudes visible passes. */
-const STATION_NODE_FROM_SUN_DEG = 80;
+const STATION_NODE_FROM_SUN_DEG = 66;
 
 /** Invented orbits whose epoch is the start of the current UTC day. */
 export function createSampleSatellites(nowMs: number): OrbitalElements[] {
@@ -55,6 +55,7 @@ export function createSampleSatellites(nowMs: number): OrbitalElements[] {
       designator: '1998-067A',
       inclinationDeg: 51.63,
       meanMotionRevPerDay: 15.49,
+      meanAnomalyDeg: 60,
       ascendingNodeDeg: normalizeDegrees(sunRightAscensionDeg + STATION_NODE_FROM_SUN_DEG),
     },
     {

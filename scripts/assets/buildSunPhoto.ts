@@ -3,6 +3,8 @@ import { mkdirSync } from 'node:fs';
 
 import sharp from 'sharp';
 
+import { smoothstep } from '../../src/rendering/smoothstep';
+
 import { resolveOutputFile, resolveSourceFile } from './sourcePackages';
 
 const SIZE_PX = 768;
@@ -18,9 +20,11 @@ async function buildSunPhoto(): Promise<void> {
     ...['-resize', `${SIZE_PX}x${SIZE_PX}`, '-level', '5%,92%', '-depth', '8', 'gray:-'],
   ]);
   const pixels = Uint8Array.from(
-    [...grey].flatMap((level) =>
-      CHANNEL_EXPONENTS.map((exponent) => 255 * (level / 255) ** exponent),
-    ),
+    [...grey].flatMap((level) => {
+      // The source clips the faint corona; fading the dark levels hides that edge.
+      const fade = 0.25 + 0.75 * smoothstep(0, 110, level);
+      return CHANNEL_EXPONENTS.map((exponent) => 255 * fade * (level / 255) ** exponent);
+    }),
   );
   mkdirSync(resolveOutputFile('live'), { recursive: true });
   await sharp(pixels, { raw: { width: SIZE_PX, height: SIZE_PX, channels: 3 } })

@@ -8,8 +8,8 @@ interface LiveObjectsState {
   planetHostIds: readonly string[];
   /** The reports behind the aircraft in `movingObjects`. */
   aircraftReports: readonly AircraftReport[];
-  /** The flight that stays in the sky after it has left the nearby planes. */
-  followedFlight: Pick<AircraftReport, 'hex' | 'callsign'> | null;
+  /** The last nearby report of the flight that stays in the sky until it sets. */
+  followedFlight: AircraftReport | null;
 }
 
 /** What live data adds to the sky. Empty while live data is off. */

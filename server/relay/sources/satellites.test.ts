@@ -92,6 +92,16 @@ test.each([
   expect(logLines.join()).toContain('suspended until an operator resumes it');
 });
 
+test('asks again two hours after "no data", even with status 404', async () => {
+  replaceReplies({ status: 404, body: 'No GP data found' });
+  await requestLive('satellites');
+  clock.timeMs += 2 * HOUR_MS;
+
+  await requestLive('satellites');
+
+  expect(getUpstreamUrls()).toHaveLength(4);
+});
+
 test('resumes once the operator deletes the queue', async () => {
   replaceReplies({ status: 403 });
   await requestLive('satellites');

@@ -27,21 +27,19 @@ const elementsSchema = z
     MEAN_ANOMALY: z.number(),
     BSTAR: z.number(),
   })
-  .transform(
-    (row): OrbitalElements => ({
-      noradId: row.NORAD_CAT_ID,
-      name: row.OBJECT_NAME,
-      designator: row.OBJECT_ID,
-      epochMs: row.EPOCH,
-      meanMotionRevPerDay: row.MEAN_MOTION,
-      eccentricity: row.ECCENTRICITY,
-      inclinationDeg: row.INCLINATION,
-      ascendingNodeDeg: row.RA_OF_ASC_NODE,
-      argumentOfPerigeeDeg: row.ARG_OF_PERICENTER,
-      meanAnomalyDeg: row.MEAN_ANOMALY,
-      dragTerm: row.BSTAR,
-    }),
-  );
+  .transform((row): OrbitalElements => ({
+    noradId: row.NORAD_CAT_ID,
+    name: row.OBJECT_NAME,
+    designator: row.OBJECT_ID,
+    epochMs: row.EPOCH,
+    meanMotionRevPerDay: row.MEAN_MOTION,
+    eccentricity: row.ECCENTRICITY,
+    inclinationDeg: row.INCLINATION,
+    ascendingNodeDeg: row.RA_OF_ASC_NODE,
+    argumentOfPerigeeDeg: row.ARG_OF_PERICENTER,
+    meanAnomalyDeg: row.MEAN_ANOMALY,
+    dragTerm: row.BSTAR,
+  }));
 
 /** Parses CelesTrak's JSON form of the Orbit Mean-elements Message. */
 export function parseOrbitalElements(body: string): OrbitalElements[] {
@@ -71,6 +69,7 @@ export function createSatellitesClient(http: AxiosInstance): UpstreamClients['sa
         if (!previous) throw new UpstreamError('this address already downloaded the current data');
         return previous;
       }
+      if (body.startsWith('No GP data found')) throw new UpstreamError(`group ${group} is empty`);
       if (status !== 200) throw new UpstreamError(`status ${status}`, Infinity);
       if (body.startsWith('Invalid query')) throw new UpstreamError('invalid query', Infinity);
 

@@ -23,8 +23,16 @@ export function getAircraftId(hex: string): string {
   return `aircraft-${hex}`;
 }
 
+export function getFlightName({ callsign, hex }: AircraftReport): string {
+  return callsign ?? hex.toUpperCase();
+}
+
 /** The East-North-Up vector from the frame's origin to the aircraft's estimated position. */
-export function computeAircraftOffsetKm(report: AircraftReport, frame: LocalFrame, timeMs: number): vec3 {
+export function computeAircraftOffsetKm(
+  report: AircraftReport,
+  frame: LocalFrame,
+  timeMs: number,
+): vec3 {
   const { originKm } = createLocalFrame(estimateAircraftPosition(report, timeMs));
   return writeLocalOffset(originKm, originKm, frame);
 }
@@ -57,7 +65,12 @@ function createAircraftObject(
       const elapsedMs = clamp(timeMs - nowMs, -MAX_REPORT_AGE_MS, MAX_REPORT_AGE_MS);
       vec3.scaleAndAdd(out, offsetKm, velocityKmPerMs, elapsedMs);
       if (elapsedMs < CORRECTION_DURATION_MS) {
-        vec3.scaleAndAdd(out, out, correctionKm, Math.min(1, 1 - elapsedMs / CORRECTION_DURATION_MS));
+        vec3.scaleAndAdd(
+          out,
+          out,
+          correctionKm,
+          Math.min(1, 1 - elapsedMs / CORRECTION_DURATION_MS),
+        );
       }
       vec3.normalize(out, out);
       return DRAWN_MAGNITUDE;
@@ -77,7 +90,9 @@ export function* createAircraftObjects(
   const objects: MovingObject[] = [];
   for (const report of reports) {
     if (!isReportUsable(report, nowMs)) continue;
-    objects.push(createAircraftObject(report, frame, nowMs, previousById.get(getAircraftId(report.hex))));
+    objects.push(
+      createAircraftObject(report, frame, nowMs, previousById.get(getAircraftId(report.hex))),
+    );
     if (objects.length % AIRCRAFT_PER_YIELD === 0) yield;
   }
   return objects;

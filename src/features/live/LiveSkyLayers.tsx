@@ -2,24 +2,18 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getAircraftId } from '../../astronomy/aircraft/aircraftObjects';
+import { getAircraftId, getFlightName } from '../../astronomy/aircraft/aircraftObjects';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { setFollowedFlight, useLiveObjectsStore } from '../../state/liveObjectsStore';
 import { useSettings } from '../../state/settingsStore';
-import { selectObject, stopGuidance, useSkyStore } from '../../state/skyStore';
+import { useSkyStore } from '../../state/skyStore';
 
+import { releaseObjects } from './releaseObjects';
 import { useDayFormatter } from './useDayFormatter';
 import { usePlanesLayer, usePlanetHostsLayer, useSatellitesLayer } from './useSkyLayers';
 
 const LIVE_OBJECT_ID_PATTERN = /^(satellite|aircraft)-/;
-
-/** Ends the selection of, and the guidance to, the objects whose ids match. */
-function releaseObjects(isReleased: (objectId: string) => boolean): void {
-  const { selectedObjectId, guideTargetId } = useSkyStore.getState();
-  if (selectedObjectId && isReleased(selectedObjectId)) selectObject(null);
-  if (guideTargetId && isReleased(guideTargetId)) stopGuidance();
-}
 
 /** Supplies the sky's live objects, and notes the layers that are stale or hidden. */
 export function LiveSkyLayers(): ReactElement {
@@ -27,9 +21,8 @@ export function LiveSkyLayers(): ReactElement {
   const { formatPastTime } = useDayFormatter();
   const isLiveOn = useSettings((settings) => settings.liveOn);
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
-  const planes = usePlanesLayer(isNow);
   const layers = [
-    { name: t('live.layers.planesLayer'), query: planes.query },
+    { name: t('live.layers.planesLayer'), query: usePlanesLayer(isNow) },
     { name: t('live.layers.satellitesLayer'), query: useSatellitesLayer(isNow) },
     { name: t('live.layers.planetHostsLayer'), query: usePlanetHostsLayer(isNow) },
   ];
@@ -41,9 +34,13 @@ export function LiveSkyLayers(): ReactElement {
   }, [isLiveOn, isNow]);
 
   const staleNotes = layers.flatMap(({ name, query }) =>
-    query.status === 'stale' ? t('live.layers.stale', { layer: name, time: formatPastTime(query.observedAtMs) }) : [],
+    query.status === 'stale'
+      ? t('live.layers.stale', { layer: name, time: formatPastTime(query.observedAtMs) })
+      : [],
   );
-  const hiddenNames = layers.filter(({ query }) => query.status === 'unavailable').map(({ name }) => name);
+  const hiddenNames = layers
+    .filter(({ query }) => query.status === 'unavailable')
+    .map(({ name }) => name);
   // Of these sources only the first, the planes', requires its credit where its data is drawn.
   const [credit] = layers.flatMap(({ query }) => ('credit' in query ? query.credit : []));
 
@@ -54,21 +51,30 @@ export function LiveSkyLayers(): ReactElement {
           {t('live.layers.credit', { credit })}
         </AppText>
       )}
-      {staleNotes.length > 0 && <Notice drawing="time-outline" message={staleNotes.join(' · ')} testID="live-stale-notice" />}
-      {hiddenNames.length > 0 && (
-        <Notice drawing="cloud-offline-outline" message={t('live.layers.hidden', { layers: hiddenNames.join(', ') })} testID="live-hidden-notice" />
+      {staleNotes.length > 0 && (
+        <Notice
+          drawing="time-outline"
+          message={staleNotes.join(' · ')}
+          testID="live-stale-notice"
+        />
       )}
-      <FollowedFlightNotice isLost={planes.isFollowedFlightLost} />
+      {hiddenNames.length > 0 && (
+        <Notice
+          drawing="cloud-offline-outline"
+          message={t('live.layers.hidden', { layers: hiddenNames.join(', ') })}
+          testID="live-hidden-notice"
+        />
+      )}
+      <FollowedFlightNotice />
     </>
   );
 }
 
-function FollowedFlightNotice({ isLost }: { isLost: boolean }): ReactElement | null {
+function FollowedFlightNotice(): ReactElement | null {
   const { t } = useTranslation();
   const flight = useLiveObjectsStore(({ followedFlight }) => followedFlight);
   if (!flight) return null;
 
-  const name = flight.callsign ?? flight.hex.toUpperCase();
   const flightId = getAircraftId(flight.hex);
   function stopFollowing(): void {
     setFollowedFlight(null);
@@ -78,8 +84,8 @@ function FollowedFlightNotice({ isLost }: { isLost: boolean }): ReactElement | n
   return (
     <Notice
       drawing="airplane-outline"
-      message={t(isLost ? 'live.aircraft.lost' : 'live.aircraft.following', { name })}
-      action={{ label: t(isLost ? 'common.close' : 'live.aircraft.stop'), onPress: stopFollowing, testID: 'stop-following' }}
+      message={t('live.aircraft.following', { name: getFlightName(flight) })}
+      action={{ label: t('live.aircraft.stop'), onPress: stopFollowing, testID: 'stop-following' }}
       testID="followed-flight-notice"
     />
   );

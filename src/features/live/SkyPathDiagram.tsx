@@ -19,6 +19,8 @@ const COMPASS_AZIMUTHS_DEG = [0, 90, 180, 270];
 const LETTER_SIZE = 16;
 /** From this size the diagram has room for the stars. */
 const STAR_MAP_SIZE = 180;
+/** A peak nearer to the end of the pass is not marked, as its dot would hide the arrowhead. */
+const MIN_PEAK_LEAD_MS = 15_000;
 
 interface SkyPathDiagramProps {
   /** Without a pass, the diagram is an empty, decorative sky. */
@@ -28,7 +30,11 @@ interface SkyPathDiagramProps {
 }
 
 /** A pass on a round map of the sky: solid where it can be seen, dotted where it cannot. */
-export const SkyPathDiagram = memo(function SkyPathDiagram({ pass, size, showsCompass = true }: SkyPathDiagramProps): ReactElement {
+export const SkyPathDiagram = memo(function SkyPathDiagram({
+  pass,
+  size,
+  showsCompass = true,
+}: SkyPathDiagramProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
@@ -42,7 +48,14 @@ export const SkyPathDiagram = memo(function SkyPathDiagram({ pass, size, showsCo
     });
 
   return (
-    <View style={{ width: size, height: size }} accessible={!!pass} role="img" aria-label={label} aria-hidden={!pass} testID="sky-path-diagram">
+    <View
+      style={{ width: size, height: size }}
+      accessible={!!pass}
+      role="img"
+      aria-label={label}
+      aria-hidden={!pass}
+      testID="sky-path-diagram"
+    >
       <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
         <SkyGradient id={gradientId} />
         <Circle r={radius} fill={`url(#${gradientId})`} stroke={colors.fillStrong} />
@@ -56,7 +69,13 @@ export const SkyPathDiagram = memo(function SkyPathDiagram({ pass, size, showsCo
           const inset = (size - LETTER_SIZE) / 2;
           const { x, y } = projectToDome({ azimuthDeg, altitudeDeg: 0 }, inset);
           return (
-            <AppText key={azimuthDeg} variant="micro" allowFontScaling={false} isCentered style={[styles.letter, { left: inset + x, top: inset + y }]}>
+            <AppText
+              key={azimuthDeg}
+              variant="micro"
+              allowFontScaling={false}
+              isCentered
+              style={[styles.letter, { left: inset + x, top: inset + y }]}
+            >
               {abbreviateAzimuth(azimuthDeg, language)}
             </AppText>
           );
@@ -76,7 +95,15 @@ function StarMap({ timeMs, radius }: { timeMs: number; radius: number }): ReactE
   );
 }
 
-function PassPath({ pass, radius, scale }: { pass: VisiblePass; radius: number; scale: number }): ReactElement {
+function PassPath({
+  pass,
+  radius,
+  scale,
+}: {
+  pass: VisiblePass;
+  radius: number;
+  scale: number;
+}): ReactElement {
   const { colors } = useTheme();
   const wholePath = pass.track.map((view) => projectToDome(view, radius));
   const visiblePath = pass.track
@@ -86,11 +113,23 @@ function PassPath({ pass, radius, scale }: { pass: VisiblePass; radius: number; 
   return (
     <>
       <G fill="none" stroke={colors.accent} strokeLinecap="round" strokeLinejoin="round">
-        <Path d={buildPolyline(wholePath)} strokeOpacity={0.55} strokeWidth={scale} strokeDasharray={[scale, 3 * scale]} />
-        <Path d={buildPolyline(visiblePath) + buildArrowhead(visiblePath, 6 * scale)} strokeWidth={1.5 * scale} />
+        <Path
+          d={buildPolyline(wholePath)}
+          strokeOpacity={0.55}
+          strokeWidth={scale}
+          strokeDasharray={[scale, 3 * scale]}
+        />
+        <Path
+          d={buildPolyline(visiblePath) + buildArrowhead(visiblePath, 6 * scale)}
+          strokeWidth={1.5 * scale}
+        />
       </G>
-      <Glow color={DRAWING_COLORS.oldStar} radius={9 * scale} opacity={0.8} {...peak} />
-      <Circle cx={peak.x} cy={peak.y} r={2 * scale} fill={colors.accentHighlight} />
+      {pass.endMs - pass.peak.timeMs > MIN_PEAK_LEAD_MS && (
+        <>
+          <Glow color={DRAWING_COLORS.oldStar} radius={9 * scale} opacity={0.8} {...peak} />
+          <Circle cx={peak.x} cy={peak.y} r={2 * scale} fill={colors.accentHighlight} />
+        </>
+      )}
     </>
   );
 }

@@ -1,8 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
-import { createFlightRequest, PLANET_HOSTS_REQUEST, SATELLITES_REQUEST } from '../../api/liveRequests';
+import { PLANET_HOSTS_REQUEST, SATELLITES_REQUEST } from '../../api/liveRequests';
 import { createAircraftObjects, getAircraftId } from '../../astronomy/aircraft/aircraftObjects';
-import type { AircraftReport } from '../../astronomy/aircraft/aircraftReport';
 import { isReportUsable } from '../../astronomy/aircraft/deadReckoning';
 import type { MovingObject } from '../../astronomy/movingObject';
 import { classifyElementAge } from '../../astronomy/satellites/orbitalElements';
@@ -16,6 +15,8 @@ import { useSkyStore } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
 import { useNearbyPlanes } from './liveHooks';
+import { releaseObjects } from './releaseObjects';
+import { useDistantFollowedFlight } from './useDistantFollowedFlight';
 import { type LiveQuery, replaceLiveData, useLiveData } from './useLiveData';
 
 // Each hook keeps one part of the live objects store current, and returns the state of its data.
@@ -26,19 +27,30 @@ function replaceObjects(kind: ObjectKind, objects: readonly MovingObject[]): voi
   const { movingObjects } = useLiveObjectsStore.getState();
   const otherObjects = movingObjects.filter((object) => object.kind !== kind);
   if (objects.length === 0 && otherObjects.length === movingObjects.length) return;
-  useLiveObjectsStore.setState({ movingObjects: [...otherObjects, ...objects] });
+
+  const nextObjects = [...otherObjects, ...objects];
+  useLiveObjectsStore.setState({ movingObjects: nextObjects });
+  releaseObjects(
+    (objectId) =>
+      movingObjects.some(({ id }) => id === objectId) &&
+      !nextObjects.some(({ id }) => id === objectId),
+  );
 }
 
 /** Publishes the objects that `task` builds. Returns the function that cancels it. */
 function publishObjects(kind: ObjectKind, task: SlicedTask<MovingObject[]>): () => void {
   const controller = new AbortController();
-  void runInSlices(task, controller.signal).then((objects) => objects && replaceObjects(kind, objects));
+  void runInSlices(task, controller.signal).then(
+    (objects) => objects && replaceObjects(kind, objects),
+  );
   return () => controller.abort();
 }
 
 /** Another screen can send the user to an object whose layer is switched off. */
 function useIsKindTargeted(kind: ObjectKind): boolean {
-  return useSkyStore(({ selectedObjectId, guideTargetId }) => [selectedObjectId, guideTargetId].some((id) => id?.startsWith(`${kind}-`)));
+  return useSkyStore(({ selectedObjectId, guideTargetId }) =>
+    [selectedObjectId, guideTargetId].some((id) => id?.startsWith(`${kind}-`)),
+  );
 }
 
 export function useSatellitesLayer(isNow: boolean): LiveQuery<unknown> {
@@ -49,7 +61,9 @@ export function useSatellitesLayer(isNow: boolean): LiveQuery<unknown> {
   const isTargeted = useIsKindTargeted('satellite');
   const query = useLiveData(isNow && (isSwitchedOn || isTargeted) ? SATELLITES_REQUEST : null);
   const satellites = query.data?.satellites;
-  const usableCount = satellites?.filter((elements) => classifyElementAge(elements, nowMs) !== 'expired').length;
+  const usableCount = satellites?.filter(
+    (elements) => classifyElementAge(elements, nowMs) !== 'expired',
+  ).length;
 
   useEffect(() => {
     if (!satellites || !usableCount) return replaceObjects('satellite', []);
@@ -59,21 +73,17 @@ export function useSatellitesLayer(isNow: boolean): LiveQuery<unknown> {
   return replaceLiveData(query, usableCount || null);
 }
 
-function* buildAircraftObjects(
+function* labelFollowedAircraft(
   task: SlicedTask<MovingObject[]>,
   followedHex: string | undefined,
 ): SlicedTask<MovingObject[]> {
   const followedId = followedHex && getAircraftId(followedHex);
-  return (yield* task).map((object) => (object.id === followedId ? { ...object, isLabelled: true } : object));
+  return (yield* task).map((object) =>
+    object.id === followedId ? { ...object, isLabelled: true } : object,
+  );
 }
 
-interface PlanesLayer {
-  query: LiveQuery<unknown>;
-  /** Whether the followed flight has landed or is no longer received. */
-  isFollowedFlightLost: boolean;
-}
-
-export function usePlanesLayer(isNow: boolean): PlanesLayer {
+export function usePlanesLayer(isNow: boolean): LiveQuery<unknown> {
   const { clock } = useServices();
   const site = useSite();
   const nowMs = useCurrentTime();
@@ -82,27 +92,19 @@ export function usePlanesLayer(isNow: boolean): PlanesLayer {
   const followedHex = useLiveObjectsStore(({ followedFlight }) => followedFlight?.hex);
   const query = useNearbyPlanes(isNow && (isSwitchedOn || isTargeted || followedHex !== undefined));
   const nearby = query.data?.aircraft;
-
-  // The source allows few requests, so a followed flight gets its own only once it is not nearby.
-  const isFollowedAway = followedHex !== undefined && nearby?.every(({ hex }) => hex !== followedHex);
-  const flight = useLiveData(isFollowedAway ? createFlightRequest(followedHex) : null);
-  const distantReport = flight.data?.aircraft;
-  const reports = useMemo(() => addReport(nearby, distantReport), [nearby, distantReport]);
-  const usableCount = reports?.filter((report) => isReportUsable(report, nowMs)).length;
+  const distantReport = useDistantFollowedFlight(nearby);
+  const usableCount = nearby?.filter((report) => isReportUsable(report, nowMs)).length;
 
   useEffect(() => {
-    useLiveObjectsStore.setState({ aircraftReports: reports ?? [] });
-    if (!reports || !usableCount) return replaceObjects('aircraft', []);
+    const reports = [...(nearby ?? []), ...(distantReport ? [distantReport] : [])];
+    useLiveObjectsStore.setState({ aircraftReports: reports });
+    if (reports.length === 0) return replaceObjects('aircraft', []);
     const { movingObjects } = useLiveObjectsStore.getState();
     const task = createAircraftObjects(reports, site, clock.getTimeMs(), movingObjects);
-    return publishObjects('aircraft', buildAircraftObjects(task, followedHex));
-  }, [reports, usableCount, followedHex, site, clock]);
+    return publishObjects('aircraft', labelFollowedAircraft(task, followedHex));
+  }, [nearby, usableCount, distantReport, followedHex, site, clock]);
 
-  return { query, isFollowedFlightLost: distantReport === null };
-}
-
-function addReport(reports: AircraftReport[] | undefined, report: AircraftReport | null | undefined): AircraftReport[] | undefined {
-  return reports && report ? [...reports, report] : reports;
+  return query;
 }
 
 export function usePlanetHostsLayer(isNow: boolean): LiveQuery<unknown> {
