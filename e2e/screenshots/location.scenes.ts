@@ -16,8 +16,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'unavailable',
-    parameters: { location: 'slow' },
+    // A denied launch erases any stored position, which the slow launch would otherwise show.
+    parameters: { location: 'denied' },
     async prepare(page, capture) {
+      await page.getByTestId('town-picker').waitFor();
+      await capture('denied');
+      await page.goto(page.url().replace('location=denied', 'location=slow'));
       await page.getByTestId('locating-view').waitFor();
       await capture('locating');
       await setPreviewState(page, { location: 'unavailable' });

@@ -50,7 +50,7 @@ export function describeObjectCaption(
     ? object.constellationCode
     : undefined,
 ): string {
-  if (object.kind === 'constellation' && language === 'en')
+  if (object.kind === 'constellation' && language === 'en' && object.meaning !== object.name.en)
     return `Constellation · the ${object.meaning}`;
   const typeName = describeObjectType(object, language);
   if (!constellationCode || object.kind === 'constellation') return typeName;

@@ -84,6 +84,14 @@ describe('with location unavailable', () => {
   });
 });
 
+describe('with a fix', () => {
+  it('keeps following the phone when the user confirms the town they are in', async () => {
+    renderGate({}, <SitePicker />);
+    fireEvent.press(await screen.findByText('Show the sky over Üsküdar'));
+    expect(useSettings.getState().manualTownId).toBeNull();
+  });
+});
+
 describe('the place name', () => {
   it('is not looked up while live data is off', async () => {
     const location = renderGate();

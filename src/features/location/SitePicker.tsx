@@ -95,7 +95,8 @@ export function SitePicker({ onClose }: { onClose?: () => void }): ReactElement 
       initialTownId={site?.townId}
       getConfirmLabel={(town) => t('location.showSky', { town: town.name })}
       onConfirm={(town) => {
-        chooseTown(town);
+        // Confirming the town of the present fix must not stop the site from following the phone.
+        if (origin !== 'fix' || town.id !== site?.townId) chooseTown(town);
         onClose?.();
       }}
       onClose={onClose}

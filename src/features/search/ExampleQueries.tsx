@@ -24,7 +24,9 @@ export function ExampleQueries({ onChoose }: { onChoose: (query: string) => void
             style={styles.example}
             testID="search-example"
           >
-            <AppText variant="label">{query}</AppText>
+            <AppText variant="label" isCentered>
+              {query}
+            </AppText>
           </Touchable>
         ))}
       </View>

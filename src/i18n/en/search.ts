@@ -21,7 +21,7 @@ export const search = {
   noResults: {
     overline: 'Nothing found',
     message:
-      'Nothing in the sky goes by that name. Try a star, a planet, a constellation or a number like M31.',
+      'That name isn’t in our catalogue. Try a star, a planet, a constellation or a number like M31.',
     action: 'See what’s up',
   },
 };

@@ -23,7 +23,7 @@ export const search: typeof english = {
   noResults: {
     overline: 'Sonuç yok',
     message:
-      'Gökyüzünde bu adla bir şey yok. Bir yıldız, gezegen, takımyıldız ya da M31 gibi bir numara dene.',
+      'Kataloğumuzda bu ad yok. Bir yıldız, gezegen, takımyıldız ya da M31 gibi bir numara dene.',
     action: 'Gökte ne var, bak',
   },
 };
