@@ -9,6 +9,7 @@ import { createLocalFrame } from '../../astronomy/earthFixedFrame';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
 import { useOpenSky } from '../../components/useOpenSky';
 import { setFollowedFlight, useLiveObjectsStore } from '../../state/liveObjectsStore';
 import { useSite } from '../../state/siteStore';
@@ -16,7 +17,6 @@ import { setTimeTravel, startGuidance } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
 import { useDetailStyles } from './detailStyles';
-import { FigureColumns } from './FigureColumns';
 import { FlightRoute } from './FlightRoute';
 import { useNearbyPlanes } from './liveHooks';
 import { BROADCAST_METHOD, DEAD_RECKONING_METHOD } from './liveMethods';
@@ -32,7 +32,9 @@ export function AircraftDetails({ report }: { report: AircraftReport }): ReactEl
   const nowMs = useCurrentTime(1000);
   const planes = useNearbyPlanes();
   const openSky = useOpenSky();
-  const isFollowed = useLiveObjectsStore(({ followedFlight }) => followedFlight?.hex === report.hex);
+  const isFollowed = useLiveObjectsStore(
+    ({ followedFlight }) => followedFlight?.hex === report.hex,
+  );
   const objectId = getAircraftId(report.hex);
   const rangeKm = vec3.length(computeAircraftOffsetKm(report, createLocalFrame(site), nowMs));
 
@@ -47,14 +49,48 @@ export function AircraftDetails({ report }: { report: AircraftReport }): ReactEl
     <Card style={styles.card} testID="aircraft-details">
       <FlightRoute report={report} />
       <View style={styles.divider} />
-      <FigureColumns
-        columns={[
-          { label: t('live.aircraft.height'), figure: { unit: 'meters', value: report.altitudeM, caption: { en: 'above sea level', tr: 'deniz seviyesinden yüksekte' }, method: BROADCAST_METHOD, objectId } },
-          { label: t('live.aircraft.range'), figure: { unit: 'kilometers', value: rangeKm, fractionDigits: 0, caption: { en: 'from you, in a straight line', tr: 'senden uzakta, düz bir çizgide' }, method: DEAD_RECKONING_METHOD, objectId } },
-          report.groundSpeedMPerSec !== null && {
-            label: t('live.aircraft.speed'),
-            figure: { unit: 'kilometersPerHour', value: report.groundSpeedMPerSec * KM_PER_HOUR_PER_M_PER_SEC, caption: { en: 'over the ground', tr: 'yere göre' }, method: BROADCAST_METHOD, objectId },
-          },
+      <FigureGrid
+        rows={[
+          [
+            {
+              label: t('live.aircraft.height'),
+              figure: {
+                unit: 'meters',
+                value: report.altitudeM,
+                caption: { en: 'above sea level', tr: 'deniz seviyesinden yüksekte' },
+                method: BROADCAST_METHOD,
+                objectId,
+              },
+            },
+            {
+              label: t('live.aircraft.range'),
+              figure: {
+                unit: 'kilometers',
+                value: rangeKm,
+                fractionDigits: 0,
+                caption: {
+                  en: 'from you, in a straight line',
+                  tr: 'senden uzakta, düz bir çizgide',
+                },
+                method: DEAD_RECKONING_METHOD,
+                objectId,
+              },
+            },
+            ...(report.groundSpeedMPerSec === null
+              ? []
+              : [
+                  {
+                    label: t('live.aircraft.speed'),
+                    figure: {
+                      unit: 'kilometersPerHour' as const,
+                      value: report.groundSpeedMPerSec * KM_PER_HOUR_PER_M_PER_SEC,
+                      caption: { en: 'over the ground', tr: 'yere göre' },
+                      method: BROADCAST_METHOD,
+                      objectId,
+                    },
+                  },
+                ]),
+          ],
         ]}
       />
       <Button

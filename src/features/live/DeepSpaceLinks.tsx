@@ -19,7 +19,11 @@ import { useDeepSpaceNetwork } from './liveHooks';
 import { DISH_METHOD, SIGNAL_TIME_METHOD } from './liveMethods';
 import { LiveNote } from './LiveNote';
 
-const ACTIVITY_ICONS = { both: 'swap-vertical', sending: 'arrow-up', receiving: 'arrow-down' } as const;
+const ACTIVITY_ICONS = {
+  both: 'swap-vertical',
+  sending: 'arrow-up',
+  receiving: 'arrow-down',
+} as const;
 
 /** The content of the deep-space link screen. */
 export function DeepSpaceLinks(): ReactElement {
@@ -36,7 +40,9 @@ export function DeepSpaceLinks(): ReactElement {
             </View>
             <View style={styles.summary}>
               <AppText variant="subheading" role="heading" testID="deep-space-summary">
-                {live.data.links.length > 0 ? t('live.deepSpace.count', { count: live.data.links.length }) : t('live.deepSpace.quiet')}
+                {live.data.links.length > 0
+                  ? t('live.deepSpace.count', { count: live.data.links.length })
+                  : t('live.deepSpace.quiet')}
               </AppText>
               <AppText variant="label">{t('live.deepSpace.intro')}</AppText>
               <LiveNote live={live} />
@@ -44,7 +50,10 @@ export function DeepSpaceLinks(): ReactElement {
           </Card>
           {DEEP_SPACE_STATIONS.map(({ id, name }) => (
             // The names are not Turkish, so they are upper-cased without the dotted İ.
-            <Section key={id} title={`${name.toUpperCase()} · ${t(`live.deepSpace.regions.${id}`)}`}>
+            <Section
+              key={id}
+              title={`${name.toUpperCase()} · ${t(`live.deepSpace.regions.${id}`)}`}
+            >
               <StationLinks links={live.data.links.filter(({ stationId }) => stationId === id)} />
             </Section>
           ))}
@@ -84,12 +93,25 @@ function LinkRow({ link }: { link: DeepSpaceLink }): ReactElement {
             <>
               <FigureValue
                 variant="label"
-                figure={{ unit: 'kilometers', value: distanceKm, caption: { en: `from Earth to ${craftName}`, tr: `Dünya ile ${craftName} arası` }, method: DISH_METHOD }}
+                figure={{
+                  unit: 'kilometers',
+                  value: distanceKm,
+                  caption: { en: `from Earth to ${craftName}`, tr: `Dünya ile ${craftName} arası` },
+                  method: DISH_METHOD,
+                }}
                 formatPhrase={(value) => t('live.deepSpace.away', { value })}
               />
               <FigureValue
                 variant="label"
-                figure={{ unit: 'seconds', value: distanceKm / SPEED_OF_LIGHT_KM_PER_S, caption: { en: 'for its signal to reach Earth', tr: 'sinyalinin Dünya’ya ulaşma süresi' }, method: SIGNAL_TIME_METHOD }}
+                figure={{
+                  unit: 'seconds',
+                  value: distanceKm / SPEED_OF_LIGHT_KM_PER_S,
+                  caption: {
+                    en: 'for its signal to reach Earth',
+                    tr: 'sinyalinin Dünya’ya ulaşma süresi',
+                  },
+                  method: SIGNAL_TIME_METHOD,
+                }}
                 formatPhrase={(value) => t('live.deepSpace.signalTime', { value })}
               />
             </>
@@ -97,7 +119,12 @@ function LinkRow({ link }: { link: DeepSpaceLink }): ReactElement {
           {downlinkBitsPerSec !== null && (
             <FigureValue
               variant="label"
-              figure={{ unit: 'count', value: downlinkBitsPerSec, caption: { en: 'bits a second arrive from it', tr: 'bit her saniye ondan geliyor' }, method: DISH_METHOD }}
+              figure={{
+                unit: 'count',
+                value: downlinkBitsPerSec,
+                caption: { en: 'bits a second arrive from it', tr: 'bit her saniye ondan geliyor' },
+                method: DISH_METHOD,
+              }}
               formatPhrase={(value) => t('live.deepSpace.dataRate', { value })}
             />
           )}
@@ -111,7 +138,18 @@ const styles = StyleSheet.create({
   hero: { padding: 0 },
   drawing: { aspectRatio: DISHES_ASPECT_RATIO },
   summary: { gap: spacing.xs, padding: spacing.lg },
-  link: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  link: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   linkText: { flex: 1, gap: 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm, marginTop: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

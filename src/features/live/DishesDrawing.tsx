@@ -1,5 +1,13 @@
 import { type ReactElement, useId } from 'react';
-import Svg, { Circle, Defs, G, LinearGradient, Path, Stop, Text as SvgText } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Stop,
+  Text as SvgText,
+} from 'react-native-svg';
 
 import type { DeepSpaceLink } from '../../api/liveSchemas';
 import { RADIANS_PER_DEGREE } from '../../astronomy/units';
@@ -48,7 +56,13 @@ export function DishesDrawing({ links, showsLabels }: DishesDrawingProps): React
   const earth = { cx: EARTH_CENTER.x, cy: EARTH_CENTER.y, r: EARTH_RADIUS };
 
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMax slice" aria-hidden>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      preserveAspectRatio="xMidYMax slice"
+      aria-hidden
+    >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.2} stopColor={adaptColor(LIVE_COLORS.zenith)} />
@@ -60,15 +74,29 @@ export function DishesDrawing({ links, showsLabels }: DishesDrawingProps): React
         <Circle key={star.cx} {...star} fill={colors.textPrimary} opacity={star.r * 0.6} />
       ))}
       {[26, 16, 9, 4].map((strokeWidth) => (
-        <Circle key={strokeWidth} {...earth} fill="none" stroke={atmosphere} strokeWidth={strokeWidth} opacity={0.08} />
+        <Circle
+          key={strokeWidth}
+          {...earth}
+          fill="none"
+          stroke={atmosphere}
+          strokeWidth={strokeWidth}
+          opacity={0.08}
+        />
       ))}
-      <Circle {...earth} fill={adaptColor(LIVE_COLORS.earth)} stroke={atmosphere} strokeOpacity={0.7} />
+      <Circle
+        {...earth}
+        fill={adaptColor(LIVE_COLORS.earth)}
+        stroke={atmosphere}
+        strokeOpacity={0.7}
+      />
       {DEEP_SPACE_STATIONS.map(({ id, name }, index) => (
         <Station
           key={id}
           name={name}
           tiltDeg={(index - 1) * STATION_SPACING_DEG}
-          craftCodes={links.filter(({ stationId }) => stationId === id).map(({ craftCode }) => craftCode)}
+          craftCodes={links
+            .filter(({ stationId }) => stationId === id)
+            .map(({ craftCode }) => craftCode)}
           showsLabels={showsLabels}
         />
       ))}
@@ -87,7 +115,11 @@ function Station({ name, tiltDeg, craftCodes, showsLabels }: StationProps): Reac
   const { colors, adaptColor } = useTheme();
   const base = offsetPoint(EARTH_CENTER, tiltDeg, EARTH_RADIUS);
   const feed = offsetPoint(base, tiltDeg, 34);
-  const labelProps = { fontFamily: fontFamilies.semibold, fontSize: 12, textAnchor: 'middle' } as const;
+  const labelProps = {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 12,
+    textAnchor: 'middle',
+  } as const;
 
   return (
     <>
@@ -95,7 +127,13 @@ function Station({ name, tiltDeg, craftCodes, showsLabels }: StationProps): Reac
         const craft = offsetPoint(feed, angleDeg + tiltDeg / 3, length);
         return (
           <G key={angleDeg}>
-            <Path d={`M${feed.x} ${feed.y}L${craft.x} ${craft.y}`} stroke={colors.accent} strokeWidth={1.6} strokeDasharray="0.1 5" strokeLinecap="round" />
+            <Path
+              d={`M${feed.x} ${feed.y}L${craft.x} ${craft.y}`}
+              stroke={colors.accent}
+              strokeWidth={1.6}
+              strokeDasharray="0.1 5"
+              strokeLinecap="round"
+            />
             <Glow color={DRAWING_COLORS.oldStar} radius={13} opacity={0.7} {...craft} />
             <Circle cx={craft.x} cy={craft.y} r={2.4} fill={colors.accentHighlight} />
             {showsLabels && (
@@ -106,9 +144,16 @@ function Station({ name, tiltDeg, craftCodes, showsLabels }: StationProps): Reac
           </G>
         );
       })}
-      <G transform={`translate(${base.x} ${base.y}) rotate(${tiltDeg})`} opacity={craftCodes.length > 0 ? 1 : 0.5}>
+      <G
+        transform={`translate(${base.x} ${base.y}) rotate(${tiltDeg})`}
+        opacity={craftCodes.length > 0 ? 1 : 0.5}
+      >
         <Path d="M-8 1-3-14h6L8 1Z" fill={adaptColor(DRAWING_COLORS.hullShade)} />
-        <Path d="M-12-22 0-34l12 12M0-34v12" fill="none" stroke={adaptColor(DRAWING_COLORS.hullShade)} />
+        <Path
+          d="M-12-22 0-34l12 12M0-34v12"
+          fill="none"
+          stroke={adaptColor(DRAWING_COLORS.hullShade)}
+        />
         <Path d="M-20-23q20 22 40 0-20-5-40 0Z" fill={adaptColor(DRAWING_COLORS.hull)} />
         <Path d="M-20-23q20 6 40 0-20-5-40 0Z" fill={adaptColor(DRAWING_COLORS.hullShade)} />
         <Circle cy={-34} r={1.8} fill={colors.accent} />

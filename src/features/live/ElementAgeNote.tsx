@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { classifyElementAge, type OrbitalElements } from '../../astronomy/satellites/orbitalElements';
+import {
+  classifyElementAge,
+  type OrbitalElements,
+} from '../../astronomy/satellites/orbitalElements';
 import { AppText } from '../../components/AppText';
 import { useCurrentTime } from '../../state/useCurrentTime';
 

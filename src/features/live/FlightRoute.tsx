@@ -38,7 +38,15 @@ export function FlightRoute({ report }: { report: AircraftReport }): ReactElemen
   const { origin, destination, progress } = leg;
   return (
     <View testID="flight-route">
-      <View style={styles.row} accessible role="img" aria-label={t('live.aircraft.route', { origin: origin.city, destination: destination.city })}>
+      <View
+        style={styles.row}
+        accessible
+        role="img"
+        aria-label={t('live.aircraft.route', {
+          origin: origin.city,
+          destination: destination.city,
+        })}
+      >
         <AppText variant="heading">{origin.code}</AppText>
         <View style={styles.track}>
           <View style={[styles.flown, { flex: progress }]} />
@@ -53,7 +61,15 @@ export function FlightRoute({ report }: { report: AircraftReport }): ReactElemen
         </AppText>
         <FigureValue
           variant="caption"
-          figure={{ unit: 'fraction', value: progress, caption: { en: `of the way from ${origin.city} to ${destination.city}`, tr: `${origin.city} – ${destination.city} yolunun geride kalan bölümü` }, method: ROUTE_METHOD }}
+          figure={{
+            unit: 'fraction',
+            value: progress,
+            caption: {
+              en: `of the way from ${origin.city} to ${destination.city}`,
+              tr: `${origin.city} – ${destination.city} yolunun geride kalan bölümü`,
+            },
+            method: ROUTE_METHOD,
+          }}
           formatPhrase={(value) => t('live.aircraft.flown', { value })}
         />
         <AppText variant="label" style={[styles.city, styles.destination]}>

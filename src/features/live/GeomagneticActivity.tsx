@@ -34,7 +34,9 @@ export function GeomagneticActivity(): ReactElement {
   const live = useLiveData(KP_REQUEST);
   const intervals = live.data?.intervals ?? [];
   const observed = intervals.filter(({ kind }) => kind === 'observed').slice(-INTERVALS_PER_DAY);
-  const forecast = intervals.filter(({ kind }) => kind !== 'observed').slice(0, 2 * INTERVALS_PER_DAY);
+  const forecast = intervals
+    .filter(({ kind }) => kind !== 'observed')
+    .slice(0, 2 * INTERVALS_PER_DAY);
   const latest = observed[observed.length - 1];
 
   return (
@@ -44,7 +46,16 @@ export function GeomagneticActivity(): ReactElement {
           <View style={styles.spread}>
             <AppText variant="subheading">{t(`live.sun.levels.${classifyKp(latest.kp)}`)}</AppText>
             <FigureValue
-              figure={{ unit: 'count', value: latest.kp, fractionDigits: 1, caption: { en: 'on the Kp scale, at the last measurement', tr: 'Kp ölçeğinde son ölçüm' }, method: KP_METHOD }}
+              figure={{
+                unit: 'count',
+                value: latest.kp,
+                fractionDigits: 1,
+                caption: {
+                  en: 'on the Kp scale, at the last measurement',
+                  tr: 'Kp ölçeğinde son ölçüm',
+                },
+                method: KP_METHOD,
+              }}
               formatPhrase={(value) => `Kp ${value}`}
             />
           </View>
@@ -75,7 +86,14 @@ function KpChart({ intervals }: Kp): ReactElement {
         </AppText>
       </View>
       {intervals.map(({ startMs, kp, kind }) => (
-        <View key={startMs} style={[styles.bar, kind === 'observed' && styles.observedBar, { height: Math.max(2, (CHART_HEIGHT * kp) / MAX_KP) }]} />
+        <View
+          key={startMs}
+          style={[
+            styles.bar,
+            kind === 'observed' && styles.observedBar,
+            { height: Math.max(2, (CHART_HEIGHT * kp) / MAX_KP) },
+          ]}
+        />
       ))}
     </View>
   );
@@ -85,7 +103,20 @@ const useStyles = defineStyles((colors) => ({
   card: { gap: spacing.sm },
   spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-  stormLine: { position: 'absolute', left: 0, right: 0, bottom: (CHART_HEIGHT * 5) / MAX_KP, borderBottomWidth: 1, borderColor: colors.fillStrong },
-  bar: { flex: 1, borderRadius: 3, borderWidth: 1, borderColor: colors.borderAccent, backgroundColor: colors.accentFill },
+  stormLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: (CHART_HEIGHT * 5) / MAX_KP,
+    borderBottomWidth: 1,
+    borderColor: colors.fillStrong,
+  },
+  bar: {
+    flex: 1,
+    borderRadius: 3,
+    borderWidth: 1,
+    borderColor: colors.borderAccent,
+    backgroundColor: colors.accentFill,
+  },
   observedBar: { backgroundColor: colors.accent },
 }));

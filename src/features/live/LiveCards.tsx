@@ -40,12 +40,26 @@ interface LiveCardProps extends CardProps {
   testID: string;
 }
 
-function LiveCard({ route, title, live, summary, picture, pictureBackground, style, testID }: LiveCardProps): ReactElement {
+function LiveCard({
+  route,
+  title,
+  live,
+  summary,
+  picture,
+  pictureBackground,
+  style,
+  testID,
+}: LiveCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const detail = describeMissingData(live.status, t) ?? summary;
   return (
-    <Touchable accessibilityLabel={[title, detail].filter(Boolean).join(', ')} onPress={() => navigation.navigate(route)} style={style} testID={testID}>
+    <Touchable
+      accessibilityLabel={[title, detail].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate(route)}
+      style={style}
+      testID={testID}
+    >
       <Card style={styles.card}>
         <View style={[styles.picture, { backgroundColor: pictureBackground }]} aria-hidden>
           {picture}
@@ -76,8 +90,23 @@ export function PassesCard({ style }: CardProps): ReactElement {
       route="Passes"
       title={t('live.passes.title')}
       live={live}
-      summary={pass ? `${formatDay(pass.startMs, 'short')} ${formatTime(pass.startMs, site.timeZone)}` : t('live.passes.noneThisWeek')}
-      picture={pass ? <SkyPathDiagram pass={pass} size={PICTURE_HEIGHT - spacing.sm} /> : <ObjectPicture objectId="satellite-25544" size={PICTURE_HEIGHT} timeMs={0} observer={site} />}
+      summary={
+        pass
+          ? `${formatDay(pass.startMs, 'short')} ${formatTime(pass.startMs, site.timeZone)}`
+          : t('live.passes.noneThisWeek')
+      }
+      picture={
+        pass ? (
+          <SkyPathDiagram pass={pass} size={PICTURE_HEIGHT - spacing.sm} />
+        ) : (
+          <ObjectPicture
+            objectId="satellite-25544"
+            size={PICTURE_HEIGHT}
+            timeMs={0}
+            observer={site}
+          />
+        )
+      }
       pictureBackground={adaptColor(LIVE_COLORS.zenith)}
       style={style}
       testID="passes-card"
@@ -95,7 +124,11 @@ export function DeepSpaceLinkCard({ style }: CardProps): ReactElement {
       route="DeepSpaceLink"
       title={t('live.deepSpace.title')}
       live={live}
-      summary={links.length > 0 ? t('live.deepSpace.count', { count: links.length }) : t('live.deepSpace.quiet')}
+      summary={
+        links.length > 0
+          ? t('live.deepSpace.count', { count: links.length })
+          : t('live.deepSpace.quiet')
+      }
       picture={<DishesDrawing links={links} />}
       pictureBackground={adaptColor(LIVE_COLORS.zenith)}
       style={style}
@@ -114,7 +147,14 @@ export function SunCard({ style }: CardProps): ReactElement {
       title={t('live.sun.title')}
       live={live}
       summary={t('live.sun.overline')}
-      picture={<Photo source={live.data ? { uri: live.data.uri } : archiveSunPhoto} contentFit="contain" cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+      picture={
+        <Photo
+          source={live.data ? { uri: live.data.uri } : archiveSunPhoto}
+          contentFit="contain"
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      }
       pictureBackground={LIVE_COLORS.space}
       style={style}
       testID="sun-card"

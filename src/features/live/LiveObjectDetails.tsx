@@ -11,7 +11,9 @@ import { SatelliteDetails } from './SatelliteDetails';
 /** What live data knows about a satellite, an aircraft or a star with planets; else nothing. */
 export function LiveObjectDetails({ objectId }: { objectId: string }): ReactElement | null {
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
-  const report = useLiveObjectsStore(({ aircraftReports }) => aircraftReports.find(({ hex }) => getAircraftId(hex) === objectId));
+  const report = useLiveObjectsStore(({ aircraftReports }) =>
+    aircraftReports.find(({ hex }) => getAircraftId(hex) === objectId),
+  );
   const [kind, catalogNumber] = objectId.split('-');
 
   if (!isNow) return null;

@@ -10,19 +10,24 @@ import { DAY_MS, MINUTE_MS } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
 import { FigureValue } from '../../components/FigureValue';
 import { useOpenSky } from '../../components/useOpenSky';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { setTimeTravel, startGuidance } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
-import { describeAzimuth } from '../../text/describeDirection';
+import { abbreviateAzimuth } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
 import { formatDuration } from '../../text/formatQuantity';
 import { defineStyles, spacing } from '../../theme';
 
-import { FigureColumns } from './FigureColumns';
-import { createCloudFigure, createPassDurationFigure, createPassMagnitudeFigure, createPeakFigure } from './passFigures';
+import {
+  createCloudFigure,
+  createPassDurationFigure,
+  createPassMagnitudeFigure,
+  createPeakFigure,
+} from './passFigures';
 import { SkyPathDiagram } from './SkyPathDiagram';
 import { useDayFormatter } from './useDayFormatter';
 
@@ -47,10 +52,18 @@ export function PassCard({ pass, cloudForecast }: PassCardProps): ReactElement {
   const waitMs = Math.floor(pass.startMs / MINUTE_MS) * MINUTE_MS - useCurrentTime();
   const cloudFraction = getCloudFraction(cloudForecast, pass.peak.timeMs);
 
-  const createColumn = (label: string, { timeMs, azimuthDeg }: SatelliteView) => ({
+  const createCell = (label: string, { timeMs, azimuthDeg }: SatelliteView) => ({
     label,
-    figure: createTimeFigure(timeMs, timeZone, { en: 'when the station is at this point of its path', tr: 'istasyonun yolunun bu noktasında olduğu an' }, ORBIT_METHOD),
-    detail: describeAzimuth(azimuthDeg, language),
+    figure: createTimeFigure(
+      timeMs,
+      timeZone,
+      {
+        en: 'when the station is at this point of its path',
+        tr: 'istasyonun yolunun bu noktasında olduğu an',
+      },
+      ORBIT_METHOD,
+    ),
+    formatPhrase: (time: string) => `${time} ${abbreviateAzimuth(azimuthDeg, language)}`,
   });
 
   function guideToStation(): void {
@@ -65,37 +78,62 @@ export function PassCard({ pass, cloudForecast }: PassCardProps): ReactElement {
         <View style={styles.titles}>
           <AppText variant="overline">
             {waitMs <= 0 ? t('live.passes.now') : formatDay(pass.startMs)}
-            {waitMs > 0 && waitMs < DAY_MS && ` · ${t('live.passes.startsIn', { duration: formatDuration(waitMs / 1000, language) })}`}
+            {waitMs > 0 &&
+              waitMs < DAY_MS &&
+              ` · ${t('live.passes.startsIn', { duration: formatDuration(waitMs / 1000, language) })}`}
           </AppText>
           <AppText variant="title" role="heading">
             {formatTime(pass.startMs, timeZone)}
           </AppText>
         </View>
-        <FigureValue figure={createPeakFigure(pass)} formatPhrase={(value) => t('live.passes.high', { value })} style={styles.peak} />
+        <FigureValue
+          figure={createPeakFigure(pass)}
+          formatPhrase={(value) => t('live.passes.high', { value })}
+          style={styles.peak}
+        />
       </View>
       <View style={styles.diagram}>
-        <SkyPathDiagram pass={pass} size={Math.min(MAX_DIAGRAM_SIZE, width - 2 * (spacing.screen + spacing.lg))} />
+        <SkyPathDiagram
+          pass={pass}
+          size={Math.min(MAX_DIAGRAM_SIZE, width - 2 * (spacing.screen + spacing.lg))}
+        />
       </View>
       <AppText variant="prose" isCentered>
         {t(pass.endsInShadow ? 'live.passes.shadowHint' : 'live.passes.hint')}
       </AppText>
       <View style={styles.divider} />
-      <FigureColumns
-        columns={[
-          createColumn(t('live.passes.appears'), pass.start),
-          createColumn(t('live.passes.highest'), pass.peak),
-          createColumn(t(pass.endsInShadow ? 'live.passes.fades' : 'live.passes.disappears'), pass.end),
+      <FigureGrid
+        rows={[
+          [
+            createCell(t('live.passes.appears'), pass.start),
+            createCell(t('live.passes.highest'), pass.peak),
+            createCell(
+              t(pass.endsInShadow ? 'live.passes.fades' : 'live.passes.disappears'),
+              pass.end,
+            ),
+          ],
+          [
+            { label: t('live.passes.duration'), figure: createPassDurationFigure(pass) },
+            { label: t('live.passes.magnitude'), figure: createPassMagnitudeFigure(pass) },
+            ...(cloudFraction === null
+              ? []
+              : [
+                  {
+                    label: t('live.passes.cloud'),
+                    figure: createCloudFigure(cloudFraction),
+                  },
+                ]),
+          ],
         ]}
       />
-      <View style={styles.divider} />
-      <FigureColumns
-        columns={[
-          { label: t('live.passes.duration'), figure: createPassDurationFigure(pass) },
-          { label: t('live.passes.magnitude'), figure: createPassMagnitudeFigure(pass) },
-          cloudFraction !== null && { label: t('live.passes.cloud'), figure: createCloudFigure(cloudFraction) },
-        ]}
-      />
-      {waitMs <= GUIDANCE_LEAD_MS && <Button label={t('live.passes.guide')} icon="navigate-outline" onPress={guideToStation} testID="pass-guide" />}
+      {waitMs <= GUIDANCE_LEAD_MS && (
+        <Button
+          label={t('live.passes.guide')}
+          icon="navigate-outline"
+          onPress={guideToStation}
+          testID="pass-guide"
+        />
+      )}
     </Card>
   );
 }

@@ -17,7 +17,13 @@ import { SkyPathDiagram } from './SkyPathDiagram';
 import { useDayFormatter } from './useDayFormatter';
 
 /** One pass in a line. Without `onPress` it is not a button. */
-export function PassRow({ pass, onPress }: { pass: VisiblePass; onPress?: () => void }): ReactElement {
+export function PassRow({
+  pass,
+  onPress,
+}: {
+  pass: VisiblePass;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { timeZone } = useSite();
@@ -30,7 +36,8 @@ export function PassRow({ pass, onPress }: { pass: VisiblePass; onPress?: () => 
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>
         <AppText variant="caption">
-          {abbreviateAzimuth(pass.start.azimuthDeg, language)} → {abbreviateAzimuth(pass.end.azimuthDeg, language)}
+          {abbreviateAzimuth(pass.start.azimuthDeg, language)} →{' '}
+          {abbreviateAzimuth(pass.end.azimuthDeg, language)}
         </AppText>
       </View>
     </>
@@ -38,13 +45,23 @@ export function PassRow({ pass, onPress }: { pass: VisiblePass; onPress?: () => 
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable accessibilityLabel={title} onPress={onPress} style={styles.summary} testID="pass-row">
+        <Touchable
+          accessibilityLabel={title}
+          onPress={onPress}
+          style={styles.summary}
+          testID="pass-row"
+        >
           {summary}
         </Touchable>
       ) : (
         <View style={styles.summary}>{summary}</View>
       )}
-      <FigureValue figure={createPeakFigure(pass)} formatPhrase={(value) => t('live.passes.high', { value })} variant="label" style={styles.peak} />
+      <FigureValue
+        figure={createPeakFigure(pass)}
+        formatPhrase={(value) => t('live.passes.high', { value })}
+        variant="label"
+        style={styles.peak}
+      />
     </View>
   );
 }

@@ -40,7 +40,13 @@ export function PassStrip(): ReactElement {
         </View>
       ) : (
         <RowGroup>
-          <Row icon="sparkles-outline" title={t('live.passes.station')} detail={describeMissingData(live.status, t) ?? t('live.passes.noneThisWeek')} onPress={openPasses} testID="pass-strip-empty" />
+          <Row
+            icon="sparkles-outline"
+            title={t('live.passes.station')}
+            detail={describeMissingData(live.status, t) ?? t('live.passes.noneThisWeek')}
+            onPress={openPasses}
+            testID="pass-strip-empty"
+          />
         </RowGroup>
       )}
     </Section>
@@ -54,13 +60,21 @@ function PassPreview({ pass, onPress }: { pass: VisiblePass; onPress: () => void
   const title = `${formatDay(pass.startMs, 'short')} ${formatTime(pass.startMs, timeZone)}`;
   return (
     <View style={styles.preview}>
-      <Touchable accessibilityLabel={`${title}, ${t('live.passes.seeAll')}`} onPress={onPress} style={styles.button}>
+      <Touchable
+        accessibilityLabel={`${title}, ${t('live.passes.seeAll')}`}
+        onPress={onPress}
+        style={styles.button}
+      >
         <SkyPathDiagram pass={pass} size={100} />
         <AppText variant="label" color="textPrimary" isCentered>
           {title}
         </AppText>
       </Touchable>
-      <FigureValue figure={createPeakFigure(pass)} formatPhrase={(value) => t('live.passes.high', { value })} variant="caption" />
+      <FigureValue
+        figure={createPeakFigure(pass)}
+        formatPhrase={(value) => t('live.passes.high', { value })}
+        variant="caption"
+      />
     </View>
   );
 }

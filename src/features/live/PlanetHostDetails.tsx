@@ -35,7 +35,9 @@ export function PlanetHostDetails({ starId }: { starId: string }): ReactElement 
       <View style={styles.line}>
         <View style={styles.fill}>
           <AppText variant="overline">{t('live.planetHost.overline')}</AppText>
-          <AppText variant="subheading">{t(`live.planetHost.${countKey}`, { count: planets.length })}</AppText>
+          <AppText variant="subheading">
+            {t(`live.planetHost.${countKey}`, { count: planets.length })}
+          </AppText>
         </View>
         <OrbitsDrawing planets={planets} />
       </View>
@@ -51,7 +53,10 @@ function PlanetRow({ planet, starId }: { planet: Planet; starId: string }): Reac
   const { t } = useTranslation();
   const styles = useDetailStyles();
   const { name, discoveryYear, periodDays, isDebated } = planet;
-  const notes = [discoveryYear !== null && t('live.planetHost.found', { year: discoveryYear }), isDebated && t('common.provenance.debated')];
+  const notes = [
+    discoveryYear !== null && t('live.planetHost.found', { year: discoveryYear }),
+    isDebated && t('common.provenance.debated'),
+  ];
   return (
     <View style={styles.line}>
       <View style={styles.fill}>
@@ -87,8 +92,20 @@ function OrbitsDrawing({ planets }: { planets: Planet[] }): ReactElement {
         const angle = 0.7 + 2.4 * index;
         return (
           <G key={name}>
-            <Ellipse rx={radius} ry={0.42 * radius} fill="none" stroke={colors.accent} strokeOpacity={0.45} strokeDasharray={isDebated ? '2 3' : undefined} />
-            <Circle cx={radius * Math.cos(angle)} cy={0.42 * radius * Math.sin(angle)} r={2.4} fill={colors.info} />
+            <Ellipse
+              rx={radius}
+              ry={0.42 * radius}
+              fill="none"
+              stroke={colors.accent}
+              strokeOpacity={0.45}
+              strokeDasharray={isDebated ? '2 3' : undefined}
+            />
+            <Circle
+              cx={radius * Math.cos(angle)}
+              cy={0.42 * radius * Math.sin(angle)}
+              r={2.4}
+              fill={colors.info}
+            />
           </G>
         );
       })}

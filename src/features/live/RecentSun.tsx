@@ -9,6 +9,7 @@ import { computeSkyFrame } from '../../astronomy/frames';
 import { SPEED_OF_LIGHT_KM_PER_S } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import type { AvailableLiveData } from '../../state/liveGuard';
@@ -16,7 +17,6 @@ import { useSite } from '../../state/siteStore';
 import { spacing } from '../../theme';
 import { LIVE_COLORS } from '../../theme/liveColors';
 
-import { FigureColumns } from './FigureColumns';
 import { GeomagneticActivity } from './GeomagneticActivity';
 import { LiveContent } from './LiveContent';
 import { useSunImage } from './liveHooks';
@@ -26,10 +26,20 @@ import { useDayFormatter } from './useDayFormatter';
 
 /** The content of the Sun screen. */
 export function RecentSun(): ReactElement {
-  return <LiveContent live={useSunImage()} subject="sun" renderData={(live) => <SunDetails live={live} />} />;
+  return (
+    <LiveContent
+      live={useSunImage()}
+      subject="sun"
+      renderData={(live) => <SunDetails live={live} />}
+    />
+  );
 }
 
-function SunDetails({ live }: { live: AvailableLiveData<SunImage & { uri: string }> }): ReactElement {
+function SunDetails({
+  live,
+}: {
+  live: AvailableLiveData<SunImage & { uri: string }>;
+}): ReactElement {
   const { t } = useTranslation();
   const site = useSite();
   const { formatPastTime } = useDayFormatter();
@@ -39,29 +49,63 @@ function SunDetails({ live }: { live: AvailableLiveData<SunImage & { uri: string
   return (
     <>
       <Card style={styles.hero}>
-        <Photo source={{ uri: data.uri }} accessibilityLabel={t('live.sun.picture')} cachePolicy="memory" style={styles.picture} testID="sun-picture" />
+        <Photo
+          source={{ uri: data.uri }}
+          accessibilityLabel={t('live.sun.picture')}
+          cachePolicy="memory"
+          style={styles.picture}
+          testID="sun-picture"
+        />
         <View style={styles.caption}>
           <AppText variant="prose">{t('live.sun.description')}</AppText>
           <LiveNote live={live} />
         </View>
       </Card>
       <Card>
-        <FigureColumns
-          columns={[
-            {
-              label: t('live.sun.taken'),
-              figure: createTimeFigure(observedAtMs, site.timeZone, { en: `when ${data.instrument} took this picture`, tr: `${data.instrument} bu görüntüyü o anda çekti` }, SUN_CAMERA_METHOD),
-              formatPhrase: () => formatPastTime(observedAtMs),
-            },
-            {
-              label: t('live.sun.wavelength'),
-              figure: { unit: 'count', value: data.wavelengthNm, fractionDigits: 1, caption: { en: 'nanometres, the wavelength of this light', tr: 'nanometre, bu ışığın dalga boyu' }, method: SUN_CAMERA_METHOD },
-              formatPhrase: (value) => `${value} nm`,
-            },
-            {
-              label: t('live.sun.lightTime'),
-              figure: { unit: 'seconds', value: distanceKm / SPEED_OF_LIGHT_KM_PER_S, caption: { en: 'for sunlight to reach Earth', tr: 'güneş ışığının Dünya’ya ulaşma süresi' }, method: GEOMETRY_METHOD, objectId: 'sun' },
-            },
+        <FigureGrid
+          rows={[
+            [
+              {
+                label: t('live.sun.taken'),
+                figure: createTimeFigure(
+                  observedAtMs,
+                  site.timeZone,
+                  {
+                    en: `when ${data.instrument} took this picture`,
+                    tr: `${data.instrument} bu görüntüyü o anda çekti`,
+                  },
+                  SUN_CAMERA_METHOD,
+                ),
+                formatPhrase: () => formatPastTime(observedAtMs),
+              },
+              {
+                label: t('live.sun.wavelength'),
+                figure: {
+                  unit: 'count',
+                  value: data.wavelengthNm,
+                  fractionDigits: 1,
+                  caption: {
+                    en: 'nanometres, the wavelength of this light',
+                    tr: 'nanometre, bu ışığın dalga boyu',
+                  },
+                  method: SUN_CAMERA_METHOD,
+                },
+                formatPhrase: (value) => `${value} nm`,
+              },
+              {
+                label: t('live.sun.lightTime'),
+                figure: {
+                  unit: 'seconds',
+                  value: distanceKm / SPEED_OF_LIGHT_KM_PER_S,
+                  caption: {
+                    en: 'for sunlight to reach Earth',
+                    tr: 'güneş ışığının Dünya’ya ulaşma süresi',
+                  },
+                  method: GEOMETRY_METHOD,
+                  objectId: 'sun',
+                },
+              },
+            ],
           ]}
         />
       </Card>

@@ -8,13 +8,13 @@ import { getSatelliteId } from '../../astronomy/satellites/satelliteNames';
 import { createSatelliteViewer } from '../../astronomy/satellites/satelliteView';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { FigureGrid } from '../../components/FigureGrid';
 import { Icon } from '../../components/Icon';
 import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
 import { useDetailStyles } from './detailStyles';
 import { ElementAgeNote } from './ElementAgeNote';
-import { FigureColumns } from './FigureColumns';
 import { LiveNote } from './LiveNote';
 import { PassRow } from './PassRow';
 import { useOrbit, useSatellitePasses } from './useSatellitePasses';
@@ -43,17 +43,49 @@ export function SatelliteDetails({ noradId }: { noradId: number }): ReactElement
           {t(view.isSunlit ? 'live.satellite.sunlit' : 'live.satellite.inShadow')}
         </AppText>
       </View>
-      <FigureColumns
-        columns={[
-          { label: t('live.satellite.height'), figure: { unit: 'kilometers', value: groundPoint.heightKm, caption: { en: 'above the Earth', tr: 'yerden yüksekte' }, ...shared } },
-          { label: t('live.satellite.range'), figure: { unit: 'kilometers', value: view.rangeKm, caption: { en: 'from you, in a straight line', tr: 'senden uzakta, düz bir çizgide' }, ...shared } },
-          { label: t('live.satellite.speed'), figure: { unit: 'kilometersPerHour', value: speedKmPerSec * 3600, caption: { en: 'along its orbit', tr: 'yörüngesi boyunca' }, ...shared } },
+      <FigureGrid
+        columnWeights={[3, 4, 5]}
+        rows={[
+          [
+            {
+              label: t('live.satellite.height'),
+              figure: {
+                unit: 'kilometers',
+                value: groundPoint.heightKm,
+                caption: { en: 'above the Earth', tr: 'yerden yüksekte' },
+                ...shared,
+              },
+            },
+            {
+              label: t('live.satellite.range'),
+              figure: {
+                unit: 'kilometers',
+                value: view.rangeKm,
+                caption: {
+                  en: 'from you, in a straight line',
+                  tr: 'senden uzakta, düz bir çizgide',
+                },
+                ...shared,
+              },
+            },
+            {
+              label: t('live.satellite.speed'),
+              figure: {
+                unit: 'kilometersPerHour',
+                value: speedKmPerSec * 3600,
+                caption: { en: 'along its orbit', tr: 'yörüngesi boyunca' },
+                ...shared,
+              },
+            },
+          ],
         ]}
       />
       {passes && (
         <>
           <View style={styles.divider} />
-          <AppText variant="caption">{t(passes[0] ? 'live.satellite.nextPass' : 'live.satellite.noPass')}</AppText>
+          <AppText variant="caption">
+            {t(passes[0] ? 'live.satellite.nextPass' : 'live.satellite.noPass')}
+          </AppText>
           {passes[0] && <PassRow pass={passes[0]} />}
         </>
       )}

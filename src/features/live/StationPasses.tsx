@@ -31,7 +31,12 @@ export function StationPasses(): ReactElement {
           {live.data.passes.length > 0 ? (
             <PassList passes={live.data.passes} />
           ) : (
-            <StateCard drawing={<SkyPathDiagram size={130} />} overline={t('live.passes.emptyOverline')} message={t('live.passes.empty')} testID="passes-empty" />
+            <StateCard
+              drawing={<SkyPathDiagram size={130} />}
+              overline={t('live.passes.emptyOverline')}
+              message={t('live.passes.empty')}
+              testID="passes-empty"
+            />
           )}
         </>
       )}
@@ -43,7 +48,8 @@ export function StationPasses(): ReactElement {
 function PassList({ passes }: { passes: VisiblePass[] }): ReactElement {
   const cloudForecast = useCloudForecast();
   const [openedTimesMs, setOpenedTimesMs] = useState<number[]>([]);
-  const isOpened = ({ startMs }: VisiblePass) => openedTimesMs.some((timeMs) => Math.abs(timeMs - startMs) < SAME_PASS_TOLERANCE_MS);
+  const isOpened = ({ startMs }: VisiblePass) =>
+    openedTimesMs.some((timeMs) => Math.abs(timeMs - startMs) < SAME_PASS_TOLERANCE_MS);
 
   return (
     <>
@@ -51,7 +57,11 @@ function PassList({ passes }: { passes: VisiblePass[] }): ReactElement {
         index === 0 || isOpened(pass) ? (
           <PassCard key={pass.startMs} pass={pass} cloudForecast={cloudForecast.data ?? null} />
         ) : (
-          <PassRow key={pass.startMs} pass={pass} onPress={() => setOpenedTimesMs([...openedTimesMs, pass.startMs])} />
+          <PassRow
+            key={pass.startMs}
+            pass={pass}
+            onPress={() => setOpenedTimesMs([...openedTimesMs, pass.startMs])}
+          />
         ),
       )}
       <LiveNote live={cloudForecast} />

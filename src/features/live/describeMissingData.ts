@@ -3,7 +3,10 @@ import type { TFunction } from 'i18next';
 import type { LiveData } from '../../state/liveGuard';
 
 /** A few words on why there is nothing to show, or undefined when there is data. */
-export function describeMissingData(status: LiveData<unknown>['status'], t: TFunction): string | undefined {
+export function describeMissingData(
+  status: LiveData<unknown>['status'],
+  t: TFunction,
+): string | undefined {
   switch (status) {
     case 'off':
       return t('live.off.badge');

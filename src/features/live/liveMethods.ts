@@ -4,13 +4,19 @@ import type { Method, Source } from '../../catalog/figure';
 
 const MET_NORWAY: Source = {
   title: 'MET Norway',
-  contribution: { en: 'The cloud forecast, under CC BY 4.0', tr: 'Bulut tahmini, CC BY 4.0 lisansıyla' },
+  contribution: {
+    en: 'The cloud forecast, under CC BY 4.0',
+    tr: 'Bulut tahmini, CC BY 4.0 lisansıyla',
+  },
   url: 'https://creativecommons.org/licenses/by/4.0/',
 };
 
 const AIRCRAFT_RECEIVERS: Source = {
   title: 'adsb.lol',
-  contribution: { en: 'What planes broadcast, received by volunteers, under the ODbL', tr: 'Uçakların gönüllülerce alınan yayınları, ODbL lisansıyla' },
+  contribution: {
+    en: 'What planes broadcast, received by volunteers, under the ODbL',
+    tr: 'Uçakların gönüllülerce alınan yayınları, ODbL lisansıyla',
+  },
   url: 'https://opendatacommons.org/licenses/odbl/1-0/',
 };
 
@@ -28,7 +34,10 @@ const DSN_NOW: Source = {
 
 const SOLAR_OBSERVATORIES: Source = {
   title: 'NASA SDO, NOAA GOES',
-  contribution: { en: 'Pictures of the Sun from orbit', tr: 'Güneş’in yörüngeden çekilen görüntüleri' },
+  contribution: {
+    en: 'Pictures of the Sun from orbit',
+    tr: 'Güneş’in yörüngeden çekilen görüntüleri',
+  },
   url: 'https://sdo.gsfc.nasa.gov/',
 };
 
@@ -50,14 +59,23 @@ export const CLOUD_METHOD: Method = {
     en: 'A weather model’s forecast for your position, rounded to about a kilometre.',
     tr: 'Yaklaşık bir kilometreye yuvarlanmış konumun için bir hava modelinin tahmini.',
   },
-  certainty: { en: 'A fair guide for tonight, a rough one for later days', tr: 'Bu gece için iyi, sonraki günler için kaba bir fikir' },
-  caveat: { en: 'Local fog and thin, high cloud are easily missed.', tr: 'Yerel sis ve ince, yüksek bulutlar gözden kaçabilir.' },
+  certainty: {
+    en: 'A fair guide for tonight, a rough one for later days',
+    tr: 'Bu gece için iyi, sonraki günler için kaba bir fikir',
+  },
+  caveat: {
+    en: 'Local fog and thin, high cloud are easily missed.',
+    tr: 'Yerel sis ve ince, yüksek bulutlar gözden kaçabilir.',
+  },
   sources: [MET_NORWAY],
 };
 
 export const BROADCAST_METHOD: Method = {
   provenance: 'measured',
-  description: { en: 'Measured on board and broadcast by the plane itself.', tr: 'Uçakta ölçülür ve uçağın kendisi yayınlar.' },
+  description: {
+    en: 'Measured on board and broadcast by the plane itself.',
+    tr: 'Uçakta ölçülür ve uçağın kendisi yayınlar.',
+  },
   certainty: { en: 'Within a few per cent', tr: 'Yüzde birkaç içinde' },
   sources: [AIRCRAFT_RECEIVERS],
 };
@@ -68,8 +86,14 @@ export const DEAD_RECKONING_METHOD: Method = {
     en: 'The plane’s last broadcast position is carried forward along its course, and compared with your exact position on your phone.',
     tr: 'Uçağın son yayınladığı konum rotası boyunca ilerletilir ve telefonunda senin tam konumunla karşılaştırılır.',
   },
-  certainty: { en: 'Within a kilometre on a straight course', tr: 'Düz uçuşta bir kilometre içinde' },
-  caveat: { en: 'A turn shows only with the next broadcast.', tr: 'Bir dönüş ancak sonraki yayınla görünür.' },
+  certainty: {
+    en: 'Within a kilometre on a straight course',
+    tr: 'Düz uçuşta bir kilometre içinde',
+  },
+  caveat: {
+    en: 'A turn shows only with the next broadcast.',
+    tr: 'Bir dönüş ancak sonraki yayınla görünür.',
+  },
   sources: [AIRCRAFT_RECEIVERS],
 };
 
@@ -80,27 +104,39 @@ export const ROUTE_METHOD: Method = {
     tr: 'Bu çağrı kodu için kayıtlı rota. Yalnızca uçak o rotanın yakınındaysa gösterilir.',
   },
   certainty: { en: 'Usually right', tr: 'Çoğunlukla doğru' },
-  caveat: { en: 'Airlines reuse callsigns, so the list can be out of date.', tr: 'Hava yolları çağrı kodlarını yeniden kullanır; liste eskimiş olabilir.' },
+  caveat: {
+    en: 'Airlines reuse callsigns, so the list can be out of date.',
+    tr: 'Hava yolları çağrı kodlarını yeniden kullanır; liste eskimiş olabilir.',
+  },
   sources: [ROUTE_LIST, AIRCRAFT_RECEIVERS],
 };
 
 export const DISH_METHOD: Method = {
   provenance: 'measured',
-  description: { en: 'Reported by the dish that is tracking the craft.', tr: 'Aracı izleyen antenin bildirdiği değer.' },
+  description: {
+    en: 'Reported by the dish that is tracking the craft.',
+    tr: 'Aracı izleyen antenin bildirdiği değer.',
+  },
   certainty: { en: 'To about three digits', tr: 'Yaklaşık üç basamağa kadar' },
   sources: [DSN_NOW],
 };
 
 export const SIGNAL_TIME_METHOD: Method = {
   provenance: 'computed',
-  description: { en: 'The reported distance, divided by the speed of light.', tr: 'Bildirilen uzaklığın ışık hızına bölümü.' },
+  description: {
+    en: 'The reported distance, divided by the speed of light.',
+    tr: 'Bildirilen uzaklığın ışık hızına bölümü.',
+  },
   certainty: { en: 'Within half a per cent', tr: 'Yüzde yarım içinde' },
   sources: [DSN_NOW],
 };
 
 export const SUN_CAMERA_METHOD: Method = {
   provenance: 'measured',
-  description: { en: 'Recorded with the picture by the camera in orbit.', tr: 'Yörüngedeki kamera bunu görüntüyle birlikte kaydeder.' },
+  description: {
+    en: 'Recorded with the picture by the camera in orbit.',
+    tr: 'Yörüngedeki kamera bunu görüntüyle birlikte kaydeder.',
+  },
   certainty: { en: 'To the last digit shown', tr: 'Gösterilen son basamağa kadar' },
   sources: [SOLAR_OBSERVATORIES],
 };
@@ -129,5 +165,8 @@ export const DEBATED_EXOPLANET_METHOD: Method = {
   ...EXOPLANET_METHOD,
   provenance: 'debated',
   certainty: { en: 'The planet may not exist', tr: 'Gezegen var olmayabilir' },
-  caveat: { en: 'Published studies question whether the signal comes from a planet.', tr: 'Yayımlanan çalışmalar sinyalin bir gezegenden geldiğini sorguluyor.' },
+  caveat: {
+    en: 'Published studies question whether the signal comes from a planet.',
+    tr: 'Yayımlanan çalışmalar sinyalin bir gezegenden geldiğini sorguluyor.',
+  },
 };

@@ -13,7 +13,10 @@ export function createPassMagnitudeFigure({ objectId, peak }: VisiblePass): Figu
   return {
     unit: 'magnitude',
     value: peak.magnitude,
-    caption: { en: 'its magnitude at the top of the pass: the lower, the brighter', tr: 'kadir, geçişin en yüksek noktasında: sayı küçüldükçe parlaklık artar' },
+    caption: {
+      en: 'its magnitude at the top of the pass: the lower, the brighter',
+      tr: 'kadir, geçişin en yüksek noktasında: sayı küçüldükçe parlaklık artar',
+    },
     method: SATELLITE_MAGNITUDE_METHOD,
     objectId,
   };
@@ -23,7 +26,10 @@ export function createPassDurationFigure({ objectId, startMs, endMs }: VisiblePa
   return {
     unit: 'seconds',
     value: Math.round((endMs - startMs) / 10_000) * 10,
-    caption: { en: 'in sunlight and more than 10° up', tr: 'boyunca güneş ışığında ve 10°’den yüksekte' },
+    caption: {
+      en: 'in sunlight and more than 10° up',
+      tr: 'boyunca güneş ışığında ve 10°’den yüksekte',
+    },
     method: ORBIT_METHOD,
     objectId,
   };
@@ -33,7 +39,10 @@ export function createCloudFigure(cloudFraction: number): Figure {
   return {
     unit: 'fraction',
     value: cloudFraction,
-    caption: { en: 'of the sky is forecast to be under cloud', tr: 'gökyüzünün bulutlu olması beklenen bölümü' },
+    caption: {
+      en: 'of the sky is forecast to be under cloud',
+      tr: 'gökyüzünün bulutlu olması beklenen bölümü',
+    },
     method: CLOUD_METHOD,
   };
 }

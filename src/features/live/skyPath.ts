@@ -16,14 +16,19 @@ interface Point {
 }
 
 /** The sky as seen lying on one's back: the zenith at the origin, north up and east to the left. */
-export function projectToDome({ azimuthDeg, altitudeDeg }: HorizontalCoordinates, radius: number): Point {
+export function projectToDome(
+  { azimuthDeg, altitudeDeg }: HorizontalCoordinates,
+  radius: number,
+): Point {
   const distance = (radius * (90 - altitudeDeg)) / 90;
   const azimuth = azimuthDeg * RADIANS_PER_DEGREE;
   return { x: -distance * Math.sin(azimuth), y: -distance * Math.cos(azimuth) };
 }
 
 export function buildPolyline(points: readonly Point[]): string {
-  return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
+  return points
+    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
 }
 
 /** An open arrowhead at the end of `points`. */
@@ -40,7 +45,11 @@ export function buildArrowhead(points: readonly Point[], length: number): string
 }
 
 /** SVG paths of the bright stars and the prominent constellations that are up at `timeMs`. */
-export function buildStarPaths(timeMs: number, observer: Observer, radius: number): { stars: string; lines: string } {
+export function buildStarPaths(
+  timeMs: number,
+  observer: Observer,
+  radius: number,
+): { stars: string; lines: string } {
   const { j2000ToEnu } = computeSkyFrame(timeMs, observer);
   const table = getStarTable();
 
@@ -53,19 +62,23 @@ export function buildStarPaths(timeMs: number, observer: Observer, radius: numbe
     return position.altitudeDeg > 2 ? projectToDome(position, radius) : null;
   }
 
-  const brightCount = table.magnitude.findIndex((magnitude) => magnitude > FAINTEST_DRAWN_MAGNITUDE);
+  const brightCount = table.magnitude.findIndex(
+    (magnitude) => magnitude > FAINTEST_DRAWN_MAGNITUDE,
+  );
   const stars = Array.from(table.magnitude.subarray(0, brightCount), (magnitude, starIndex) => {
     const point = projectStar(starIndex);
     const size = (1.75 - 0.36 * magnitude).toFixed(2);
     return point ? `${buildPolyline([point])}m0 -${size}a${size} ${size} 0 1 0 .01 0` : '';
   });
 
-  const lines = CONSTELLATIONS.filter(({ rank }) => rank === 1).flatMap(({ segmentStarIndexes }) => {
-    const points = segmentStarIndexes.map(projectStar);
-    return points.map((start, index) => {
-      const end = points[index + 1];
-      return index % 2 === 0 && start && end ? buildPolyline([start, end]) : '';
-    });
-  });
+  const lines = CONSTELLATIONS.filter(({ rank }) => rank === 1).flatMap(
+    ({ segmentStarIndexes }) => {
+      const points = segmentStarIndexes.map(projectStar);
+      return points.map((start, index) => {
+        const end = points[index + 1];
+        return index % 2 === 0 && start && end ? buildPolyline([start, end]) : '';
+      });
+    },
+  );
   return { stars: stars.join(''), lines: lines.join('') };
 }
