@@ -1,4 +1,5 @@
 import { setPreviewState } from '../support/app';
+import { openTownPicker } from '../support/town';
 
 import type { Scene } from './scene';
 
@@ -31,8 +32,7 @@ export const scenes: Scene[] = [
   {
     name: 'look-up-name',
     async prepare(page, capture) {
-      await page.getByTestId('place-chip').click();
-      await page.getByTestId('town-picker').waitFor();
+      await openTownPicker(page);
       await capture('own-place');
       await page.getByTestId('look-up-place-name').click();
     },

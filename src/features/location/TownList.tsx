@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createQueryKey } from '../../catalog/keyIndex';
 import { describeTownRegion, type Town } from '../../catalog/towns';
@@ -31,12 +31,14 @@ export function TownList({ towns, query, selectedTownId, onSelect }: TownListPro
   if (towns.length === 0) {
     const isBlank = query.trim() === '';
     return (
-      <Card style={styles.emptyCard} testID="town-list-empty">
-        <Icon name={isBlank ? 'earth-outline' : 'map-outline'} size={28} color="accent" />
-        <AppText style={styles.text} aria-live="polite">
-          {t(isBlank ? 'location.typeToSearch' : 'location.noResults')}
-        </AppText>
-      </Card>
+      <ScrollView keyboardShouldPersistTaps="handled" indicatorStyle="black">
+        <Card style={styles.emptyCard} testID="town-list-empty">
+          <Icon name={isBlank ? 'earth-outline' : 'map-outline'} size={28} color="accent" />
+          <AppText style={styles.text} aria-live="polite">
+            {t(isBlank ? 'location.typeToSearch' : 'location.noResults')}
+          </AppText>
+        </Card>
+      </ScrollView>
     );
   }
 

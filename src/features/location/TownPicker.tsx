@@ -107,7 +107,11 @@ export function TownPicker({
               <AppText variant={mapHeight > MIN_MAP_HEIGHT ? 'title' : 'subheading'} role="heading">
                 {title}
               </AppText>
-              {hint !== undefined && <AppText testID="town-picker-hint">{hint}</AppText>}
+              {error !== undefined ? (
+                <InlineError message={error} />
+              ) : (
+                hint !== undefined && <AppText>{hint}</AppText>
+              )}
             </View>
           )}
           <View style={styles.searchRow}>
@@ -132,7 +136,6 @@ export function TownPicker({
               }}
             />
           </View>
-          {error !== undefined && <InlineError message={error} />}
           <View style={styles.buttons}>
             <Button
               label={selectedTown ? getConfirmLabel(selectedTown) : t('location.chooseTown')}
