@@ -1,4 +1,8 @@
+import { toHorizontal } from '../src/astronomy/directions';
 import { createOrientation, writeUprightOrientation } from '../src/orientation/viewOrientation';
+import { createSkyModel } from '../src/rendering/skyModel';
+import { LIVE_SKY_STYLE } from '../src/rendering/skyStyle';
+import { createObjectLocation } from '../src/rendering/tracking/trackedObject';
 
 export const PHONE_SIZE = { width: 390, height: 844, pixelsPerPoint: 1 };
 
@@ -27,4 +31,23 @@ export function createScene({
     planetHostIds: [],
     ...overrides,
   };
+}
+
+/** A sky model after one finished frame of `scene`. */
+export function showScene(scene, style = LIVE_SKY_STYLE) {
+  const model = createSkyModel();
+  const frame = model.update(scene, PHONE_SIZE, style, 1);
+  const locate = (id: string) => {
+    const location = createObjectLocation();
+    return model.locateObject(id, location) ? location : null;
+  };
+  return { model, frame, locate };
+}
+
+/** A scene that points `offsetDeg` above the object `id`. */
+export function createSceneAt(id: string, { offsetDeg = 0, ...overrides } = {}) {
+  const { azimuthDeg, altitudeDeg } = toHorizontal(
+    showScene(createScene(overrides)).locate(id).direction,
+  );
+  return createScene({ ...overrides, azimuthDeg, altitudeDeg: altitudeDeg + offsetDeg });
 }

@@ -13,8 +13,8 @@ const ICON_TEXELS = 72;
 /** Wide enough to hold the shadow round a label. */
 const DISTANCE_RANGE = 18;
 
-const CAPITALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZÂÇĞİÎÖŞÛÜ ';
-const LATIN = `${CAPITALS}abcdefghijklmnopqrstuvwxyzáâçéğıîöşûü0123456789.,:'’-–+*/()[]&#·→?`;
+const CAPITALS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZÂÇĞİÎÖŞÛÜ’ ';
+const LATIN = `${CAPITALS}abcdefghijklmnopqrstuvwxyzáâçéğıîöşûü0123456789.,:'-–+*/()[]&#·→?`;
 const GREEK = 'αβγδεζηθικλμνξοπρστυφχψω⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 const FONTS = {

@@ -1,29 +1,32 @@
-import { KM_PER_AU } from 'astronomy-engine';
+import { Equator, Illumination } from 'astronomy-engine';
 import { vec3 } from 'gl-matrix';
 
-import { BODY_IDS, type BodyId, computeBodyState } from '../astronomy/bodies';
+import { BODIES, BODY_IDS, type BodyId } from '../astronomy/bodies';
 import { computeSeparationDeg } from '../astronomy/directions';
+import { toEngineObserver, toEngineTime } from '../astronomy/engineInput';
 import { computeEclipsePhase } from '../astronomy/events/eclipsePhase';
-import { computeSkyFrame, rotateEnuToJ2000, type SkyFrame } from '../astronomy/frames';
+import { computeSkyFrame, type SkyFrame } from '../astronomy/frames';
 import type { Observer } from '../astronomy/observer';
 import { HOUR_MS, MINUTE_MS } from '../astronomy/units';
 
 /** The sky turns 15″ in this time, which is 0.4 points at 16×. */
 const REFRESH_INTERVAL_MS = 1000;
-/** The fastest planet moves 6″ among the stars in this time. */
-const PLANET_TTL_MS = MINUTE_MS;
-/** A planet older than this is recomputed at once, without waiting for its turn. */
-const PLANET_MAX_AGE_MS = 6 * HOUR_MS;
-const FIRST_PLANET_INDEX = 2;
-const MAX_ECLIPSE_SEPARATION_DEG = 0.6;
+/** Apart from the Moon, no body moves more than 6″ among the stars in this time. */
+const BODY_TTL_MS = MINUTE_MS;
+/** A body older than this is recomputed at once, without waiting for its turn. */
+const BODY_MAX_AGE_MS = 6 * HOUR_MS;
+const MAGNITUDE_TTL_MS = 6 * HOUR_MS;
+/** First contact, plus what the Sun can move within `BODY_MAX_AGE_MS`. */
+const ECLIPSE_SEPARATION_DEG = 0.85;
 
 interface BodyPosition {
   readonly id: BodyId;
   timeMs: number;
   /** Topocentric unit vector. */
   readonly directionJ2000: vec3;
-  magnitude: number;
   distanceAu: number;
+  magnitude: number;
+  magnitudeTimeMs: number;
 }
 
 /** The slow astronomy behind a frame, kept between frames. */
@@ -35,46 +38,53 @@ export interface Ephemeris {
   sunObscuration: number;
 }
 
-function refreshBody(body: BodyPosition, skyFrame: SkyFrame): void {
-  const { direction, magnitude, distanceKm } = computeBodyState(body.id, skyFrame);
-  rotateEnuToJ2000(body.directionJ2000, direction, skyFrame);
-  body.timeMs = skyFrame.timeMs;
-  body.magnitude = magnitude;
-  body.distanceAu = distanceKm / KM_PER_AU;
+/** Unlike `computeBodyState`, this leaves out the phase and the constellation, which triple the cost. */
+function refreshBody(body: BodyPosition, { timeMs, observer }: SkyFrame): void {
+  const { engineBody } = BODIES[body.id];
+  const time = toEngineTime(timeMs);
+  const { vec, dist } = Equator(engineBody, time, toEngineObserver(observer), false, true);
+  vec3.set(body.directionJ2000, vec.x / dist, vec.y / dist, vec.z / dist);
+  body.distanceAu = dist;
+  body.timeMs = timeMs;
+  if (Math.abs(timeMs - body.magnitudeTimeMs) > MAGNITUDE_TTL_MS) {
+    body.magnitude = Illumination(engineBody, time).mag;
+    body.magnitudeTimeMs = timeMs;
+  }
 }
 
-function refreshSunAndMoon(ephemeris: Ephemeris): void {
-  const { skyFrame, bodies } = ephemeris;
-  const sun = bodies[0]!;
-  const moon = bodies[1]!;
-  refreshBody(sun, skyFrame);
-  refreshBody(moon, skyFrame);
-  ephemeris.sunObscuration =
-    computeSeparationDeg(sun.directionJ2000, moon.directionJ2000) < MAX_ECLIPSE_SEPARATION_DEG
-      ? computeEclipsePhase('moon', skyFrame.timeMs, skyFrame.observer).obscuration
-      : 0;
-}
-
-/** Recomputes one expired planet, the oldest. Returns whether others are still expired. */
-function refreshPlanets({ skyFrame, bodies }: Ephemeris): boolean {
-  let oldestPlanet: BodyPosition | undefined;
-  let oldestAgeMs = PLANET_TTL_MS;
+/** Recomputes the expired body that is oldest. Returns whether others are still expired. */
+function refreshOldestBody({ skyFrame, bodies }: Ephemeris): boolean {
+  let oldestBody: BodyPosition | undefined;
+  let oldestAgeMs = BODY_TTL_MS;
   let expiredCount = 0;
-  for (let index = FIRST_PLANET_INDEX; index < bodies.length; index++) {
-    const planet = bodies[index]!;
-    const ageMs = Math.abs(skyFrame.timeMs - planet.timeMs);
-    if (ageMs > PLANET_MAX_AGE_MS) {
-      refreshBody(planet, skyFrame);
-    } else if (ageMs > PLANET_TTL_MS) {
+  for (let index = 0; index < bodies.length; index++) {
+    const body = bodies[index]!;
+    const ageMs = Math.abs(skyFrame.timeMs - body.timeMs);
+    if (ageMs > BODY_MAX_AGE_MS) {
+      refreshBody(body, skyFrame);
+    } else if (ageMs > BODY_TTL_MS) {
       expiredCount++;
       if (ageMs > oldestAgeMs) {
-        oldestPlanet = planet;
+        oldestBody = body;
         oldestAgeMs = ageMs;
       }
     }
   }
-  if (oldestPlanet) refreshBody(oldestPlanet, skyFrame);
+  if (oldestBody) refreshBody(oldestBody, skyFrame);
   return expiredCount > 1;
+}
+
+function refreshEclipse(ephemeris: Ephemeris): void {
+  const { skyFrame, bodies } = ephemeris;
+  const sun = bodies[0]!;
+  ephemeris.sunObscuration = 0;
+  if (
+    computeSeparationDeg(sun.directionJ2000, bodies[1]!.directionJ2000) < ECLIPSE_SEPARATION_DEG
+  ) {
+    refreshBody(sun, skyFrame);
+    const phase = computeEclipsePhase('moon', skyFrame.timeMs, skyFrame.observer);
+    ephemeris.sunObscuration = phase.obscuration;
+  }
 }
 
 export function createEphemeris(timeMs: number, observer: Observer): Ephemeris {
@@ -82,24 +92,31 @@ export function createEphemeris(timeMs: number, observer: Observer): Ephemeris {
     id,
     timeMs: -Infinity,
     directionJ2000: vec3.create(),
-    magnitude: 0,
     distanceAu: 0,
+    magnitude: 0,
+    magnitudeTimeMs: -Infinity,
   }));
   const ephemeris = { skyFrame: computeSkyFrame(timeMs, observer), bodies, sunObscuration: 0 };
-  refreshSunAndMoon(ephemeris);
-  refreshPlanets(ephemeris);
+  refreshOldestBody(ephemeris);
+  refreshEclipse(ephemeris);
   return ephemeris;
 }
 
 /**
- * Brings `ephemeris` to `timeMs`. While time is scrubbed the planets take turns, which keeps the
- * frame short; it returns true until all of them have caught up.
+ * Brings `ephemeris` to `timeMs`. While time is scrubbed, the Sun and the planets take turns, which
+ * keeps the frame short; it returns true until all of them have caught up.
  */
 export function updateEphemeris(ephemeris: Ephemeris, timeMs: number, observer: Observer): boolean {
   const { skyFrame } = ephemeris;
-  if (skyFrame.observer !== observer || Math.abs(timeMs - skyFrame.timeMs) >= REFRESH_INTERVAL_MS) {
-    ephemeris.skyFrame = computeSkyFrame(timeMs, observer);
-    refreshSunAndMoon(ephemeris);
+  if (skyFrame.observer === observer && Math.abs(timeMs - skyFrame.timeMs) < REFRESH_INTERVAL_MS) {
+    return refreshOldestBody(ephemeris);
   }
-  return refreshPlanets(ephemeris);
+  if (skyFrame.observer !== observer) {
+    for (const body of ephemeris.bodies) body.timeMs = -Infinity;
+  }
+  ephemeris.skyFrame = computeSkyFrame(timeMs, observer);
+  refreshBody(ephemeris.bodies[1]!, ephemeris.skyFrame);
+  const isCatchingUp = refreshOldestBody(ephemeris);
+  refreshEclipse(ephemeris);
+  return isCatchingUp;
 }

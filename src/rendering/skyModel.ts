@@ -8,7 +8,12 @@ import type { RenderFrame } from './skyLayer';
 import type { SkyScene } from './skyScene';
 import type { SkyStyle } from './skyStyle';
 import { findCenteredObject, findTappedObject } from './tracking/hitTest';
-import { createSkyContents, locateById, type SkyContents, updateSkyContents } from './tracking/skyContents';
+import {
+  createSkyContents,
+  locateById,
+  type SkyContents,
+  updateSkyContents,
+} from './tracking/skyContents';
 import type { ObjectLocation } from './tracking/trackedObject';
 
 /** The size of a view in points, and its density. */

@@ -19,7 +19,7 @@ import { LIVE_SKY_STYLE, type SkyStyle } from './skyStyle';
 /** The first frame after a rest, or a slow one, advances a fade by no more than this. */
 const MAX_FRAME_INTERVAL_MS = 80;
 
-interface SkyRendererOptions {
+export interface SkyRendererOptions {
   gl: WebGL2RenderingContext;
   /** Of the view that `drawFrame` fills, in points. */
   width: number;
@@ -92,7 +92,12 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
     },
 
     async drawStill(scene, { width, height, pixelsPerPoint, ...style }) {
-      const frame = model.update(scene, { width, height, pixelsPerPoint }, { ...LIVE_SKY_STYLE, ...style }, 1);
+      const frame = model.update(
+        scene,
+        { width, height, pixelsPerPoint },
+        { ...LIVE_SKY_STYLE, ...style },
+        1,
+      );
       // A layer requests its textures in the first update that needs them.
       updateLayers(frame);
       await textureLoader.uploadAllTiles();

@@ -50,6 +50,18 @@ export const getFigureStarIndexes = createLazyGetter(
   () => new Set(CONSTELLATIONS.flatMap((constellation) => constellation.segmentStarIndexes)),
 );
 
+function countStarsUpTo(maxMagnitude: number): number {
+  const { count, magnitude } = getStarTable();
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (magnitude[middle]! <= maxMagnitude) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /**
  * Writes into `out` the rows of the stars up to `maxMagnitude` whose dot product with `axisJ2000`
  * exceeds `minCosine`, brightest first, and returns their count.
@@ -60,16 +72,21 @@ export function findStarsInCone(
   minCosine: number,
   maxMagnitude: number,
 ): number {
-  const { count, magnitude } = getStarTable();
   const vectors = getStarVectors();
   const x = axisJ2000[0];
   const y = axisJ2000[1];
   const z = axisJ2000[2];
+  // Testing one component first rejects most stars at a third of the cost.
+  const chord = Math.sqrt(2 - 2 * minCosine);
+  const minZ = z - chord;
+  const maxZ = z + chord;
+  const end = 3 * countStarsUpTo(maxMagnitude);
   let foundCount = 0;
-  for (let starIndex = 0; starIndex < count && magnitude[starIndex]! <= maxMagnitude; starIndex++) {
-    const offset = 3 * starIndex;
-    if (vectors[offset]! * x + vectors[offset + 1]! * y + vectors[offset + 2]! * z > minCosine) {
-      out[foundCount++] = starIndex;
+  for (let offset = 2; offset < end; offset += 3) {
+    const starZ = vectors[offset]!;
+    if (starZ < minZ || starZ > maxZ) continue;
+    if (vectors[offset - 2]! * x + vectors[offset - 1]! * y + starZ * z > minCosine) {
+      out[foundCount++] = (offset - 2) / 3;
       if (foundCount === out.length) break;
     }
   }

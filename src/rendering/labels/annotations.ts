@@ -10,7 +10,8 @@ import type { SkyContents } from '../tracking/skyContents';
 import { isFigure } from '../tracking/trackedObject';
 
 import { addCompass } from './compass';
-import { createLabelLayout, type Label, type LabelLayout } from './labelLayout';
+import { createLabelLayout, type LabelLayout } from './labelLayout';
+import type { Label } from './labelPlacement';
 
 import { addLabelRing, addMarkers } from './markers';
 import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';

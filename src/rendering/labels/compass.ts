@@ -20,14 +20,20 @@ const DOWNWARD_STEP = vec3.fromValues(0, 0, -0.01);
 
 function createLetters(azimuthDeg: number, language: Language): TextRun {
   const size = azimuthDeg % 90 === 0 ? 15 : 12;
-  return createTextRun(abbreviateAzimuth(azimuthDeg, language), { font: 'cinzel', size, tracking: 1 });
+  return createTextRun(abbreviateAzimuth(azimuthDeg, language), {
+    font: 'cinzel',
+    size,
+    tracking: 1,
+  });
 }
 
 const getTicks = createLazyGetter(() =>
   Array.from({ length: 360 / TICK_INTERVAL_DEG }, (_, index) => {
     const azimuthDeg = index * TICK_INTERVAL_DEG;
     const letters =
-      azimuthDeg % 45 === 0 ? { en: createLetters(azimuthDeg, 'en'), tr: createLetters(azimuthDeg, 'tr') } : null;
+      azimuthDeg % 45 === 0
+        ? { en: createLetters(azimuthDeg, 'en'), tr: createLetters(azimuthDeg, 'tr') }
+        : null;
     return { direction: toDirection({ azimuthDeg, altitudeDeg: 0 }), letters };
   }),
 );

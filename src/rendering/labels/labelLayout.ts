@@ -1,148 +1,77 @@
-import type { ReadonlyVec3 } from 'gl-matrix';
-
-import { clamp } from '../../astronomy/units';
-import type { Language } from '../../text/language';
+import { isSolarSystemBody } from '../../astronomy/objectPosition';
 import { stepToward } from '../fade';
 import type { RenderFrame } from '../skyLayer';
 import type { SkyContents } from '../tracking/skyContents';
-import { isFigure, type TrackedObject } from '../tracking/trackedObject';
+import type { TrackedObject } from '../tracking/trackedObject';
 
-import { collectSegments, computeFigureRadiusRad, countCrossings } from './figureSegments';
-import { createLabelRun, getObjectColor } from './labelStyles';
-import { getMarkedRadius } from './markers';
-import type { OccupiedAreas } from './occupiedAreas';
-import type { TextRun } from './textRun';
+import { choosePlacement, createLabel, keepPlacement, type Label } from './labelPlacement';
+import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';
 
-/** Directions from an object to its label, as x and y pairs, best first. */
-const SIDES = [1, 0, -1, 0, 0, 1, 0, -1, 0.75, 0.75, -0.75, 0.75, 0.75, -0.75, -0.75, -0.75];
-/** Offsets from the centre of a figure to its name, in radii of the figure. */
-const FIGURE_OFFSETS = [
-  ...[0, 0, 0, 0.4, 0, -0.4, 0.7, 0, -0.7, 0, 0, 0.8, 0, -0.8],
-  ...[0.7, 0.5, -0.7, 0.5, 0.7, -0.5, -0.7, -0.5, 0, 1.2, 0, -1.2, 1.2, 0, -1.2, 0],
-];
-const MIN_FIGURE_RADIUS = 16;
-const MAX_FIGURE_RADIUS = 80;
-const OBJECT_GAP = 6;
-/** A label needs more room to appear than to stay, so that it does not flicker. */
-const APPEAR_CLEARANCE = 5;
-const STAY_CLEARANCE = 1;
 /** Choosing a position is the costly step, so a crowd of new labels is spread over frames. */
 const MAX_PLACEMENTS_PER_FRAME = 2;
-/** On a round chart, a label below about 13° would be cut by the rim. */
-const LOWEST_CHART_LABEL_SINE = 0.22;
-
-export interface Label {
-  readonly object: TrackedObject;
-  readonly color: ReadonlyVec3;
-  readonly text: string;
-  readonly language: Language;
-  readonly run: TextRun;
-  /** 0 unless the object is a constellation or an asterism. */
-  readonly figureRadiusRad: number;
-  /** The centre, in points. */
-  x: number;
-  y: number;
-  opacity: number;
-  placementIndex: number;
-  frameNumber: number;
-}
 
 export interface LabelLayout {
   /** The first `labelCount` have an opacity above 0. */
   readonly labels: Label[];
   labelCount: number;
   /**
-   * Places the labels of `contents` in order of priority, outside `areas`. A label keeps its side
-   * until it is blocked; it then fades out, and back in on a free side. Returns true during a fade.
+   * Places the labels of `contents` outside `areas`. A label keeps its side until it is blocked; it
+   * then fades out, and back in on a free side. Returns true during a fade.
    */
   update(contents: SkyContents, frame: RenderFrame, areas: OccupiedAreas): boolean;
 }
 
-function moveLabel(
-  label: Label,
-  placementIndex: number,
-  contents: SkyContents,
-  frame: RenderFrame,
-): void {
-  const { object, run } = label;
-  label.placementIndex = placementIndex;
-  if (isFigure(object.source)) {
-    const trueRadius = label.figureRadiusRad * frame.projection.pointsPerRadian;
-    const radius = clamp(trueRadius, MIN_FIGURE_RADIUS, MAX_FIGURE_RADIUS);
-    label.x = object.x + radius * FIGURE_OFFSETS[2 * placementIndex]!;
-    label.y = object.y + radius * FIGURE_OFFSETS[2 * placementIndex + 1]!;
-    return;
-  }
-  const distance = getMarkedRadius(object, contents, frame) + OBJECT_GAP;
-  const sideX = SIDES[2 * placementIndex]!;
-  const sideY = SIDES[2 * placementIndex + 1]!;
-  label.x = object.x + sideX * distance + (Math.sign(sideX) * run.width) / 2;
-  label.y = object.y + sideY * distance + (Math.sign(sideY) * run.height) / 2;
-}
-
-function hasRoom(
-  { x, y, run }: Label,
-  clearance: number,
-  frame: RenderFrame,
-  areas: OccupiedAreas,
-): boolean {
-  const width = run.width + 2 * clearance;
-  const height = run.height + 2 * clearance;
-  const view = frame.projection;
+/** Other labels wait for free space, so that the names on screen do not keep changing. */
+function canDisplaceLabels(object: TrackedObject, contents: SkyContents): boolean {
   return (
-    Math.abs(2 * x - view.width) + width <= view.width &&
-    Math.abs(2 * y - view.height) + height <= view.height &&
-    areas.isFree(x, y, width, height)
+    isSolarSystemBody(object.source) ||
+    object === contents.selectedObject ||
+    object === contents.guideTarget
   );
-}
-
-/** Moves `label` to the free position that crosses the fewest lines. Returns false if none is free. */
-function choosePlacement(
-  label: Label,
-  contents: SkyContents,
-  frame: RenderFrame,
-  areas: OccupiedAreas,
-): boolean {
-  const placementCount = (isFigure(label.object.source) ? FIGURE_OFFSETS : SIDES).length / 2;
-  let bestIndex = -1;
-  let bestCost = Infinity;
-  for (let index = 0; index < placementCount && bestCost >= 1; index++) {
-    moveLabel(label, index, contents, frame);
-    if (!hasRoom(label, APPEAR_CLEARANCE, frame, areas)) continue;
-    if (bestIndex < 0) collectSegments(label.object.direction, contents, frame);
-    const cost = countCrossings(label.x, label.y, label.run.width + 6, label.run.height + 4);
-    if (cost < bestCost) {
-      bestIndex = index;
-      bestCost = cost;
-    }
-  }
-  if (bestIndex >= 0) moveLabel(label, bestIndex, contents, frame);
-  return bestIndex >= 0;
 }
 
 export function createLabelLayout(): LabelLayout {
   const labelsByObject = new WeakMap<TrackedObject, Label>();
+  const labelAreas = createOccupiedAreas();
+  const waitingLabels: Label[] = [];
+  let placementAllowance = 0;
 
   function getLabel(object: TrackedObject, { scene: { language } }: RenderFrame): Label {
-    const text = object.source.name[language];
     let label = labelsByObject.get(object);
-    if (label?.text !== text || label.language !== language) {
-      label = {
-        object,
-        color: getObjectColor(object.source),
-        text,
-        language,
-        run: createLabelRun(object.source, language),
-        figureRadiusRad: isFigure(object.source) ? computeFigureRadiusRad(object.source) : 0,
-        x: 0,
-        y: 0,
-        opacity: 0,
-        placementIndex: 0,
-        frameNumber: -1,
-      };
+    if (label?.text !== object.source.name[language] || label.language !== language) {
+      label = createLabel(object, language);
       labelsByObject.set(object, label);
     }
     return label;
+  }
+
+  /** Returns whether the label is fading. */
+  function placeLabel(
+    label: Label,
+    contents: SkyContents,
+    frame: RenderFrame,
+    areas: OccupiedAreas,
+  ): boolean {
+    const { object, run } = label;
+    const wasVisible = label.opacity > 0;
+    let isShown = false;
+    if (wasVisible) {
+      isShown = keepPlacement(label, contents, frame, areas) && object.isLabelled;
+      // It may fade out under the chrome, but never across another name.
+      if (!isShown && !labelAreas.isFree(label.x, label.y, run.width, run.height))
+        label.opacity = 0;
+    } else if (object.isLabelled && placementAllowance > 0) {
+      isShown = choosePlacement(label, contents, frame, areas);
+      placementAllowance -= Number(isShown);
+    }
+
+    label.opacity = stepToward(label.opacity, Number(isShown), frame.fadeStep);
+    object.hasVisibleLabel = label.opacity > 0;
+    if (!object.hasVisibleLabel) return wasVisible;
+    areas.add(label.x, label.y, run.width, run.height);
+    labelAreas.add(label.x, label.y, run.width, run.height);
+    layout.labels[layout.labelCount++] = label;
+    return label.opacity < 1;
   }
 
   const layout: LabelLayout = {
@@ -151,36 +80,28 @@ export function createLabelLayout(): LabelLayout {
     update(contents, frame, areas) {
       // A still picture has no next frame, and owes nothing to the one before.
       const isStill = frame.fadeStep === 1;
-      const lowestSine = frame.scene.zoom < 0.5 ? LOWEST_CHART_LABEL_SINE : -1;
-      let placementAllowance = isStill ? Infinity : MAX_PLACEMENTS_PER_FRAME;
-      let isChanging = false;
+      let isFading = false;
+      let waitingCount = 0;
+      placementAllowance = isStill ? Infinity : MAX_PLACEMENTS_PER_FRAME;
       layout.labelCount = 0;
+      labelAreas.clear();
 
       for (let index = 0; index < contents.objectCount; index++) {
         const object = contents.objects[index]!;
-        const isLabelled = object.isLabelled && object.direction[2] >= lowestSine;
-        if (!isLabelled && !labelsByObject.has(object)) continue;
+        if (!object.isLabelled && !object.hasVisibleLabel) continue;
         const label = getLabel(object, frame);
         if (isStill || label.frameNumber !== contents.frameNumber - 1) label.opacity = 0;
         label.frameNumber = contents.frameNumber;
-
-        let isShown = false;
-        if (label.opacity > 0) {
-          moveLabel(label, label.placementIndex, contents, frame);
-          isShown = isLabelled && hasRoom(label, STAY_CLEARANCE, frame, areas);
-          isChanging ||= !isShown;
-        } else if (isLabelled && placementAllowance > 0) {
-          isShown = choosePlacement(label, contents, frame, areas);
-          placementAllowance -= Number(isShown);
+        if (label.opacity === 0 && !canDisplaceLabels(object, contents)) {
+          waitingLabels[waitingCount++] = label;
+        } else if (placeLabel(label, contents, frame, areas)) {
+          isFading = true;
         }
-
-        label.opacity = stepToward(label.opacity, Number(isShown), frame.fadeStep);
-        if (label.opacity === 0) continue;
-        isChanging ||= label.opacity < 1;
-        areas.add(label.x, label.y, label.run.width, label.run.height);
-        layout.labels[layout.labelCount++] = label;
       }
-      return isChanging;
+      for (let index = 0; index < waitingCount; index++) {
+        if (placeLabel(waitingLabels[index]!, contents, frame, areas)) isFading = true;
+      }
+      return isFading;
     },
   };
   return layout;

@@ -17,7 +17,15 @@ export interface TextRun {
   glyphs: Float32Array;
 }
 
-type GlyphMetrics = [x: number, y: number, width: number, height: number, left: number, top: number, advance: number];
+type GlyphMetrics = [
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  left: number,
+  top: number,
+  advance: number,
+];
 
 /** From the centre of the line down to the baseline. */
 const BASELINE_EMS = 0.35;
@@ -26,7 +34,9 @@ const LINE_HEIGHT_EMS = 1.1;
 /** A character that the atlas lacks loses its accent, or else becomes a space. */
 function getGlyphMetrics(font: TextStyle['font'], character: string): GlyphMetrics {
   const glyphs: Record<string, number[]> = atlas.fonts[font];
-  return (glyphs[character] ?? glyphs[character.normalize('NFD').charAt(0)] ?? glyphs[' ']) as GlyphMetrics;
+  return (glyphs[character] ??
+    glyphs[character.normalize('NFD').charAt(0)] ??
+    glyphs[' ']) as GlyphMetrics;
 }
 
 export function createTextRun(text: string, { font, size, tracking }: TextStyle): TextRun {
@@ -38,7 +48,14 @@ export function createTextRun(text: string, { font, size, tracking }: TextStyle)
   for (const [x, y, texelWidth, texelHeight, left, top, advance] of metrics) {
     if (texelWidth > 0) {
       glyphs.push(penX + left * size, (top + BASELINE_EMS) * size);
-      glyphs.push(texelWidth * pointsPerTexel, texelHeight * pointsPerTexel, x, y, texelWidth, texelHeight);
+      glyphs.push(
+        texelWidth * pointsPerTexel,
+        texelHeight * pointsPerTexel,
+        x,
+        y,
+        texelWidth,
+        texelHeight,
+      );
     }
     penX += advance * size + tracking;
   }
@@ -49,5 +66,9 @@ export function createTextRun(text: string, { font, size, tracking }: TextStyle)
 export function createIconRun(name: keyof typeof atlas.icons, size: number): TextRun {
   const cell = atlas.icons[name];
   const side = (size * cell[2]!) / atlas.iconTexels;
-  return { width: size, height: size, glyphs: Float32Array.of(-side / 2, -side / 2, side, side, ...cell) };
+  return {
+    width: size,
+    height: size,
+    glyphs: Float32Array.of(-side / 2, -side / 2, side, side, ...cell),
+  };
 }

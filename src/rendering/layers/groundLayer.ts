@@ -35,7 +35,12 @@ function isGroundInView({ viewAxis, viewCosRadius }: RenderFrame): boolean {
 export function createGroundLayer(context: LayerContext, contents: SkyContents): SkyLayer {
   const { gl, textureLoader } = context;
   const loadStrip = (image: BundledImage, width: number, height: number): ImageTexture =>
-    textureLoader.loadTexture({ width, height, wrapsHorizontally: true, tiles: [{ image, x: 0, y: 0 }] });
+    textureLoader.loadTexture({
+      width,
+      height,
+      wrapsHorizontally: true,
+      tiles: [{ image, x: 0, y: 0 }],
+    });
 
   const program = createShaderProgram(gl, GROUND_VERTEX_GLSL, GROUND_FRAGMENT_GLSL);
   const grid = createGridMesh(gl, GRID_COLUMN_COUNT, GRID_ROW_COUNT);

@@ -24,7 +24,7 @@ const RELEASE_RADIUS_RATIO = 1.25;
 
 // The ring ranks objects by magnitude, adjusted by these amounts.
 const PREVIOUS_OBJECT_BONUS = 0.3;
-const EDGE_OF_RING_PENALTY = 1.5;
+const EDGE_OF_RING_PENALTY = 2;
 const DEEP_SKY_PENALTY = 1;
 const SOUGHT_OBJECT_MAGNITUDE = -30;
 // However faint, a marked object ranks at least as high as a star of these magnitudes.

@@ -13,7 +13,7 @@ import { getStar } from '../../catalog/stars';
 import { createTrackedObject, type TrackedObject } from './trackedObject';
 
 /** A catalogue object with the vector by which it is culled. */
-interface CatalogEntry<Source> {
+export interface CatalogEntry<Source> {
   source: Source;
   object: TrackedObject;
   directionJ2000: vec3;
@@ -25,11 +25,16 @@ export interface ObjectRegistry {
   readonly invisibleObjects: readonly TrackedObject[];
   /** Most prominent first. */
   readonly constellations: readonly CatalogEntry<Constellation>[];
-  readonly deepSkyObjects: readonly CatalogEntry<DeepSkyObject>[];
+  readonly deepSkyObjects: readonly (CatalogEntry<DeepSkyObject> & { markingMagnitude: number })[];
   readonly movingObjects: readonly TrackedObject[];
   getStarObject(starIndex: number): TrackedObject;
   findObject(id: string): TrackedObject | undefined;
   setMovingObjects(sources: readonly MovingObject[]): void;
+}
+
+/** Messier's objects are marked before others of the same brightness. */
+function getMarkingMagnitude({ code, magnitude }: DeepSkyObject): number {
+  return /^M\d/.test(code) ? magnitude : magnitude + 1.7;
 }
 
 export function createObjectRegistry(): ObjectRegistry {
@@ -47,7 +52,11 @@ export function createObjectRegistry(): ObjectRegistry {
   function createEntry<Source extends Constellation | DeepSkyObject>(
     source: Source,
   ): CatalogEntry<Source> {
-    return { source, object: register(source), directionJ2000: writeJ2000Vector(vec3.create(), source) };
+    return {
+      source,
+      object: register(source),
+      directionJ2000: writeJ2000Vector(vec3.create(), source),
+    };
   }
 
   /** An object keeps its identity across refreshes, so that its label does not fade in again. */
@@ -60,10 +69,13 @@ export function createObjectRegistry(): ObjectRegistry {
   const registry = {
     bodies: SOLAR_SYSTEM_BODIES.map(register),
     invisibleObjects: [...SPACECRAFT, ...INVISIBLE_OBJECTS].map(register),
-    constellations: [...CONSTELLATIONS].sort((first, second) => first.rank - second.rank).map(createEntry),
-    deepSkyObjects: [...DEEP_SKY_OBJECTS]
-      .sort((first, second) => first.magnitude - second.magnitude)
+    constellations: [...CONSTELLATIONS]
+      .sort((first, second) => first.rank - second.rank)
       .map(createEntry),
+    deepSkyObjects: DEEP_SKY_OBJECTS.map((source) => ({
+      ...createEntry(source),
+      markingMagnitude: getMarkingMagnitude(source),
+    })).sort((first, second) => first.markingMagnitude - second.markingMagnitude),
     movingObjects: [] as TrackedObject[],
 
     getStarObject(starIndex: number) {
@@ -84,7 +96,9 @@ export function createObjectRegistry(): ObjectRegistry {
       if (sources === movingSources) return;
       movingSources = sources;
       registry.movingObjects = sources.map(trackMovingObject);
-      movingObjectsById = new Map(registry.movingObjects.map((object) => [object.source.id, object]));
+      movingObjectsById = new Map(
+        registry.movingObjects.map((object) => [object.source.id, object]),
+      );
     },
   };
   return registry;

@@ -4,33 +4,29 @@ import { getAltitudeDeg } from '../../astronomy/directions';
 import type { MovingObject } from '../../astronomy/movingObject';
 import { isSolarSystemBody } from '../../astronomy/objectPosition';
 import { isSpacecraftShown } from '../../astronomy/spacecraft';
-import type { Asterism, Constellation, DeepSkyObject } from '../../catalog/skyObject';
-import { isPointInView } from '../projection';
+import type { Asterism, Constellation } from '../../catalog/skyObject';
+import { ALL_SKY_ZOOM, isPointInView } from '../projection';
 import { VIEW_MARGIN } from '../renderFrame';
 import type { RenderFrame } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 import { findStarsInCone } from '../starField';
 
 import { findHighlightedFigure } from './highlightedFigure';
-import { createObjectRegistry, type ObjectRegistry } from './objectRegistry';
-import {
-  isBehindGround,
-  isFigure,
-  projectObject,
-  type TrackedObject,
-  updateLocation,
-} from './trackedObject';
+import { locateIfNearView } from './movingObjectCulling';
+import { type CatalogEntry, createObjectRegistry, type ObjectRegistry } from './objectRegistry';
+import { isBehindGround, isFigure, type TrackedObject, updateLocation } from './trackedObject';
 
 const SEE_THROUGH_GROUND_OPACITY = 0.45;
 const OPAQUE_GROUND_THRESHOLD = 0.75;
-/** An object stays tracked this far past its magnitude limit, so that its label can fade out. */
+/** A star stays tracked this far past its magnitude limit, so that its label can fade out. */
 const FADE_OUT_MAGNITUDES = 0.4;
 const MAX_CONSTELLATION_NAME_ZOOM = 6;
 /** Minor constellations, Uranus and Neptune are named from this zoom on. */
 const DETAIL_ZOOM = 2;
 const NAKED_EYE_PLANET_MAGNITUDE = 5;
+/** On a round chart, a label below about 13° would be cut by the rim. */
+const LOWEST_CHART_LABEL_SINE = 0.22;
 const LOWEST_CONSTELLATION_NAME_SINE = 0.14;
-const MESSIER_CODE_PATTERN = /^M\d/;
 
 /** What is in view in the current frame, apart from the stars that have no label. */
 export interface SkyContents {
@@ -77,8 +73,12 @@ export function locateById(
   return object;
 }
 
+function isGroundOpaque(contents: SkyContents): boolean {
+  return contents.groundOpacity > OPAQUE_GROUND_THRESHOLD;
+}
+
 export function isCoveredByGround(contents: SkyContents, direction: vec3): boolean {
-  return contents.groundOpacity > OPAQUE_GROUND_THRESHOLD && isBehindGround(direction);
+  return isGroundOpaque(contents) && isBehindGround(direction);
 }
 
 function isObjectPresent({ source }: TrackedObject, frame: RenderFrame): boolean {
@@ -109,6 +109,10 @@ function computeGroundOpacity(contents: SkyContents, frame: RenderFrame): number
   return 1 - (1 - SEE_THROUGH_GROUND_OPACITY) * smoothstep(0, -20, getAltitudeDeg(frame.viewAxis));
 }
 
+function isOnChartRim({ direction }: TrackedObject, { scene }: RenderFrame): boolean {
+  return scene.zoom <= ALL_SKY_ZOOM && direction[2] < LOWEST_CHART_LABEL_SINE;
+}
+
 function addLocated(
   contents: SkyContents,
   frame: RenderFrame,
@@ -117,8 +121,14 @@ function addLocated(
 ): void {
   if (!object || object.frameNumber === contents.frameNumber || !isInView(object, frame)) return;
   object.frameNumber = contents.frameNumber;
-  object.isHidden = isCoveredByGround(contents, object.direction);
-  object.isLabelled = isLabelled && !object.isHidden && object !== contents.centeredObject;
+  object.isHidden = isFigure(object.source)
+    ? isGroundOpaque(contents) && object.direction[2] < LOWEST_CONSTELLATION_NAME_SINE
+    : isCoveredByGround(contents, object.direction);
+  object.isLabelled =
+    isLabelled &&
+    !object.isHidden &&
+    object !== contents.centeredObject &&
+    !isOnChartRim(object, frame);
   contents.objects[contents.objectCount++] = object;
 }
 
@@ -136,16 +146,8 @@ function addMovingObjects(contents: SkyContents, frame: RenderFrame): void {
   const { movingObjects } = contents.registry;
   for (let index = 0; index < movingObjects.length; index++) {
     const object = movingObjects[index]!;
-    if (object.frameNumber === contents.frameNumber) continue;
-    const source = object.source as MovingObject;
-    object.magnitude = source.writeDirection(object.direction, frame.scene.timeMs);
-    if (
-      object.direction[2] > 0 &&
-      vec3.dot(object.direction, frame.viewAxis) > frame.viewCosRadius
-    ) {
-      projectObject(object, frame);
-      const isDrawn = source.isLabelled || source.kind === 'aircraft' || object.pointOpacity > 0;
-      if (isDrawn) addLocated(contents, frame, object, source.isLabelled);
+    if (object.frameNumber !== contents.frameNumber && locateIfNearView(object, frame)) {
+      addLocated(contents, frame, object, (object.source as MovingObject).isLabelled);
     }
   }
 }
@@ -180,42 +182,40 @@ function addStars(contents: SkyContents, frame: RenderFrame): void {
   }
 }
 
+function addCatalogEntry(
+  contents: SkyContents,
+  frame: RenderFrame,
+  { object, directionJ2000 }: CatalogEntry<unknown>,
+  isLabelled: boolean,
+): void {
+  if (vec3.dot(directionJ2000, frame.viewAxisJ2000) > frame.viewCosRadius) {
+    updateLocation(object, frame);
+    addLocated(contents, frame, object, isLabelled);
+  }
+}
+
 function addConstellations(contents: SkyContents, frame: RenderFrame): void {
   const { constellations } = contents.registry;
   const { zoom } = frame.scene;
   const maxRank = zoom < 1 ? 1 : zoom < DETAIL_ZOOM ? 2 : 3;
   const showsNames = zoom < MAX_CONSTELLATION_NAME_ZOOM && contents.figureOpacity > 0.6;
   for (let index = 0; index < constellations.length; index++) {
-    const { source, object, directionJ2000 } = constellations[index]!;
-    if (vec3.dot(directionJ2000, frame.viewAxisJ2000) < frame.viewCosRadius) continue;
-    updateLocation(object, frame);
-    const isProminent = source.rank <= maxRank || source === contents.highlightedFigure;
-    const isClearOfGround =
-      object.direction[2] > LOWEST_CONSTELLATION_NAME_SINE ||
-      contents.groundOpacity <= OPAQUE_GROUND_THRESHOLD;
-    addLocated(contents, frame, object, showsNames && isProminent && isClearOfGround);
+    const entry = constellations[index]!;
+    const isProminent = entry.source.rank <= maxRank || entry.source === contents.highlightedFigure;
+    const isLabelled = showsNames && isProminent;
+    if (isLabelled || entry.object.hasVisibleLabel)
+      addCatalogEntry(contents, frame, entry, isLabelled);
   }
-}
-
-/** Messier's objects are marked before others of the same brightness. */
-function getMarkingMagnitude({ code, magnitude }: DeepSkyObject): number {
-  return MESSIER_CODE_PATTERN.test(code) ? magnitude : magnitude + 1.7;
 }
 
 function addDeepSkyObjects(contents: SkyContents, frame: RenderFrame): void {
   const { deepSkyObjects } = contents.registry;
   const limit = 4.05 + 1.9 * Math.log2(frame.scene.zoom) - 12 * (1 - frame.darknessFactor);
   for (let index = 0; index < deepSkyObjects.length; index++) {
-    const { source, object, directionJ2000 } = deepSkyObjects[index]!;
-    if (source.magnitude > limit + FADE_OUT_MAGNITUDES) return;
-    const excess = getMarkingMagnitude(source) - limit;
-    if (
-      excess < FADE_OUT_MAGNITUDES &&
-      vec3.dot(directionJ2000, frame.viewAxisJ2000) > frame.viewCosRadius
-    ) {
-      updateLocation(object, frame);
-      addLocated(contents, frame, object, excess <= 0);
-    }
+    const entry = deepSkyObjects[index]!;
+    const isLabelled = entry.markingMagnitude <= limit;
+    if (isLabelled || entry.object.hasVisibleLabel)
+      addCatalogEntry(contents, frame, entry, isLabelled);
   }
 }
 

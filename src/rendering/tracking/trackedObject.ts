@@ -3,6 +3,7 @@ import { vec2, vec3 } from 'gl-matrix';
 import skylineDeg from '../../../assets/sky/skyline.json';
 import { BODY_IDS } from '../../astronomy/bodies';
 import { getAltitudeDeg, getAzimuthDeg } from '../../astronomy/directions';
+import { rotateEnuToJ2000, type SkyFrame } from '../../astronomy/frames';
 import {
   getFixedPosition,
   isMovingObject,
@@ -10,7 +11,7 @@ import {
   type SkyTarget,
 } from '../../astronomy/objectPosition';
 import { applyRefraction } from '../../astronomy/refraction';
-import { type FixedPosition, writeFixedDirection } from '../../astronomy/starPositions';
+import { writeFixedDirection } from '../../astronomy/starPositions';
 import { clamp, DAY_MS, RADIANS_PER_DEGREE } from '../../astronomy/units';
 import type { Asterism, Constellation, SkyObject, SolarSystemBody } from '../../catalog/skyObject';
 import { getDiscOpacity } from '../discs/discLayout';
@@ -50,12 +51,16 @@ export interface TrackedObject extends ObjectLocation {
   /** The opacity of the star-like point of a planet or satellite. */
   pointOpacity: number;
   isLabelled: boolean;
+  /** Set by the label layout. An object stays tracked until its label has faded out. */
+  hasVisibleLabel: boolean;
   /** Whether opaque ground covers it. */
   isHidden: boolean;
   /** The last frame in which it was in view. */
   frameNumber: number;
-  fixedPosition: FixedPosition | null;
-  fixedPositionTimeMs: number;
+  /** Of a catalogue object, with proper motion and aberration. */
+  readonly directionJ2000: vec3;
+  /** The instant of `directionJ2000`, or for a moving object of its last culling test. */
+  refreshTimeMs: number;
 }
 
 const screenPoint = vec2.create();
@@ -75,10 +80,11 @@ export function createTrackedObject(source: SkyTarget): TrackedObject {
     magnitude: 'magnitude' in source ? source.magnitude : Infinity,
     pointOpacity: 0,
     isLabelled: false,
+    hasVisibleLabel: false,
     isHidden: false,
     frameNumber: -1,
-    fixedPosition: null,
-    fixedPositionTimeMs: 0,
+    directionJ2000: vec3.create(),
+    refreshTimeMs: -Infinity,
   };
 }
 
@@ -132,16 +138,18 @@ function locateBody(object: TrackedObject, source: SolarSystemBody, frame: Rende
   );
 }
 
-function getCachedPosition(
+/** Proper motion and aberration change too slowly to be worth applying in every frame. */
+function writeCatalogDirection(
   object: TrackedObject,
   source: Exclude<SkyObject, SolarSystemBody>,
-  timeMs: number,
-): FixedPosition {
-  if (!object.fixedPosition || Math.abs(timeMs - object.fixedPositionTimeMs) > DAY_MS) {
-    object.fixedPosition = getFixedPosition(source, timeMs);
-    object.fixedPositionTimeMs = timeMs;
+  skyFrame: SkyFrame,
+): void {
+  if (Math.abs(skyFrame.timeMs - object.refreshTimeMs) > DAY_MS) {
+    writeFixedDirection(object.direction, getFixedPosition(source, skyFrame.timeMs), skyFrame);
+    rotateEnuToJ2000(object.directionJ2000, object.direction, skyFrame);
+    object.refreshTimeMs = skyFrame.timeMs;
   }
-  return object.fixedPosition;
+  vec3.transformMat3(object.direction, object.directionJ2000, skyFrame.j2000ToEnu);
 }
 
 /** Finishes the location of an object whose `direction` holds its airless direction. */
@@ -166,8 +174,7 @@ export function updateLocation(object: TrackedObject, frame: RenderFrame): void 
   if (isMovingObject(source)) {
     object.magnitude = source.writeDirection(object.direction, frame.scene.timeMs);
   } else {
-    const position = getCachedPosition(object, source, frame.scene.timeMs);
-    writeFixedDirection(object.direction, position, frame.skyFrame);
+    writeCatalogDirection(object, source, frame.skyFrame);
   }
   projectObject(object, frame);
 }
