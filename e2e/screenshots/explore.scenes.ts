@@ -1,4 +1,10 @@
-import { openExplore, openExploreCard, toggleLayer, waitForStillMap } from '../support/explore';
+import {
+  openExplore,
+  openExploreCard,
+  tapMarker,
+  toggleLayer,
+  waitForStillMap,
+} from '../support/explore';
 import type { Scene } from './scene';
 
 /** Dusk in Istanbul, when the terminator crosses the first view of the map. */
@@ -11,16 +17,11 @@ export const scenes: Scene[] = [
     async prepare(page, capture) {
       await openExplore(page);
       await capture('explore');
-      await page
-        .getByRole('button', { name: /2027/ })
-        .and(page.getByTestId('marker-events'))
-        .first()
-        .click();
-      await waitForStillMap(page);
+      await tapMarker(page, 'marker-events');
       await capture('explore-eclipse-card');
       await page.getByTestId('map-panel-close').click();
-      await page.getByTestId('marker-darkSites').last().click();
       await waitForStillMap(page);
+      await tapMarker(page, 'marker-darkSites');
       await capture('explore-dark-site-card');
       await toggleLayer(page, 'station');
       await capture('explore-live-off');
@@ -29,15 +30,13 @@ export const scenes: Scene[] = [
       await waitForStillMap(page);
       await capture('explore-station');
       await toggleLayer(page, 'sun');
-      await page.getByTestId('marker-sun').click();
-      await waitForStillMap(page);
+      await tapMarker(page, 'marker-sun');
       await capture('explore-sun-card');
       await toggleLayer(page, 'planes');
       await page.getByTestId('marker-planes').last().waitFor();
       await waitForStillMap(page);
       await capture('explore-planes-layer');
-      await page.getByTestId('marker-planes').last().click();
-      await waitForStillMap(page);
+      await tapMarker(page, 'marker-planes');
     },
   },
   {

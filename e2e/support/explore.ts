@@ -31,3 +31,21 @@ export async function openExploreCard(page: Page, testId: string) {
   await waitForStillMap(page);
   await page.getByTestId(testId).click();
 }
+
+/** Taps a marker that is in view and uncovered. A plain click would scroll the map to a hidden one. */
+export async function tapMarker(page: Page, testId: string) {
+  await expect(async () => {
+    await waitForStillMap(page);
+    const points = await page.getByTestId(testId).evaluateAll((markers) =>
+      markers.flatMap((marker) => {
+        const { left, top, width, height } = marker.getBoundingClientRect();
+        const point = { x: left + width / 2, y: top + height / 2 };
+        return marker.contains(document.elementFromPoint(point.x, point.y)) ? [point] : [];
+      }),
+    );
+    expect(points).not.toEqual([]);
+    const { x, y } = points.at(-1)!;
+    await page.mouse.click(x, y);
+  }).toPass();
+  await waitForStillMap(page);
+}

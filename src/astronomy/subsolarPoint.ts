@@ -34,3 +34,12 @@ export function computeTerminatorLatitudeDeg(
   const declination = subsolarPoint.latitudeDeg * RADIANS_PER_DEGREE;
   return Math.atan(-Math.cos(hourAngle) / Math.tan(declination)) / RADIANS_PER_DEGREE;
 }
+
+/** The longitude from the subsolar meridian to the terminator, on a parallel outside the polar circles. */
+export function computeHalfDayArcDeg(subsolarPoint: GroundPosition, latitudeDeg: number): number {
+  const declination = subsolarPoint.latitudeDeg * RADIANS_PER_DEGREE;
+  return (
+    Math.acos(-Math.tan(latitudeDeg * RADIANS_PER_DEGREE) * Math.tan(declination)) /
+    RADIANS_PER_DEGREE
+  );
+}

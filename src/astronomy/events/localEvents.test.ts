@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { CENTRAL_PATHS, GLOBAL_EVENTS, getGlobalEvent } from '../../catalog/globalEvents';
+import { computeGroundCourse, findNearestPoint } from '../geodesy';
 import { runToCompletion } from '../slices';
 import { computeSunAltitudeDeg } from '../twilight';
 import { findLocalEvent, searchEvents } from './localEvents';
@@ -67,7 +68,8 @@ describe.each(CENTRAL_PATHS)('the central path of $timeMs', (path) => {
   /** The kind at `share` of the way from the centre line to each limit. */
   function findKindsAt(share) {
     const center = path.centerLine[index];
-    return [path.leftLimit[index], path.rightLimit[index]].map((limit) => {
+    return [path.leftLimit, path.rightLimit].map((line) => {
+      const limit = findNearestPoint(center, line);
       const interpolate = (key) => center[key] + share * (limit[key] - center[key]);
       const observer = {
         latitudeDeg: interpolate('latitudeDeg'),
@@ -86,6 +88,14 @@ describe.each(CENTRAL_PATHS)('the central path of $timeMs', (path) => {
   test('is partial just outside both limits', () => {
     expect(findKindsAt(1.2)).toEqual(['partial', 'partial']);
   });
+});
+
+test('carries the path of January 2028 on to its end at sunset, past Valencia', () => {
+  const valencia = { latitudeDeg: 39.47, longitudeDeg: -0.38 };
+  const { centerLine } = CENTRAL_PATHS.find(({ timeMs }) => timeMs > Date.UTC(2028, 0, 1));
+  expect(
+    computeGroundCourse(valencia, findNearestPoint(valencia, centerLine)).distanceKm,
+  ).toBeLessThan(150);
 });
 
 describe('showers', () => {

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { computeGroundCourse } from '../../astronomy/geodesy';
-import type { DarkSite } from '../../catalog/darkSites';
+import type { DarkSiteCourse } from '../../astronomy/darkSky';
 import { estimateSkyDarkness } from '../../catalog/nightLights';
 import { MarkerSummary } from '../../components/MarkerSummary';
-import { useSite } from '../../state/siteStore';
+
 import { radii } from '../../theme';
 
 import { CourseFigure } from './CourseFigure';
@@ -15,7 +14,7 @@ import { StarField } from './StarField';
 import { useSiteCaption } from './useSiteCaption';
 
 /** The map's card for a listed site. */
-export function DarkSiteCard({ darkSite }: { darkSite: DarkSite }): ReactElement {
+export function DarkSiteCard({ darkSite }: { darkSite: DarkSiteCourse }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const skyDarkness = estimateSkyDarkness(darkSite.latitudeDeg, darkSite.longitudeDeg);
@@ -29,7 +28,7 @@ export function DarkSiteCard({ darkSite }: { darkSite: DarkSite }): ReactElement
         onPress: () => navigation.navigate('DarkSite', { name: darkSite.name }),
       }}
     >
-      <CourseFigure course={computeGroundCourse(useSite(), darkSite)} destination="site" />
+      <CourseFigure destination={darkSite} />
     </MarkerSummary>
   );
 }

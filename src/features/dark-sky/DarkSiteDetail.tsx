@@ -38,7 +38,7 @@ export function DarkSiteDetail({ darkSite }: { darkSite: DarkSite }): ReactEleme
         destination={darkSite}
         note={t(`darkSky.siteNote.${NOTE_KEYS[darkSite.designation]}`)}
       >
-        <CourseFigure course={computeGroundCourse(site, darkSite)} destination="site" />
+        <CourseFigure destination={{ ...darkSite, ...computeGroundCourse(site, darkSite) }} />
       </DestinationCard>
       <StarComparison
         here={useSkyDarkness(site)}

@@ -65,7 +65,7 @@ function DarkSiteRow({ site }: { site: DarkSiteCourse }): ReactElement {
       </View>
       <FigureCaption
         variant="label"
-        figure={createCourseFigure(site, 'site')}
+        figure={createCourseFigure(site)}
         formatPhrase={(value) => `${value} ${direction}`}
       />
     </View>

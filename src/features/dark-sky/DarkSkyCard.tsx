@@ -48,7 +48,7 @@ export function DarkSkyCard(): ReactElement {
       </View>
       {area && !area.containsUser && (
         <FigureCaption
-          figure={createCourseFigure(area, 'area')}
+          figure={createCourseFigure(area)}
           formatPhrase={(value) =>
             t('darkSky.course', { value, direction: describeAzimuth(area.bearingDeg, language) })
           }

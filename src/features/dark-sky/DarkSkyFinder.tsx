@@ -31,9 +31,11 @@ export function DarkSkyFinder(): ReactElement {
         <AppText variant="subheading" testID="nearest-dark-area">
           {area.containsUser
             ? t('darkSky.inside.title')
-            : t('darkSky.nearest.title', { town: area.townName })}
+            : t(area.townName ? 'darkSky.nearest.title' : 'darkSky.nearest.remote', {
+                town: area.townName,
+              })}
         </AppText>
-        {!area.containsUser && <CourseFigure course={area} destination="area" />}
+        {!area.containsUser && <CourseFigure destination={area} />}
       </DestinationCard>
       <StarComparison here={skyDarkness} there={area.containsUser ? undefined : 'dark'} />
       <MoonlessNights observer={site} timeZone={site.timeZone} />

@@ -1,7 +1,11 @@
-import { estimateVisibleStarCount } from '../../astronomy/darkSky';
+import {
+  type DarkArea,
+  type DarkSiteCourse,
+  estimateVisibleStarCount,
+} from '../../astronomy/darkSky';
 import { SCHAEFER_1990 } from '../../astronomy/figures/sources';
 import { HIPPARCOS } from '../../catalog/facts/factSources';
-import type { GroundCourse } from '../../astronomy/geodesy';
+
 import type { SkyDarkness } from '../../astronomy/skyBrightness';
 import type { TimeInterval } from '../../astronomy/twilight';
 import { MINUTE_MS } from '../../astronomy/units';
@@ -23,36 +27,48 @@ const DARK_SKY_PLACES: Source = {
   url: 'https://darksky.org/places',
 };
 
+const TURKISH_SITES: Source = {
+  title: 'TÜBİTAK National Observatory, press reports and stargazers’ lists',
+  contribution: { en: 'Observing sites in Türkiye', tr: 'Türkiye’deki gözlem yerleri' },
+  url: 'https://tug.tubitak.gov.tr',
+};
+
 const NIGHT_LIGHTS_CAVEAT = {
   en: 'The satellite picture is from 2012 and many places are brighter now. It shows neither roads nor private land.',
   tr: 'Uydu görüntüsü 2012’den; pek çok yer artık daha aydınlık. Yolları ve özel mülkleri göstermez.',
 };
 
-const COURSE_METHODS = {
-  area: {
-    provenance: 'estimated',
-    description: {
-      en: 'The nearest 20 km square of land with almost no light in or around it, on a satellite picture of the night.',
-      tr: 'Gece çekilmiş uydu görüntüsünde, içinde ve çevresinde neredeyse hiç ışık olmayan en yakın 20 km’lik kara parçası.',
-    },
-    certainty: { en: 'A rough guide', tr: 'Kaba bir kılavuz' },
-    caveat: NIGHT_LIGHTS_CAVEAT,
-    sources: [BLACK_MARBLE],
+const AREA_METHOD: Method = {
+  provenance: 'estimated',
+  description: {
+    en: 'The nearest 20 km square of land with almost no light in or around it, on a satellite picture of the night.',
+    tr: 'Gece çekilmiş uydu görüntüsünde, içinde ve çevresinde neredeyse hiç ışık olmayan en yakın 20 km’lik kara parçası.',
   },
-  site: {
-    provenance: 'computed',
-    description: {
-      en: 'The shortest line over the globe from you to a point in or near the site.',
-      tr: 'Senden alanın içindeki ya da yakınındaki bir noktaya, yerküre üzerindeki en kısa çizgi.',
-    },
-    certainty: { en: 'Within the size of the site', tr: 'Alanın büyüklüğü kadar şaşabilir' },
-    caveat: {
-      en: 'The road is longer, and the point is not an entrance.',
-      tr: 'Yol daha uzundur; nokta bir giriş kapısı değildir.',
-    },
-    sources: [DARK_SKY_PLACES],
+  certainty: { en: 'A rough guide', tr: 'Kaba bir kılavuz' },
+  caveat: NIGHT_LIGHTS_CAVEAT,
+  sources: [BLACK_MARBLE],
+};
+
+const CERTIFIED_SITE_METHOD: Method = {
+  provenance: 'computed',
+  description: {
+    en: 'The shortest line over the globe from you to a point in or near the site.',
+    tr: 'Senden alanın içindeki ya da yakınındaki bir noktaya, yerküre üzerindeki en kısa çizgi.',
   },
-} satisfies Record<string, Method>;
+  certainty: { en: 'Within the size of the site', tr: 'Alanın büyüklüğü kadar şaşabilir' },
+  caveat: {
+    en: 'The road is longer, and the point is not an entrance.',
+    tr: 'Yol daha uzundur; nokta bir giriş kapısı değildir.',
+  },
+  sources: [DARK_SKY_PLACES],
+};
+
+const UNCERTIFIED_SITE_METHOD: Method = {
+  ...CERTIFIED_SITE_METHOD,
+  provenance: 'estimated',
+  certainty: { en: 'The position is approximate', tr: 'Konum yaklaşıktır' },
+  sources: [TURKISH_SITES],
+};
 
 const STAR_COUNT_METHOD: Method = {
   provenance: 'estimated',
@@ -75,10 +91,14 @@ const MOONLESS_METHOD: Method = {
   sources: [ASTRONOMY_ENGINE],
 };
 
-export function createCourseFigure(
-  { distanceKm, bearingDeg }: GroundCourse,
-  destination: keyof typeof COURSE_METHODS,
-): Figure {
+function selectCourseMethod(destination: DarkArea | DarkSiteCourse): Method {
+  if (!('designation' in destination)) return AREA_METHOD;
+  const isCertified = !['observatory', 'uncertified'].includes(destination.designation);
+  return isCertified ? CERTIFIED_SITE_METHOD : UNCERTIFIED_SITE_METHOD;
+}
+
+export function createCourseFigure(destination: DarkArea | DarkSiteCourse): Figure {
+  const { distanceKm, bearingDeg } = destination;
   const bearingCaption = {
     en: 'bearing, clockwise from true north',
     tr: 'yön, gerçek kuzeyden saat yönünde',
@@ -88,7 +108,7 @@ export function createCourseFigure(
     value: distanceKm,
     fractionDigits: 0,
     caption: { en: 'from you, in a straight line', tr: 'senden kuş uçuşu uzaklık' },
-    method: COURSE_METHODS[destination],
+    method: selectCourseMethod(destination),
     inputs: [{ unit: 'degrees', value: bearingDeg, caption: bearingCaption }],
   };
 }

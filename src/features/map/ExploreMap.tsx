@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -9,7 +10,7 @@ import { useBackButton } from '../../components/useBackButton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import type { MapSize } from '../../rendering/mapRegion';
-import { defineStyles, spacing } from '../../theme';
+import { applyOpacity, defineStyles, radii, spacing, useTheme } from '../../theme';
 import { LiveOffCard } from '../live';
 
 import { LayerChips } from './LayerChips';
@@ -55,6 +56,7 @@ function MapWithSheet({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const selection = useMapSelection();
   const content = useMapContent(selection);
@@ -93,6 +95,10 @@ function MapWithSheet({
       <Animated.View
         style={[styles.controls, { height: expandedHeight - TOGGLE_HEIGHT }, controlsStyle]}
       >
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 0), applyOpacity(colors.background, 0.85)]}
+          style={styles.shade}
+        />
         {blockedLayer && (
           <MapPanel isBare onClose={closePanel}>
             <LiveOffCard subject={blockedLayer} isCompact />
@@ -144,6 +150,14 @@ const useStyles = defineStyles((colors) => ({
     gap: spacing.sm,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',
+  },
+  shade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -radii.sheet,
+    height: 130,
+    pointerEvents: 'none',
   },
   cards: { gap: spacing.sm + 2, paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
 }));

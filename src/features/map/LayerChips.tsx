@@ -71,7 +71,7 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.borderSubtle,
-    backgroundColor: colors.glass,
+    backgroundColor: colors.surfaceRaised,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.leadCard },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroundPosition } from '../../astronomy/geodesy';
+import { computeHalfDayArcDeg } from '../../astronomy/subsolarPoint';
 import { AppText } from '../../components/AppText';
 import { useSite } from '../../state/siteStore';
 import { applyOpacity, defineStyles, radii, spacing } from '../../theme';
@@ -10,6 +11,7 @@ import { applyOpacity, defineStyles, radii, spacing } from '../../theme';
 import { MapPin, type MapView } from './MapCanvas';
 import { MAX_LABEL_WIDTH } from './markerLayout';
 
+const LABEL_LATITUDE_SHARE = 0.5;
 const HALO_SIZE = { width: 28, height: 28 };
 const DAY_NIGHT_SIZE = { width: 200, height: 20 };
 
@@ -36,7 +38,7 @@ export function UserPin({ view }: { view: MapView }): ReactElement {
   );
 }
 
-/** "Day" and "Night" on either side of the two points at which the terminator crosses the equator. */
+/** "Day" and "Night" beside the terminator, where it crosses a parallel between the user and the equator. */
 export function DayNightLabels({
   view,
   subsolarPoint,
@@ -46,15 +48,17 @@ export function DayNightLabels({
 }): ReactElement[] {
   const { t } = useTranslation();
   const styles = useStyles();
+  const latitudeDeg = useSite().latitudeDeg * LABEL_LATITUDE_SHARE;
+  const halfDayDeg = computeHalfDayArcDeg(subsolarPoint, latitudeDeg);
   const boundaries = [
-    { offsetDeg: -90, west: 'night', east: 'day' },
-    { offsetDeg: 90, west: 'day', east: 'night' },
+    { offsetDeg: -halfDayDeg, west: 'night', east: 'day' },
+    { offsetDeg: halfDayDeg, west: 'day', east: 'night' },
   ] as const;
   return boundaries.map(({ offsetDeg, west, east }) => (
     <MapPin
-      key={offsetDeg}
+      key={west}
       view={view}
-      position={{ latitudeDeg: 0, longitudeDeg: subsolarPoint.longitudeDeg + offsetDeg }}
+      position={{ latitudeDeg, longitudeDeg: subsolarPoint.longitudeDeg + offsetDeg }}
       size={DAY_NIGHT_SIZE}
     >
       <View style={styles.dayNight} aria-hidden>
@@ -93,9 +97,9 @@ const useStyles = defineStyles((colors) => ({
   },
   townSlot: {
     position: 'absolute',
-    left: HALO_SIZE.width + 2,
+    bottom: HALO_SIZE.height - 3,
     width: MAX_LABEL_WIDTH,
-    alignItems: 'flex-start',
+    alignItems: 'center',
   },
   town: {
     overflow: 'hidden',

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
-import { defineStyles, radii, useTheme } from '../../theme';
+import { applyOpacity, defineStyles, radii, useTheme } from '../../theme';
 import { mapColors } from '../../theme/mapColors';
 
 import type { MapMarker } from './mapMarker';
@@ -32,7 +32,7 @@ export function MarkerGlyph({ marker, clusterSize, sunImageUri }: MarkerGlyphPro
       <View
         style={[
           styles.cluster,
-          { borderColor: marker.layer === 'planes' ? colors.info : siteColor },
+          { borderColor: applyOpacity(marker.layer === 'planes' ? colors.info : siteColor, 0.45) },
         ]}
       >
         {marker.layer === 'planes' ? (
@@ -101,7 +101,7 @@ export function MarkerGlyph({ marker, clusterSize, sunImageUri }: MarkerGlyphPro
 
 const useStyles = defineStyles((colors) => ({
   cluster: {
-    height: 22,
+    height: 20,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -57,7 +57,7 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
             />
           </MapCanvas>
           <DayNightLabels view={view} subsolarPoint={subsolarPoint} />
-          <UserPin view={view} />
+
           {layOutMarkers(markers, frame, site)
             .reverse()
             .map((placed) => (
@@ -70,6 +70,7 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
                 onPress={() => pressMarker(placed)}
               />
             ))}
+          <UserPin view={view} />
         </View>
       </GestureDetector>
       <MapHeader controls={controls} subsolarPoint={subsolarPoint} />

@@ -1,6 +1,6 @@
 import type { AircraftReport } from '../../astronomy/aircraft/aircraftReport';
 import type { GroundPosition } from '../../astronomy/geodesy';
-import type { DarkSite } from '../../catalog/darkSites';
+import type { DarkSiteCourse } from '../../astronomy/darkSky';
 import type { GlobalEclipse } from '../../catalog/globalEvents';
 
 export const MAP_LAYERS = ['darkSites', 'events', 'station', 'planes', 'deepSpace', 'sun'] as const;
@@ -14,7 +14,7 @@ export function isLiveLayer(layer: MapLayer): layer is LiveLayer {
 }
 
 type MarkerSubject =
-  | { layer: 'darkSites'; darkSite: DarkSite }
+  | { layer: 'darkSites'; darkSite: DarkSiteCourse }
   | { layer: 'events'; eclipse: GlobalEclipse }
   | { layer: 'planes'; report: AircraftReport }
   | { layer: 'deepSpace'; craftNames: string[] }

@@ -16,7 +16,7 @@ interface Box extends MapPoint {
   halfHeight: number;
 }
 
-const CLUSTER_DISTANCE = 40;
+const CLUSTER_DISTANCE = 48;
 const GLYPH_RADIUS = 14;
 /** From this world size in points, every marker whose label fits is named. */
 const DETAILED_WORLD_SIZE = 5000;
@@ -32,6 +32,16 @@ function createLabelBox(anchor: MapPoint, lines: string[], side: 'left' | 'right
   const halfWidth = Math.min(MAX_LABEL_WIDTH, characterCount * CHARACTER_WIDTH + LABEL_PADDING) / 2;
   const x = anchor.x + (side === 'right' ? 1 : -1) * (LABEL_OFFSET + halfWidth);
   return { x, y: anchor.y, halfWidth, halfHeight: 4 + 8 * lines.length };
+}
+
+/** The town's name stands above the user's dot. */
+function createTownLabelBox({ x, y }: MapPoint, townName: string): Box {
+  return {
+    x,
+    y: y - LABEL_OFFSET,
+    halfWidth: (townName.length * CHARACTER_WIDTH + LABEL_PADDING) / 2,
+    halfHeight: 10,
+  };
 }
 
 function isOverlapping(first: Box, second: Box): boolean {
@@ -56,10 +66,7 @@ export function layOutMarkers(
   user: GroundPosition & { townName: string },
 ): PlacedMarker[] {
   const userPoint = projectToMap(frame, user);
-  const userBoxes = [
-    createGlyphBox(userPoint),
-    createLabelBox(userPoint, [user.townName], 'right'),
-  ];
+  const userBoxes = [createGlyphBox(userPoint), createTownLabelBox(userPoint, user.townName)];
   // At the closest zoom a cluster could never be opened, so there are none.
   const clusterDistance = frame.worldSize >= 2 ** MAX_ZOOM ? 0 : CLUSTER_DISTANCE;
   const clusters: (MapPoint & { marker: MapMarker; clusterSize: number })[] = [];

@@ -7,7 +7,8 @@ export const darkSky = {
   planVisit: 'See its sky and best nights',
   nearest: {
     overline: 'Nearest dark area',
-    title: 'Nearest town: {{town}}',
+    title: 'Near {{town}}',
+    remote: 'Far from any town',
     note: 'Found on a satellite picture. Check the roads and access before you go.',
   },
   inside: {

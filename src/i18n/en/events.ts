@@ -87,7 +87,7 @@ export const events = {
     moon: {
       none: 'The Moon stays out of the way',
       moderate: 'The Moon hides the fainter meteors',
-      strong: 'A bright Moon hides most of them',
+      strong: 'A bright Moon spoils even a dark site',
     },
   },
   planet: {

@@ -9,7 +9,8 @@ export const darkSky: typeof english = {
   planVisit: 'Göğünü ve en iyi gecelerini gör',
   nearest: {
     overline: 'En yakın karanlık bölge',
-    title: 'En yakın yerleşim: {{town}}',
+    title: '{{town}} yakınları',
+    remote: 'Yerleşimlerden uzakta',
     note: 'Uydu görüntüsünden bulundu. Yola çıkmadan önce yolları ve giriş koşullarını kontrol et.',
   },
   inside: {

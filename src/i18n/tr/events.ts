@@ -84,7 +84,7 @@ export const events: typeof english = {
     moon: {
       none: 'Ay engel olmuyor',
       moderate: 'Ay sönük göktaşlarını gizliyor',
-      strong: 'Parlak Ay çoğunu gizliyor',
+      strong: 'Parlak Ay karanlık yerlerde bile engel',
     },
   },
   planet: {
