@@ -5,9 +5,9 @@ import type { BodyId } from '../../astronomy/bodies';
 import type { Observer } from '../../astronomy/observer';
 import { useTheme } from '../../theme';
 
+import { RenderedImage } from './RenderedImage';
 import { GlobeDrawing } from './drawings/GlobeDrawing';
 import { createDiscRequest } from './pictureRequests';
-import { RenderedImage } from './RenderedImage';
 
 interface DiscPictureProps {
   bodyId: BodyId;

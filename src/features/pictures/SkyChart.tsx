@@ -7,11 +7,11 @@ import { computeSkyFrame } from '../../astronomy/frames';
 import type { Observer } from '../../astronomy/observer';
 import { radii, ThemeProvider, useTheme } from '../../theme';
 
-import { ChartBackdrop } from './chart/ChartBackdrop';
-import { createConstellationPath, createTickPath } from './chart/chartGeometry';
-import { ChartLabels, CompassLetters } from './chart/ChartLabels';
-import { createChartRequest } from './pictureRequests';
 import { type PictureCallbacks, RenderedImage } from './RenderedImage';
+import { ChartBackdrop } from './chart/ChartBackdrop';
+import { ChartLabels, CompassLetters } from './chart/ChartLabels';
+import { createConstellationPath, createTickPath } from './chart/chartGeometry';
+import { createChartRequest } from './pictureRequests';
 
 /** Smaller charts have no ticks. */
 const MIN_TICKED_SIZE = 110;

@@ -9,8 +9,8 @@ import { Icon } from '../../components/Icon';
 import { spacing, ThemeProvider, useTheme } from '../../theme';
 import { SKY_PLACEHOLDER_COLORS } from '../../theme/pictureColors';
 
-import { createSkyRequest } from './pictureRequests';
 import { type PictureCallbacks, RenderedImage } from './RenderedImage';
+import { createSkyRequest } from './pictureRequests';
 import type { SkyFraming } from './skyFraming';
 
 interface SkyPictureProps extends PictureCallbacks, SkyFraming {

@@ -1,6 +1,6 @@
 import type { BodyId } from '../../astronomy/bodies';
 import type { Observer } from '../../astronomy/observer';
-import { clamp, MINUTE_MS } from '../../astronomy/units';
+import { MINUTE_MS } from '../../astronomy/units';
 import { createOrientation, writeUprightOrientation } from '../../orientation/viewOrientation';
 import { ALL_SKY_ZOOM } from '../../rendering/projection';
 import type { SkyScene } from '../../rendering/skyScene';
@@ -14,7 +14,7 @@ import { scaleToLayoutWidth, type SkyFraming } from './skyFraming';
 const PLANET_TIME_STEP_MS = 10 * MINUTE_MS;
 /** The zenith, seen while facing south: north is up and east is left. */
 const CHART_VIEW = { azimuthDeg: 180, altitudeDeg: 90, zoom: ALL_SKY_ZOOM };
-/** A chart has `CHART_STAR_SCALE` at this diameter in points, and smaller stars below it. */
+/** Below this diameter in points, a chart has smaller stars, and the faintest fade out. */
 const FULL_CHART_DIAMETER = 320;
 const CHART_STAR_SCALE = 0.8;
 const POSTER_STAR_SCALE = 0.8;
@@ -86,7 +86,7 @@ function createScene(
 function createStillRequest(
   framing: SkyFraming,
   widthPx: number,
-  style: SkyStyle,
+  style: Partial<SkyStyle>,
   conditions: PictureConditions,
 ): Omit<PictureRequest, 'key' | 'isPersistent'> {
   const pixelsPerPoint = widthPx / framing.width;
@@ -107,9 +107,10 @@ export function createChartRequest(
   conditions: PictureConditions,
 ): PictureRequest {
   const framing = { view: CHART_VIEW, width: diameter, height: diameter };
-  const style: SkyStyle = {
+  const sizeRatio = Math.min(diameter / FULL_CHART_DIAMETER, 1);
+  const style: Partial<SkyStyle> = {
     hiddenLayers: ['constellationLines', 'ground', 'labels'],
-    starScale: CHART_STAR_SCALE * clamp(Math.sqrt(diameter / FULL_CHART_DIAMETER), 0.5, 1),
+    starScale: CHART_STAR_SCALE * sizeRatio ** 0.75,
     forcesNight: true,
   };
   const widthPx = toSnapshotLength(diameter * conditions.pixelRatio);
@@ -125,10 +126,9 @@ export function createSkyRequest(
   conditions: PictureConditions,
 ): PictureRequest {
   const { view, width, height, centerY = 'middle', objectId } = framing;
-  const style: SkyStyle = {
+  const style: Partial<SkyStyle> = {
     hiddenLayers: ['compass', 'labels'],
     starScale: POSTER_STAR_SCALE,
-    forcesNight: false,
   };
   const widthPx = toSnapshotLength(Math.round(width * conditions.pixelRatio));
   const viewParameters = [view.azimuthDeg, view.altitudeDeg, view.zoom].map((value) =>

@@ -35,7 +35,9 @@ function getEnlargedRadius(id: BodyId, frame: RenderFrame): number {
   const { radiusAtMaxZoom, zoomExponent } = DISC_STYLES[id];
   const { width, height } = frame.projection;
   const zoomRatio = Math.max(frame.scene.zoom, MIN_SIZE_ZOOM) / MAX_ZOOM;
-  return (radiusAtMaxZoom * zoomRatio ** zoomExponent * Math.min(width, height)) / REFERENCE_WIDTH;
+  // Less than proportional, so that a thumbnail's Moon stays legible.
+  const viewScale = Math.sqrt(Math.min(width, height) / REFERENCE_WIDTH);
+  return radiusAtMaxZoom * zoomRatio ** zoomExponent * viewScale;
 }
 
 /** In points at the scale of the pointing axis, which is the smallest in the view. */

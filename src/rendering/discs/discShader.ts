@@ -41,7 +41,7 @@ void main() {
   float extraAirMass = min(computeAirMass(style.w), 16.0) - 1.0;
   // A small Sun stays white at any altitude, or it would be darker than its own glare.
   if (kind == ${DISC_KINDS.sun}) extraAirMass *= smoothRamp(18.0, 50.0, radius);
-  tint = style.z * vec4(exp(-extraAirMass * vec3(0.0, 0.018, 0.05)), 1.0);
+  tint = style.z * vec4(exp(-extraAirMass * vec3(0.0, 0.014, 0.04)), 1.0);
 
   discPoint = QUAD_CORNER * quadRadius;
   vec2 up = vec2(sin(placement.w), -cos(placement.w));
@@ -67,7 +67,7 @@ flat in mat3 bodyToDisc;
 flat in vec4 detail;
 out vec4 fragmentColor;
 
-const vec3 NIGHT_SKY_COLOR = vec3(0.014, 0.03, 0.08);
+const vec3 NIGHT_SKY_COLOR = vec3(0.016, 0.036, 0.1);
 
 // The share of a pixel that is inside an edge, from its depth inside that edge in radii.
 float computeCoverage(float depth) {
@@ -114,6 +114,6 @@ void main() {
   // Interleaved gradient noise hides the 8-bit steps of the glows.
   float noise = fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
   color.rgb += (noise - 0.5) * min(color.a, 1.0 / 255.0);
-  fragmentColor = applyNightVision(color * tint);
+  fragmentColor = applyNightVision(min(color, 1.0) * tint);
 }
 `;

@@ -42,18 +42,18 @@ vec3 computeEclipseLight(vec2 point) {
 vec4 shadeMoonSurface(vec2 point, float litFraction) {
   vec3 normal = normalize(vec3(point, sqrt(max(1.0 - dot(point, point), 1e-4))));
   float level = log2(MOON_TEXELS_PER_RADIAN / (radius * pixelsPerPoint));
-  vec3 albedo = vec3(1.46, 1.42, 1.33) * pow(sampleMoon(normal, level), vec3(1.2));
+  vec3 albedo = vec3(1.43, 1.41, 1.38) * pow(sampleMoon(normal, level), vec3(1.2));
   float sunCosine = dot(normal, sunDirection);
   sunCosine = max(sunCosine + computeRelief(normal, sunCosine, level), 0.0);
   // A blend of the Lommel-Seeliger and Lambert laws.
   float light = pow(1.24 * sunCosine / (sunCosine + normal.z) + 0.38 * sunCosine, 0.62)
     * smoothRamp(0.0, 0.07, sunCosine);
   // A crescent is lit at a grazing angle and may be a few pixels wide, so it would look grey.
-  float crescentBoost = 0.7 * (1.0 - litFraction) * smoothRamp(60.0, 15.0, radius);
+  float crescentBoost = 0.7 * smoothRamp(0.7, 0.0, litFraction) * smoothRamp(60.0, 15.0, radius);
   float exposure = 1.0 + 0.7 * smoothRamp(0.4, 0.0, litFraction);
-  vec3 sunlit = mix(albedo, vec3(1.9, 1.7, 1.25), crescentBoost) * exposure * light;
-  float earthshineLevel = (0.05 + 0.16 * pow(1.0 - litFraction, 3.0)) * (1.0 - daylightFactor);
-  vec3 earthshine = albedo * earthshineLevel * vec3(0.8, 0.9, 1.1) * max(1.0 - light, 0.0);
+  vec3 sunlit = mix(albedo, vec3(1.8, 1.7, 1.5), crescentBoost) * exposure * light;
+  float earthshineLevel = (0.06 + 0.15 * pow(1.0 - litFraction, 3.0)) * (1.0 - daylightFactor);
+  vec3 earthshine = albedo * earthshineLevel * vec3(0.72, 0.88, 1.2) * max(1.0 - light, 0.0);
   return applySkyLight(compressHighlights(sunlit * computeEclipseLight(point)) + earthshine);
 }
 
@@ -76,7 +76,7 @@ vec4 shadeMoon(vec2 point) {
   if (coverage == 0.0) return glow;
   // The glow is in the air, so it also lies in front of the night side.
   vec4 surface = shadeMoonSurface(point, litFraction);
-  vec4 veil = 0.6 * shadeMoonGlow(point * (1.0 - litFraction), litFraction) * (1.0 - surface.g);
-  return mix(glow, veil * mix(1.0, 0.4, solidity) + surface, coverage);
+  vec4 veil = 0.5 * shadeMoonGlow(point * (1.0 - litFraction), litFraction) * (1.0 - surface.g);
+  return mix(glow, surface + veil, coverage);
 }
 `;

@@ -39,6 +39,8 @@ vec4 shadeSun(vec2 point) {
   vec3 light = vec3(1.0, 0.72, 0.3) * 0.62 * exp(-height / 0.16) * exposedLimb;
   if (totality > 0.0) light = mix(light, computeCorona(point), totality);
   vec4 color = emitLight(light * computeGlowWindow(point));
+  // Against a bright sky the glow only adds light, or it would show as a darker ring.
+  color.a *= mix(0.3, 1.0, solidity);
   color = mix(color, vec4(computePhotosphere(point), 1.0), sunCoverage * (1.0 - moonCoverage));
 
   // Until totality the Moon shows only where it stands in front of the Sun.

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { toDirection } from '../../../astronomy/directions';
 import type { SkyFrame } from '../../../astronomy/frames';
@@ -22,7 +22,7 @@ const MARGIN_SHARES_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
 function ChartLabelText({ kind, text, rect, alignment }: ChartLabel): ReactElement {
   const styles = useStyles();
-  const left = rect.x - WIDTH_MARGIN * MARGIN_SHARES_ON_LEFT[alignment];
+  const marginLeft = rect.x - WIDTH_MARGIN * MARGIN_SHARES_ON_LEFT[alignment];
   return (
     <AppText
       variant={kind === 'constellation' ? 'inscriptionSmall' : 'micro'}
@@ -31,7 +31,7 @@ function ChartLabelText({ kind, text, rect, alignment }: ChartLabel): ReactEleme
       style={[
         styles.label,
         styles[kind],
-        { left, top: rect.y, width: rect.width + WIDTH_MARGIN, textAlign: alignment },
+        { marginLeft, marginTop: rect.y, width: rect.width + WIDTH_MARGIN, textAlign: alignment },
       ]}
     >
       {text}
@@ -40,14 +40,13 @@ function ChartLabelText({ kind, text, rect, alignment }: ChartLabel): ReactEleme
 }
 
 export function ChartLabels({ frame, radius }: { frame: SkyFrame; radius: number }): ReactElement {
-  const styles = useStyles();
   const language = useLanguage();
   const labels = useMemo(
     () => layOutChartLabels(frame, radius, language),
     [frame, radius, language],
   );
   return (
-    <View style={styles.origin}>
+    <View style={StyleSheet.absoluteFill}>
       {labels.map((label) => (
         <ChartLabelText key={label.text} {...label} />
       ))}
@@ -60,7 +59,7 @@ export function CompassLetters({ radius }: { radius: number }): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   return (
-    <View style={styles.origin}>
+    <View style={StyleSheet.absoluteFill}>
       {CARDINAL_AZIMUTHS_DEG.map((azimuthDeg) => {
         const { x, y } = projectToChart(toDirection({ azimuthDeg, altitudeDeg: 0 }), radius);
         return (
@@ -70,7 +69,7 @@ export function CompassLetters({ radius }: { radius: number }): ReactElement {
             allowFontScaling={false}
             style={[
               styles.letter,
-              { left: x - COMPASS_LETTER_SIZE / 2, top: y - COMPASS_LETTER_SIZE / 2 },
+              { marginLeft: x - COMPASS_LETTER_SIZE / 2, marginTop: y - COMPASS_LETTER_SIZE / 2 },
             ]}
           >
             {abbreviateAzimuth(azimuthDeg, language)}
@@ -81,10 +80,12 @@ export function CompassLetters({ radius }: { radius: number }): ReactElement {
   );
 }
 
+/** Margins then offset the text from the centre. */
+const atChartCenter = { position: 'absolute', left: '50%', top: '50%' } as const;
+
 const useStyles = defineStyles((colors) => ({
-  origin: { position: 'absolute', left: '50%', top: '50%' },
   label: {
-    position: 'absolute',
+    ...atChartCenter,
     lineHeight: LABEL_HEIGHT,
     textShadowColor: colors.shadow,
     textShadowRadius: 4,
@@ -93,7 +94,7 @@ const useStyles = defineStyles((colors) => ({
   star: { color: colors.textBody },
   constellation: { fontSize: 11, letterSpacing: 1.4 },
   letter: {
-    position: 'absolute',
+    ...atChartCenter,
     width: COMPASS_LETTER_SIZE,
     letterSpacing: 0,
     textAlign: 'center',

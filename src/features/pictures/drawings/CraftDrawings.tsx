@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
+import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing, Glow } from './Drawing';
-import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 const { goldFoil, hotStar, hull, hullShade, portLight, solarCell, starboardLight } = DRAWING_COLORS;
 

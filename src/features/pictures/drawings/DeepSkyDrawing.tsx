@@ -4,9 +4,9 @@ import { Circle, G, Path } from 'react-native-svg';
 import { clamp } from '../../../astronomy/units';
 import type { DeepSkyObject } from '../../../catalog/skyObject';
 import { useTheme } from '../../../theme';
+import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing, Glow } from './Drawing';
-import { DRAWING_COLORS } from '../../../theme/pictureColors';
 import { createDotsPath, type Dot, toCartesian } from './svgPaths';
 
 const { hotStar, hydrogen, oldStar, oxygen, starlight } = DRAWING_COLORS;

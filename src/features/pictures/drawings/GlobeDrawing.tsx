@@ -3,9 +3,9 @@ import { Circle, Defs, Ellipse, G, RadialGradient, Stop } from 'react-native-svg
 
 import type { BodyId } from '../../../astronomy/bodies';
 import { useTheme } from '../../../theme';
+import { BODY_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing } from './Drawing';
-import { BODY_COLORS } from '../../../theme/pictureColors';
 
 /** A plain globe in the body's colour, shown when its rendered picture is not available. */
 export function GlobeDrawing({

@@ -2,9 +2,9 @@ import { type ReactElement, useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
+import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing, Glow } from './Drawing';
-import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 /** Each runs away from a radiant at the top right. `end` is its head's distance from there. */
 const METEORS = [

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
+import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing, Glow } from './Drawing';
-import { DRAWING_COLORS } from '../../../theme/pictureColors';
 import { getStarColor } from './starColor';
 
 const SPARKLE_PATH = 'M0-36C2-9 9-2 36 0 9 2 2 9 0 36-2 9-9 2-36 0-9-2-2-9 0-36Z';
