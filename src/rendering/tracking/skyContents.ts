@@ -230,7 +230,7 @@ export function updateSkyContents(contents: SkyContents, frame: RenderFrame): vo
   const soughtObject = contents.selectedObject ?? contents.guideTarget;
   const isFigureSought = soughtObject !== undefined && isFigure(soughtObject.source);
   contents.highlightedFigure = findHighlightedFigure(
-    isFigureSought ? soughtObject : (contents.selectedObject ?? contents.centeredObject),
+    soughtObject ?? contents.centeredObject,
     frame,
   );
   contents.groundOpacity = computeGroundOpacity(contents, frame);
