@@ -1,8 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { expect, loadApp, openApp, setPreviewState, test } from './support/app';
 import { chooseTown, openTownPicker } from './support/town';
 
 // Canopus stands here over Cape Town at the default time, and never rises over Istanbul.
 const CANOPUS_FROM_CAPE_TOWN = { azimuth: 136.7, altitude: 57.3 };
+
+/** Reads and writes share one queue, so a finished read shows that earlier settings are stored. */
+async function waitUntilSettingsAreStored(page: Page) {
+  await page.getByTestId('tab-you').click();
+  await page.getByTestId('no-nights').waitFor();
+}
 
 test('acceptance check 2: with location denied, a town picker appears and the sky renders for the chosen town', async ({
   page,
@@ -24,6 +32,7 @@ test('keeps a chosen town after a restart, until the user returns to their posit
   await openTownPicker(page);
   await chooseTown(page, 'tromso');
   await expect(page.getByTestId('place-chip')).toContainText('Tromsø');
+  await waitUntilSettingsAreStored(page);
 
   await openApp(page);
   await expect(page.getByTestId('place-chip')).toContainText('Tromsø');
@@ -36,6 +45,7 @@ test('keeps a chosen town after a restart, until the user returns to their posit
 test('labels the last known position until a slow fix arrives', async ({ page }) => {
   await openApp(page);
   await expect(page.getByTestId('place-chip')).toContainText('İstanbul');
+  await waitUntilSettingsAreStored(page);
 
   await openApp(page, { location: 'slow', lat: 39.92, lon: 32.85 });
   await expect(page.getByTestId('last-known-notice')).toBeVisible();
