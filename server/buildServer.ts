@@ -12,6 +12,8 @@ import { scheduleExpirySweep } from './links/expirySweep';
 import { linkRoutes } from './links/linkRoutes';
 import { createLinkStore } from './links/linkStore';
 import { createLoggerOptions, type LogDestination, logResponse } from './logging';
+import { pageRoutes } from './pages/pageRoutes';
+import { staticRoutes } from './pages/staticRoutes';
 import { relayRoutes, type UpstreamClients } from './relay';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -54,6 +56,8 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   const linkStore = createLinkStore(config, database, clock);
   server.register(linkRoutes, { linkStore, database, clock });
   server.register(relayRoutes, { database, clock, upstreamClients });
+  server.register(pageRoutes, { config, linkStore, clock });
+  server.register(staticRoutes);
   server.register(appLinkRoutes, { config });
   scheduleExpirySweep(server, database, clock);
   return server;

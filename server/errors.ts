@@ -17,7 +17,7 @@ export class HttpError extends Error {
 /** Marks a failure to obtain a connection, which drizzle does not wrap in DrizzleQueryError. */
 export class DatabaseConnectionError extends Error {}
 
-export function convertToHttpError(error: FastifyError): HttpError {
+function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) {
     return error;
   }
@@ -32,11 +32,15 @@ export function convertToHttpError(error: FastifyError): HttpError {
   return new HttpError(statusCode, code, error.message);
 }
 
+/** Converts `error` for the client, and logs it if the server is at fault. */
+export function reportError(error: FastifyError, request: FastifyRequest): HttpError {
+  const httpError = convertToHttpError(error);
+  if (httpError.statusCode >= 500) request.log.error({ err: error }, httpError.code);
+  return httpError;
+}
+
 /** Sends `{ code, message }`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message } = convertToHttpError(error);
-  if (statusCode >= 500) {
-    request.log.error({ err: error }, code);
-  }
+  const { statusCode, code, message } = reportError(error, request);
   void reply.code(statusCode).send({ code, message });
 }

@@ -5,12 +5,12 @@ import { z } from 'zod';
 
 import {
   LINK_LIFETIME_MS,
-  MOMENT_DURATION_MS,
   MOMENT_MAX_LEAD_MS,
   momentPayloadSchema,
   type RemoteMoment,
   skyPayloadSchema,
 } from '../../src/api/sharingSchemas';
+import { getMomentPhase } from '../../src/astronomy/momentCountdown';
 import type { Clock } from '../clock';
 import type { Database } from '../database';
 import { HttpError } from '../errors';
@@ -44,7 +44,7 @@ function parseIdempotencyKey(request: FastifyRequest): string {
 }
 
 function assertUpcoming(startsAtMs: number, nowMs: number): void {
-  if (startsAtMs + MOMENT_DURATION_MS <= nowMs) {
+  if (getMomentPhase(startsAtMs, nowMs) === 'done') {
     throw new HttpError(400, 'moment_passed', 'body.startsAt: the moment has already ended.');
   }
   if (startsAtMs > nowMs + MOMENT_MAX_LEAD_MS) {

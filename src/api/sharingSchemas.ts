@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY_MS, MINUTE_MS } from '../astronomy/units';
+import { DAY_MS } from '../astronomy/units';
 import { countCharacters } from '../text/graphemes';
 import { LANGUAGES } from '../text/language';
 
@@ -9,7 +9,6 @@ export const POSTER_LIMITS = { widthPx: 1080, heightPx: 1920, byteCount: 8 * 102
 
 export const LINK_LIFETIME_MS = 30 * DAY_MS;
 export const MOMENT_MAX_LEAD_MS = 366 * DAY_MS;
-export const MOMENT_DURATION_MS = 15 * MINUTE_MS;
 
 /** Above the longest emoji sequence. Bounds text that stacks combining marks on few characters. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;

@@ -1,12 +1,15 @@
 import { useAlertChecks } from '../features/alerts';
-import { useMomentLinks } from '../features/moments';
+import { useMomentReminders } from '../features/moments';
 import { useUploadQueue } from '../features/sending';
 import { useWidgetUpdates } from '../features/widgets';
+
+import { useIncomingUrls } from './useIncomingUrls';
 
 /** Work that runs whichever screen is open. */
 export function BackgroundEffects(): null {
   useUploadQueue();
-  useMomentLinks();
+  useIncomingUrls();
+  useMomentReminders();
   useAlertChecks();
   useWidgetUpdates();
   return null;

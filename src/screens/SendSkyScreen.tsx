@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { SendSky, type SendSkyProps } from '../features/sending';
 
-export function SendSkyScreen(_props: StaticScreenProps<{ posterId: string }>): ReactElement {
-  return <Screen title="SendSky">{null}</Screen>;
+export function SendSkyScreen({
+  route: { params },
+}: StaticScreenProps<SendSkyProps>): ReactElement {
+  return <SendSky {...params} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { SentSkies } from '../features/sending';
 
 export function SentSkiesScreen(): ReactElement {
-  return <Screen title="SentSkies">{null}</Screen>;
+  return <SentSkies />;
 }

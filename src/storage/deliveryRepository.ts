@@ -141,3 +141,14 @@ export async function completeWithdrawal(storage: Storage, idempotencyKey: strin
     queries.delete(pendingWithdrawals).where(eq(pendingWithdrawals.idempotencyKey, idempotencyKey)),
   );
 }
+
+export async function findDelivery(
+  storage: Storage,
+  { kind, id }: DeliveryReference,
+): Promise<Delivery | null> {
+  const table = TABLES[kind];
+  const record = await storage.read((queries) =>
+    queries.select().from(table).where(eq(table.id, id)).get(),
+  );
+  return record ?? null;
+}

@@ -30,13 +30,14 @@ export async function startServerProcess(
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
-  const lines = createInterface(child.stdout);
-  const [firstLine] = await Promise.race([once(lines, 'line'), exit]);
-  lines.close();
+  let url: string | undefined;
+  for await (const line of createInterface(child.stdout)) {
+    url = /listening at (http:[^"]+)/.exec(line)?.[1];
+    if (url) break;
+  }
+  if (!url || !child.pid) throw new Error('The server exited before it listened');
   child.stdout.resume();
 
-  const url = /listening at (http:[^"]+)/.exec(firstLine)?.[1];
-  if (!url || !child.pid) throw new Error(`The server did not start listening: ${firstLine}`);
   return {
     url,
     pid: child.pid,

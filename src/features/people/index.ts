@@ -1,3 +1,3 @@
-export function PeopleSection(): null {
-  return null;
-}
+export { PeopleSection } from './PeopleSection';
+export { PersonEditor, StoredPersonEditor } from './PersonEditor';
+export { PersonView } from './PersonView';

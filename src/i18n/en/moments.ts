@@ -1,1 +1,80 @@
-export const moments = {};
+export const moments = {
+  overline: 'Same moment',
+  plan: 'Plan a moment',
+  you: 'You',
+  unnamedSender: 'A friend',
+  upForBoth: 'Up for you both',
+  notUpForBoth: 'Not up for you both',
+  noObject: 'One sky',
+  noObjectDetail: 'Two different views of it',
+  angles: '{{azimuth}}° · {{altitude}} high',
+  scheduled: 'You and {{name}} look up in',
+  liveLead: 'This is your moment',
+  live: 'Look up now, with {{name}}',
+  done: 'This moment has passed',
+  phases: { scheduled: 'Coming up', live: 'Now', done: 'Passed' },
+  units: { days: 'd', hours: 'h', minutes: 'min', seconds: 's' },
+  guide: 'Guide me',
+  planAnother: 'Plan another',
+  shareMessage: 'Look up at the sky with me, at the same moment: {{link}}',
+  delete: {
+    label: 'Delete this moment',
+    title: 'Delete this moment?',
+    sentMessage:
+      'Its reminder is cancelled and its link stops working. If {{name}} has already saved it, let them know.',
+    receivedMessage: 'It is removed from this phone and its reminder is cancelled.',
+  },
+  editor: {
+    title: 'Look up together',
+    person: 'With',
+    time: 'When, in {{town}}',
+    sight: 'What you can both see',
+    noSight: 'Nothing bright is up for you both then. You can still look up together.',
+    suggestion: 'Try {{time}}',
+    name: 'Your name (optional)',
+    disclosure:
+      'Both names, both towns and the time are uploaded. Anyone with the link can see them. Your position is never sent.',
+    create: 'Create link',
+    timeProblems: {
+      past: 'Choose a time that is still to come.',
+      tooFar: 'Choose a time within a year.',
+      gap: 'The clocks in {{town}} go forward on this date and skip that time.',
+      overlap: 'The clocks in {{town}} go back on this date, so that time comes twice. Which one?',
+    },
+    occurrences: { first: 'The first', second: 'The second' },
+  },
+  reminder: {
+    channel: 'Shared moments',
+    soonTitle: 'Look up with {{name}} at {{time}}',
+    nowTitle: 'It’s {{time}}: look up with {{name}}',
+    objectBody: '{{object}}: {{direction}}',
+    plainBody: 'Step outside and look up together.',
+    set: 'This phone will remind you.',
+    off: 'Notifications are off, so there is no reminder.',
+    enable: 'Remind me',
+  },
+  invitation: {
+    loading: 'Opening the invitation',
+    unreachable: {
+      overline: 'No connection',
+      message: 'The invitation could not be fetched. Check your connection and try again.',
+    },
+    expired: {
+      overline: 'Link expired',
+      message: 'This moment is long past, and its link has been erased.',
+    },
+    withdrawn: { overline: 'Link withdrawn', message: 'The sender took this invitation back.' },
+    unknown: {
+      overline: 'Link not found',
+      message: 'Check that the whole link was copied, or ask the sender to share it again.',
+    },
+    unsupported: {
+      overline: 'Update needed',
+      message: 'This invitation names a town that this version of Starthread does not know.',
+    },
+    notSaved: {
+      overline: 'Not saved',
+      message: 'The invitation could not be saved. Your phone may be out of space.',
+    },
+  },
+};

@@ -1,3 +1,31 @@
 import type { people as english } from '../en/people';
 
-export const people: typeof english = {};
+export const people: typeof english = {
+  section: 'Kişiler',
+  add: 'Kişi ekle',
+  emptyPrompt: 'Keşke yanında kim olsaydı?',
+  emptyDetail: 'Onu ekle, aynı anda göğe bakın.',
+  nextMoment: '{{name}} ile göğe bak: {{time}}',
+  laterMoment: '{{name}} ile göğe bak: {{date}}',
+  liveMoment: 'Şimdi {{name}} ile göğe bak',
+  sky: {
+    day: 'Şu an gün ışığının ardındaki göğü',
+    twilight: 'Şu an alacakaranlıktaki göğü',
+    night: 'Şu an üzerindeki gece',
+  },
+  moments: 'Anlarınız',
+  noMoments: 'Bir saat seç; ne kadar uzakta olursanız olun, ikiniz de aynı şeye bakın.',
+  editor: {
+    overline: 'Kişiler',
+    addTitle: 'Kişi ekle',
+    editTitle: 'Kişiyi düzenle',
+    name: 'Ad',
+    namePlaceholder: 'Adı ya da ona nasıl sesleniyorsan',
+    town: 'Şehri',
+    townMissing: 'Şehrini seç.',
+    privacy: 'Sen ona bir bağlantı gönderene kadar bunlar telefonunda kalır.',
+    deleteTitle: '{{name}} silinsin mi?',
+    deleteMessage:
+      'Ortak anlarınız da silinir ve onun için oluşturduğun bağlantılar artık açılmaz.',
+  },
+};

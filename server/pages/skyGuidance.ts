@@ -1,0 +1,114 @@
+import { getSentenceName } from '../../src/astronomy/figures/sentenceName';
+import { computeObjectPosition, isSolarSystemBody } from '../../src/astronomy/objectPosition';
+import { runToCompletion } from '../../src/astronomy/slices';
+import type { SkyPoint } from '../../src/astronomy/tonight/candidates';
+import { rankSights } from '../../src/astronomy/tonight/sights';
+import { findTonight } from '../../src/astronomy/twilight';
+import { findViewingTime } from '../../src/astronomy/viewingTime';
+import { estimateSkyDarkness } from '../../src/catalog/nightLights';
+import { getSkyObject } from '../../src/catalog/objects';
+import type { SkyObject } from '../../src/catalog/skyObject';
+import type { Town } from '../../src/catalog/towns';
+import { describeWhereToLook } from '../../src/text/describeDirection';
+import { formatDate, formatTime } from '../../src/text/formatDateTime';
+import { capitalize, type Language } from '../../src/text/language';
+import { type Html, html } from './html';
+import { renderAngles, renderObjectPicture } from './objectPicture';
+import type { PageContext } from './pageLayout';
+import { PAGE_TEXT } from './pageText';
+import { renderSkyDial } from './skyDial';
+
+const NAKED_EYE_MAGNITUDE = 5.5;
+
+function getNameInSentence(object: SkyObject, language: Language): string {
+  return language === 'en' ? getSentenceName(object) : object.name[language];
+}
+
+function isTooFaint(object: SkyObject, timeMs: number, town: Town): boolean {
+  if (object.kind === 'invisible' || object.kind === 'spacecraft') return true;
+  return (computeObjectPosition(object, timeMs, town).magnitude ?? 0) > NAKED_EYE_MAGNITUDE;
+}
+
+function renderDirections(
+  { language, nowMs }: PageContext,
+  town: Town,
+  object: SkyObject,
+  point: SkyPoint,
+  occasion: string,
+): Html {
+  const formatWeekday = (timeMs: number): string =>
+    formatDate(timeMs, town.timeZone, language, 'weekday');
+  const weekday = formatWeekday(point.timeMs);
+  return html`<div class="guidance">
+    ${renderSkyDial(language, { point, picture: renderObjectPicture(object, point.timeMs, town) })}
+    <div>
+      <p class="overline">${object.name[language]} · ${occasion}</p>
+      <h2>${describeWhereToLook(point, language)}</h2>
+      <p class="figures">
+        ${weekday !== formatWeekday(nowMs) && weekday} ${formatTime(point.timeMs, town.timeZone)} ·
+        ${renderAngles(point, language)}
+      </p>
+      ${isTooFaint(object, point.timeMs, town) && html`<p class="figures">${PAGE_TEXT[language].sky.tooFaint}</p>`}
+    </div>
+  </div>`;
+}
+
+function renderNotice(language: Language, heading: string, detail?: string): Html {
+  return html`<div class="guidance">
+    ${renderSkyDial(language)}
+    <div>
+      <p class="overline">${PAGE_TEXT[language].sky.promptOverline}</p>
+      <h2>${heading}</h2>
+      ${detail && html`<p class="figures">${detail}</p>`}
+    </div>
+  </div>`;
+}
+
+function renderBestSight(context: PageContext, town: Town): Html {
+  const text = PAGE_TEXT[context.language].sky;
+  const night = findTonight(context.nowMs, town);
+  if (!night) return renderNotice(context.language, text.noDarkness(town.name));
+  const skyDarkness = estimateSkyDarkness(town.latitudeDeg, town.longitudeDeg);
+  const { bestSight } = runToCompletion(
+    rankSights(night, { observer: town, skyDarkness, cloudForecast: null }, []),
+  );
+  const object = getSkyObject(bestSight.objectId);
+  if (!object) throw new Error(`The best sight ${bestSight.objectId} is not in the catalogue`);
+  return renderDirections(context, town, object, bestSight.peak, text.bestSight);
+}
+
+/**
+ * When and where to look for the sent object from `town`. The town's own best sight is given when
+ * the object cannot be seen there, is a satellite or plane, or when the sky has none.
+ */
+export function renderGuidance(
+  context: PageContext,
+  town: Town | undefined,
+  objectId: string | undefined,
+): Html {
+  const { language, nowMs } = context;
+  const text = PAGE_TEXT[language].sky;
+  const object = objectId === undefined || objectId === 'sun' ? undefined : getSkyObject(objectId);
+  if (!town)
+    return renderNotice(
+      language,
+      text.prompt(object && getNameInSentence(object, language)),
+      text.promptDetail,
+    );
+  if (!object) return renderBestSight(context, town);
+
+  const viewing = findViewingTime(object, nowMs, town);
+  if ('point' in viewing)
+    return renderDirections(context, town, object, viewing.point, text[viewing.status]);
+  if (viewing.status === 'noDarkness') return renderNotice(language, text.noDarkness(town.name));
+
+  // The Moon and the planets move north and south, so for them "never" would be untrue.
+  const reason =
+    viewing.status === 'neverRises' && isSolarSystemBody(object) ? 'staysDown' : viewing.status;
+  const absence = capitalize(
+    text[reason](getNameInSentence(object, language), town.name),
+    language,
+  );
+  return html`<p class="absence">${absence}</p>
+    ${renderBestSight(context, town)}`;
+}

@@ -1,0 +1,25 @@
+import {
+  getActionFromState,
+  getStateFromPath,
+  type NavigationAction,
+} from '@react-navigation/native';
+
+import { APP_URL_PREFIX } from '../services/links';
+
+/** The routes that a link or a notification can open, by URL path. */
+const LINKING_CONFIG = {
+  screens: {
+    MomentInvitation: 'm/:remoteId',
+    Moment: 'moment/:momentId',
+  },
+};
+
+/** The host of a web link is not checked, because no request is ever sent to it. */
+const URL_PATTERN = new RegExp(`^(?:${APP_URL_PREFIX}|https?://[^/]+/)([\\w/-]*)(?:[?#]|$)`);
+
+/** Undefined for a URL that names no route. The query is ignored. */
+export function createActionForUrl(url: string): NavigationAction | undefined {
+  const path = URL_PATTERN.exec(url)?.[1];
+  const state = path ? getStateFromPath(path, LINKING_CONFIG) : undefined;
+  return state && getActionFromState(state);
+}
