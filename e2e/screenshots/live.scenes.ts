@@ -1,0 +1,66 @@
+import { MINUTE_MS } from '../../src/astronomy/units';
+import { advanceClock } from '../support/app';
+import { openExploreCard } from '../support/explore';
+import { goBack } from '../support/keepsakes';
+import { addCenteredPlane, CENTERED_PLANE, failLiveRequests, tapCenteredObject, turnLiveOn } from '../support/live';
+
+import type { Scene } from './scene';
+
+/** Shortly before a high pass of the sample station over Istanbul. */
+const BEFORE_PASS = { time: '2027-01-15T16:50:00Z' };
+
+export const scenes: Scene[] = [
+  {
+    name: 'sun-activity',
+    parameters: BEFORE_PASS,
+    async prepare(page, capture) {
+      await openExploreCard(page, 'passes-card');
+      await capture('off');
+      await page.getByTestId('passes-screen').getByTestId('live-turn-on').click();
+      await page.getByTestId('pass-card').waitFor();
+      await capture('passes');
+      await page.getByTestId('pass-row').nth(2).scrollIntoViewIfNeeded();
+      await capture('passes-list');
+      await goBack(page);
+      await page.getByTestId('sun-card').scrollIntoViewIfNeeded();
+      await capture('cards');
+      await page.getByTestId('deep-space-card').click();
+      await page.getByTestId('deep-space-summary').waitFor();
+      await capture('deep-space');
+      await goBack(page);
+      await page.getByTestId('sun-card').click();
+      await page.getByTestId('sun-picture').waitFor();
+      await capture('sun');
+      await page.getByTestId('geomagnetic-activity').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'unavailable',
+    parameters: { lat: 69.65, lon: 18.96 },
+    async prepare(page, capture) {
+      await failLiveRequests(page, 'sun');
+      await turnLiveOn(page);
+      await openExploreCard(page, 'passes-card');
+      await page.getByTestId('passes-empty').waitFor();
+      await capture('no-passes');
+      await goBack(page);
+      await page.getByTestId('sun-card').click();
+      await page.getByTestId('live-unavailable').waitFor();
+    },
+  },
+  {
+    name: 'stale',
+    async prepare(page, capture) {
+      await addCenteredPlane(page);
+      await failLiveRequests(page, 'planet-hosts');
+      await turnLiveOn(page);
+      await tapCenteredObject(page, CENTERED_PLANE.callsign);
+      await page.getByTestId('flight-route').waitFor();
+      await capture('plane');
+      await page.getByTestId('follow-flight').click();
+      await failLiveRequests(page);
+      await advanceClock(page, MINUTE_MS);
+      await page.getByTestId('live-stale-notice').waitFor();
+    },
+  },
+];
