@@ -65,7 +65,7 @@ function SheetContent({ target }: { target: SkyTarget }): ReactElement {
   return (
     <View style={styles.content} testID="object-sheet">
       <ObjectHeader view={view} onClose={closeSheet} />
-      <BottomSheetScrollView contentContainerStyle={styles.details}>
+      <BottomSheetScrollView contentContainerStyle={styles.details} testID="object-details">
         <ObjectDetails view={view} />
       </BottomSheetScrollView>
       <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>

@@ -4,15 +4,22 @@ import { createApparentSizeFigure, createLightTimeFigure, createPeakRateFigure, 
 import { createDistanceFigure } from '../../astronomy/figures/distanceFigures';
 import { createIlluminationFigure } from '../../astronomy/figures/positionFigures';
 import { computeSkyFrame } from '../../astronomy/frames';
-import type { Asterism, Constellation } from '../../catalog/skyObject';
+import type { Asterism, Constellation, Star } from '../../catalog/skyObject';
 import { getStar } from '../../catalog/stars';
 import type { FigureCell } from '../../components/FigureGrid';
 
 import type { ObjectView } from './objectView';
 
-/** The star table is sorted by brightness. */
+/** A constellation's lines can borrow a neighbour's star, as those of Pegasus do Alpheratz. */
+function findBrightestPatternStar(pattern: Constellation | Asterism): Star {
+  return pattern.segmentStarIndexes
+    .map((starIndex) => getStar(starIndex))
+    .filter((star) => pattern.kind === 'asterism' || star.constellationCode === pattern.code)
+    .reduce((brightest, star) => (star.magnitude < brightest.magnitude ? star : brightest));
+}
+
 function createBrightestStarCells(pattern: Constellation | Asterism, { t, language, position }: ObjectView): FigureCell[] {
-  const star = getStar(Math.min(...pattern.segmentStarIndexes));
+  const star = findBrightestPatternStar(pattern);
   const magnitude = createMagnitudeFigure(star, { ...position, magnitude: star.magnitude });
   return [
     { label: t('objectSheet.brightestStar'), text: star.name[language] },

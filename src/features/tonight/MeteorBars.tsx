@@ -17,12 +17,12 @@ import { applyOpacity, spacing, useTheme } from '../../theme';
 
 import { getCloudIcon } from './cloudIcon';
 
-const PLOT_HEIGHT = 84;
+const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
 const MIN_COLUMN_WIDTH = 34;
 
 /** The scale ends at the best hour, but no lower than this, so that poor odds look poor. */
-const MIN_SCALE_CHANCE = 0.5;
+const MIN_SCALE_CHANCE = 0.35;
 
 interface MeteorBarsProps {
   hours: readonly MeteorHour[];
@@ -31,6 +31,7 @@ interface MeteorBarsProps {
 }
 
 export function MeteorBars({ hours, nowMs, timeZone }: MeteorBarsProps): ReactElement {
+  const showsCloud = hours.some((hour) => hour.cloudFraction !== null);
   const scaleChance = Math.max(MIN_SCALE_CHANCE, ...hours.map((hour) => hour.chance));
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.columns} style={styles.scroller}>
@@ -40,7 +41,8 @@ export function MeteorBars({ hours, nowMs, timeZone }: MeteorBarsProps): ReactEl
           hour={hour}
           isNow={hour.timeMs <= nowMs}
           timeZone={timeZone}
-          barHeight={Math.max(MIN_BAR_HEIGHT, (PLOT_HEIGHT * hour.chance) / scaleChance)}
+ showsCloud={showsCloud}
+          barHeight={Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * hour.chance) / scaleChance)}
         />
       ))}
     </ScrollView>
@@ -52,9 +54,11 @@ interface MeteorColumnProps {
   isNow: boolean;
   timeZone: string;
   barHeight: number;
+  /** True for every hour if any has a forecast, which keeps the bars on one baseline. */
+  showsCloud: boolean;
 }
 
-function MeteorColumn({ hour, isNow, timeZone, barHeight }: MeteorColumnProps): ReactElement {
+function MeteorColumn({ hour, isNow, timeZone, barHeight, showsCloud }: MeteorColumnProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -74,7 +78,6 @@ function MeteorColumn({ hour, isNow, timeZone, barHeight }: MeteorColumnProps): 
       style={[styles.column, { minWidth }]}
       testID="meteor-hour"
     >
-      <View style={{ height: PLOT_HEIGHT - barHeight }} />
       <AppText variant="micro" color={textColor ?? 'textBody'}>
         {chance}
       </AppText>
@@ -82,11 +85,11 @@ function MeteorColumn({ hour, isNow, timeZone, barHeight }: MeteorColumnProps): 
       <AppText variant="micro" color={textColor ?? 'textCaption'}>
         {isNow ? t('tonight.now') : padTwoDigits(getLocalParts(hour.timeMs, timeZone).hour)}
       </AppText>
-      {hour.cloudFraction !== null && (
+      {showsCloud && (
         <View style={styles.cloud}>
-          <Icon name={getCloudIcon(hour.cloudFraction)} size={13} color="textCaption" />
+          <Icon name={hour.cloudFraction === null ? 'cloud-offline-outline' : getCloudIcon(hour.cloudFraction)} size={13} color="textCaption" />
           <AppText variant="micro" color="textCaption">
-            {cloud}
+            {cloud ?? '–'}
           </AppText>
         </View>
       )}
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
   // The bars scroll to the card's edges, so a cut bar shows that more hours follow.
   scroller: { marginHorizontal: -spacing.lg },
   columns: { flexGrow: 1, paddingHorizontal: spacing.md },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
   bar: { width: 24, borderTopLeftRadius: 6, borderTopRightRadius: 6, borderRadius: 2 },
   cloud: { alignItems: 'center' },
 });
