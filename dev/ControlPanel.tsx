@@ -1,7 +1,8 @@
-import type { CSSProperties, ReactElement } from 'react';
+import axios from 'axios';
+import { type CSSProperties, type ReactElement, useEffect } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-import type { PreviewState } from './previewState';
+import { backendUrl, type PreviewState } from './previewState';
 
 const SLIDERS = [
   { key: 'azimuthDeg', label: 'Azimuth', min: 0, max: 360 },
@@ -18,6 +19,13 @@ const CHOICES = [
 
 export function ControlPanel({ store }: { store: StoreApi<PreviewState> }): ReactElement {
   const state = useStore(store);
+
+  // The sample planes and satellites are timed by the dev server's clock.
+  useEffect(() => {
+    axios
+      .put(`${backendUrl}/dev/clock`, { time: new Date(Date.now() + state.clockOffsetMs) })
+      .catch(() => console.info('The dev server is not running: no sharing and no live data.'));
+  }, [state.clockOffsetMs]);
 
   function setClock(utcDateTime: string): void {
     const clockOffsetMs = utcDateTime ? Date.parse(`${utcDateTime}Z`) - Date.now() : 0;

@@ -24,9 +24,7 @@ import { createFakeSpeech } from './fakes/speech';
 import { createFakeSystem } from './fakes/system';
 import { createFakeViewCapture } from './fakes/viewCapture';
 import { createFakeWidgets } from './fakes/widgets';
-import { readQueryParameter } from './previewState';
-
-const DEV_SERVER_URL = 'http://127.0.0.1:8787';
+import { backendUrl } from './previewState';
 
 /** The device implementations that work in a browser, and fakes for the rest. */
 export function createPreviewServices(): Services {
@@ -57,6 +55,6 @@ export function createPreviewServices(): Services {
     viewCapture: createFakeViewCapture(),
     widgets: createFakeWidgets(),
     clock: createFakeClock(),
-    skyApi: createSkyApi(readQueryParameter('backend') ?? DEV_SERVER_URL),
+    skyApi: createSkyApi(backendUrl),
   };
 }

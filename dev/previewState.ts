@@ -27,6 +27,8 @@ function readChoice<Choice extends string>(name: string, choices: [Choice, ...Ch
   return choices.find((choice) => choice === readQueryParameter(name)) ?? choices[0];
 }
 
+export const backendUrl = readQueryParameter('backend') ?? 'http://127.0.0.1:8787';
+
 const startTime = readQueryParameter('time');
 
 export const usePreviewState = create<PreviewState>(() => ({

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Figure } from '../catalog/figure';
-import { Screen } from '../components/Screen';
+import { HowWeKnow } from '../features/provenance';
 
-export function HowWeKnowScreen(_props: StaticScreenProps<{ figure: Figure }>): ReactElement {
-  return <Screen title="HowWeKnow">{null}</Screen>;
+export function HowWeKnowScreen({ route }: StaticScreenProps<{ figure: Figure }>): ReactElement {
+  return <HowWeKnow figure={route.params.figure} />;
 }

@@ -47,11 +47,5 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.round,
     backgroundColor: colors.background,
   },
-  panel: {
-    flexGrow: 0,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.borderAccent,
-    backgroundColor: colors.surface,
-  },
+  panel: { flexGrow: 0, borderRadius: radii.card, backgroundColor: colors.background },
 }));

@@ -5,10 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../components/useBackButton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
+import { RING_NAME_HEIGHT } from '../../rendering/centerRing';
 import { useObject } from '../../state/findObject';
 import { useSkyStore } from '../../state/skyStore';
 import { sizes, spacing } from '../../theme';
-import { GuidePill, GuideThread } from '../guide';
+import { GuideCard, GuideThread } from '../guide';
+import { LiveSkyLayers } from '../live';
+import { SkyNarration } from '../narration';
+import { ObjectSheet } from '../object-sheet';
+import { TonightCard } from '../tonight';
 
 import { AlignmentPrompt } from './AlignmentPrompt';
 import { CameraDeniedPanel } from './CameraDeniedPanel';
@@ -44,7 +49,7 @@ export function SkyChrome({
   const openPanel = useSkyViewStore((view) => view.openPanel);
   const aligningObject = useObject(useSkyViewStore((view) => view.aligningObjectId));
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
-  const isGuiding = useSkyStore((sky) => sky.guideTargetId !== null);
+  const guideTargetId = useSkyStore((sky) => sky.guideTargetId);
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
   const [topHeight, setTopHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
@@ -57,37 +62,45 @@ export function SkyChrome({
     bottomCard === 'objectSheet'
       ? sheetHeight
       : bottomInset + (bottomCard === 'tonight' ? tonightHeight : spacing.sm);
+  const freeTop = topInset + topHeight;
+  const freeBottom = height - controlsBottom - controlsHeight;
   const centerY = findCenterY();
 
   function selectBottomCard(): 'objectSheet' | 'alignment' | 'time' | 'guide' | 'tonight' | null {
     if (hasSelection) return 'objectSheet';
     if (aligningObject) return 'alignment';
     if (openPanel === 'time') return 'time';
-    if (isGuiding) return 'guide';
+    if (guideTargetId) return 'guide';
     return isNow ? 'tonight' : null;
   }
 
   function findCenterY(): number {
     if (isOverCamera) return height / 2;
-    if (!hasSelection) return height * RESTING_CENTER_FRACTION;
+    // A tall card on a small phone pushes the ring and its name up.
+    if (!hasSelection)
+      return Math.min(height * RESTING_CENTER_FRACTION, freeBottom - RING_NAME_HEIGHT);
     return (topInset + sizes.touchTarget + height - sheetHeight - spacing.xl) / 2;
   }
 
   useEffect(() => controller.setCenterY(centerY), [controller, centerY]);
 
   useEffect(() => {
-    const bottomHeight = controlsBottom + controlsHeight;
     controller.updateScene({
       reservedRects: [
-        { x: 0, y: 0, width, height: topInset + topHeight },
-        { x: 0, y: height - bottomHeight, width, height: bottomHeight },
+        { x: 0, y: 0, width, height: freeTop },
+        { x: 0, y: freeBottom, width, height: height - freeBottom },
       ],
     });
-  }, [controller, width, height, topInset, topHeight, controlsBottom, controlsHeight]);
+  }, [controller, width, height, freeTop, freeBottom]);
 
   return (
     <>
-      {bottomCard !== 'objectSheet' && <GuideThread width={width} height={height} />}
+      {guideTargetId && !hasSelection && (
+        <GuideThread
+          targetId={guideTargetId}
+          freeArea={{ x: 0, y: freeTop, width, height: freeBottom - freeTop }}
+        />
+      )}
       <CenterRing initialCenterY={centerY} />
       <View
         style={[styles.column, { top: topInset }]}
@@ -95,6 +108,8 @@ export function SkyChrome({
       >
         <TopBar />
         <SkyNotices />
+        <LiveSkyLayers />
+        <SkyNarration />
       </View>
       <View
         style={[styles.column, { bottom: controlsBottom }]}
@@ -105,8 +120,10 @@ export function SkyChrome({
           <AlignmentPrompt controller={controller} object={aligningObject} />
         )}
         {bottomCard === 'time' && <TimePanel controller={controller} />}
-        {bottomCard === 'guide' && <GuidePill />}
+        {bottomCard === 'guide' && guideTargetId && <GuideCard targetId={guideTargetId} />}
       </View>
+      {bottomCard === 'tonight' && <TonightCard onPeekHeightChange={setTonightHeight} />}
+      <ObjectSheet onHeightChange={setSheetHeight} />
       {openPanel === 'menu' && <SkyMenu controller={controller} />}
       {openPanel === 'cameraDenied' && <CameraDeniedPanel />}
     </>

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup, SwitchRow } from '../../components/Row';
 import { updateSettings, useSettings } from '../../state/settingsStore';
 import { spacing } from '../../theme';
-import { SpeakSkyRow } from '../guide';
 import { LiveLayerRows } from '../live';
 
 import { OverlayPanel } from './OverlayPanel';
@@ -16,7 +15,7 @@ import { closePanel, useSkyViewStore } from './skyViewStore';
 export function SkyMenu({ controller }: { controller: SkyController }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { nightVision, sounds, invisibleLayer } = useSettings();
+  const { nightVision, sounds, speak, invisibleLayer } = useSettings();
   const isHeadingAligned = useSkyViewStore((view) => view.isHeadingAligned);
 
   function openScreen(route: 'Search' | 'NightPhoto'): void {
@@ -57,7 +56,14 @@ export function SkyMenu({ controller }: { controller: SkyController }): ReactEle
             onChange={(isOn) => updateSettings({ sounds: isOn })}
             testID="sounds-toggle"
           />
-          <SpeakSkyRow />
+          <SwitchRow
+            icon="volume-medium-outline"
+            title={t('sky.menu.speak')}
+            detail={t('sky.menu.speakDetail')}
+            isOn={speak}
+            onChange={(isOn) => updateSettings({ speak: isOn })}
+            testID="speak-toggle"
+          />
           <Row
             icon="aperture-outline"
             title={t('sky.menu.nightPhoto')}
@@ -87,4 +93,4 @@ export function SkyMenu({ controller }: { controller: SkyController }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ groups: { gap: spacing.sm, padding: spacing.sm } });
+const styles = StyleSheet.create({ groups: { gap: spacing.sm } });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useLanguage } from '../../i18n';
 import { useObject } from '../../state/findObject';
 import { selectObject, useSkyStore } from '../../state/skyStore';
+import { useSkyDescriber } from '../narration';
 
 import type { SkyController } from './skyController';
 import { useSkyGestures } from './useSkyGestures';
@@ -34,14 +35,24 @@ function CenteredObjectButton(): ReactElement {
   const language = useLanguage();
   const centeredObjectId = useSkyStore((sky) => sky.centeredObjectId);
   const name = useObject(centeredObjectId)?.name[language];
+  const describeSky = useSkyDescriber();
+
+  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'activate') selectObject(centeredObjectId);
+    else AccessibilityInfo.announceForAccessibility(describeSky() ?? t('common.loading'));
+  }
+
   return (
     <View
       accessible
       role="button"
       aria-label={name ?? t('sky.view')}
       accessibilityHint={t('sky.ring.hint')}
-      accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={() => selectObject(centeredObjectId)}
+      accessibilityActions={[
+        { name: 'activate' },
+        { name: 'describe', label: t('guide.speech.describeAction') },
+      ]}
+      onAccessibilityAction={handleAction}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,1 +1,32 @@
-export const guide = {};
+export const guide = {
+  turn: {
+    left: 'Turn left',
+    right: 'Turn right',
+    up: 'Tilt up',
+    down: 'Tilt down',
+    around: 'Turn around',
+    steady: 'Hold steady',
+  },
+  turnToward: '{{turn}} to {{name}}',
+  turnToward_steady: '{{turn}} on {{name}}',
+  belowHorizon: '{{name}} is below the horizon',
+  risesAt: 'Rises at {{value}}',
+  doesNotRise: 'It does not rise here today',
+  outOfSight: 'The thread shows where it is now',
+  sunWarning: 'The Sun is close to it. Never look at the Sun, least of all through a lens.',
+  stop: 'Stop guiding',
+  found: 'Found',
+  photons: 'of its photons just reached your eye, in one second',
+  details: 'Tell me more',
+  speech: {
+    on: 'Speaking the sky',
+    describe: 'Describe',
+    describeAction: 'Describe the sky',
+    noVoice: 'This phone has no English voice. You can add one in its settings.',
+    facing: 'You are facing {{azimuth}}, {{altitude}}, toward {{constellation}}.',
+    daylight: 'Daylight hides the stars for now.',
+    ahead: 'Ahead of you: {{names}}.',
+    elsewhere: 'Also up: {{places}}.',
+    place: '{{name}} in the {{azimuth}}, {{altitude}}',
+  },
+};

@@ -20,9 +20,11 @@ export const sky = {
     nightVisionDetail: 'Dim red light keeps your eyes adapted',
     sounds: 'Sky sounds',
     soundsDetail: 'Pings quicken as you near a target',
+    speak: 'Speak sky',
+    speakDetail: 'Hear what is ahead and what is up',
     nightPhoto: 'Night photo',
     invisibleLayer: 'Invisible layer',
-    invisibleLayerDetail: 'Far spacecraft, a deep field, a black hole',
+    invisibleLayerDetail: 'Far spacecraft and a black hole',
   },
   camera: {
     turnOn: 'Show the camera view',

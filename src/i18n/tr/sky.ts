@@ -22,9 +22,11 @@ export const sky: typeof english = {
     nightVisionDetail: 'Loş kırmızı ışık gözünü karanlığa alışık tutar',
     sounds: 'Gökyüzü sesleri',
     soundsDetail: 'Hedefe yaklaştıkça sesler sıklaşır',
+    speak: 'Gökyüzünü seslendir',
+    speakDetail: 'Karşında ve gökte ne var, dinle',
     nightPhoto: 'Gece fotoğrafı',
     invisibleLayer: 'Görünmeyen katman',
-    invisibleLayerDetail: 'Uzak uzay araçları, derin alan, kara delik',
+    invisibleLayerDetail: 'Uzak uzay araçları ve bir kara delik',
   },
   camera: {
     turnOn: 'Kamera görünümünü aç',

@@ -1,0 +1,2 @@
+export { SkyNarration } from './SkyNarration';
+export { useSkyDescriber } from './useSkyDescriber';
