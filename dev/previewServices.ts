@@ -24,7 +24,7 @@ import { createFakeSpeech } from './fakes/speech';
 import { createFakeSystem } from './fakes/system';
 import { createFakeViewCapture } from './fakes/viewCapture';
 import { createFakeWidgets } from './fakes/widgets';
-import { backendUrl } from './previewState';
+import { backendUrl, readQueryParameter } from './previewState';
 
 /** The device implementations that work in a browser, and fakes for the rest. */
 export function createPreviewServices(): Services {

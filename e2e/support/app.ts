@@ -11,7 +11,11 @@ export const DEFAULT_TIME = '2027-01-15T19:00:00Z';
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
+    page.on('pageerror', (error) => {
+      pageErrors.push(error);
+      // Closing the page ends the test now, instead of at the next step's timeout.
+      void page.close();
+    });
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },

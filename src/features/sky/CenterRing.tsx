@@ -69,7 +69,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
 
   return (
     <Animated.View style={[styles.origin, originStyle]}>
-      <View style={[styles.canvas, hasSelection && styles.hidden]}>
+      <View style={[styles.canvas, hasSelection && styles.hidden]} testID="center-ring">
         <Svg
           width={diameter}
           height={diameter}
