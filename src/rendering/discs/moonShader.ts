@@ -42,7 +42,7 @@ vec3 computeEclipseLight(vec2 point) {
 vec4 shadeMoonSurface(vec2 point, float litFraction) {
   vec3 normal = normalize(vec3(point, sqrt(max(1.0 - dot(point, point), 1e-4))));
   float level = log2(MOON_TEXELS_PER_RADIAN / (radius * pixelsPerPoint));
-  vec3 albedo = vec3(1.43, 1.41, 1.38) * pow(sampleMoon(normal, level), vec3(1.2));
+  vec3 albedo = vec3(1.41, 1.42, 1.45) * pow(sampleMoon(normal, level), vec3(1.2));
   float sunCosine = dot(normal, sunDirection);
   sunCosine = max(sunCosine + computeRelief(normal, sunCosine, level), 0.0);
   // A blend of the Lommel-Seeliger and Lambert laws.
@@ -51,6 +51,8 @@ vec4 shadeMoonSurface(vec2 point, float litFraction) {
   // A crescent is lit at a grazing angle and may be a few pixels wide, so it would look grey.
   float crescentBoost = 0.7 * smoothRamp(0.7, 0.0, litFraction) * smoothRamp(60.0, 15.0, radius);
   float exposure = 1.0 + 0.7 * smoothRamp(0.4, 0.0, litFraction);
+  // A small Moon must still outshine the Milky Way behind it.
+  exposure += 0.4 * smoothRamp(30.0, 10.0, radius);
   vec3 sunlit = mix(albedo, vec3(1.8, 1.7, 1.5), crescentBoost) * exposure * light;
   float earthshineLevel = (0.06 + 0.15 * pow(1.0 - litFraction, 3.0)) * (1.0 - daylightFactor);
   vec3 earthshine = albedo * earthshineLevel * vec3(0.72, 0.88, 1.2) * max(1.0 - light, 0.0);

@@ -6,11 +6,11 @@ import { useTheme } from '../../../theme';
 import { SKY_PLACEHOLDER_COLORS } from '../../../theme/pictureColors';
 import { createDotsPath } from '../drawings/svgPaths';
 
-import { listBrightStars } from './chartGeometry';
+import { listBrightObjects } from './chartGeometry';
 
 interface ChartBackdropProps {
   radius: number;
-  /** Adds the brightest stars of this frame. */
+  /** Adds the brightest objects of this frame. */
   frame?: SkyFrame;
 }
 
@@ -28,7 +28,7 @@ export function ChartBackdrop({ radius, frame }: ChartBackdropProps): ReactEleme
       </Defs>
       <Circle r={radius} fill={`url(#${gradientId})`} />
       {frame && (
-        <Path d={createDotsPath(listBrightStars(frame, radius))} fill={colors.textPrimary} />
+        <Path d={createDotsPath(listBrightObjects(frame, radius))} fill={colors.textPrimary} />
       )}
     </Svg>
   );

@@ -1,5 +1,6 @@
 import { type ReadonlyVec3, vec3 } from 'gl-matrix';
 
+import { BODY_IDS, computeBodyState } from '../../../astronomy/bodies';
 import type { SkyFrame } from '../../../astronomy/frames';
 import { applyRefraction } from '../../../astronomy/refraction';
 import { type FixedPosition, writeFixedDirection } from '../../../astronomy/starPositions';
@@ -14,6 +15,8 @@ import { createSegmentPath, type Dot, type Point, toCartesian } from '../drawing
 const TICK_COUNT = 36;
 const TICK_GAP = 3;
 const FALLBACK_STAR_COUNT = 300;
+const FALLBACK_MAX_MAGNITUDE = 4;
+const MAX_DOT_RADIUS = 6;
 
 export function projectToChart(direction: ReadonlyVec3, radius: number): Point {
   const scale = -radius / (1 + direction[2]);
@@ -68,14 +71,21 @@ export function createConstellationPath(
   return segments.join('');
 }
 
-/** The brightest stars above the horizon, for a chart whose picture could not be rendered. */
-export function listBrightStars(frame: SkyFrame, radius: number): Dot[] {
-  const magnitudes = Array.from(getStarTable().magnitude.subarray(0, FALLBACK_STAR_COUNT));
-  return magnitudes.flatMap((magnitude, starIndex) => {
-    const direction = computeStarDirection(starIndex, frame);
-    const dotRadius = (2 - 0.38 * magnitude) * Math.sqrt(radius / 150);
-    return direction[2] > 0 ? [{ ...projectToChart(direction, radius), radius: dotRadius }] : [];
-  });
+/** The brightest objects above the horizon, for a chart whose picture could not be rendered. */
+export function listBrightObjects(frame: SkyFrame, radius: number): Dot[] {
+  const stars = Array.from(
+    getStarTable().magnitude.subarray(0, FALLBACK_STAR_COUNT),
+    (magnitude, starIndex) => ({
+      magnitude,
+      direction: computeStarDirection(starIndex, frame),
+    }),
+  );
+  return [...stars, ...BODY_IDS.map((id) => computeBodyState(id, frame))]
+    .filter(({ direction, magnitude }) => direction[2] > 0 && magnitude < FALLBACK_MAX_MAGNITUDE)
+    .map(({ direction, magnitude }) => ({
+      ...projectToChart(direction, radius),
+      radius: Math.min(2 - 0.38 * magnitude, MAX_DOT_RADIUS) * Math.sqrt(radius / 150),
+    }));
 }
 
 /** A tick every 10° of azimuth, longer every 30°. Compass letters replace the cardinal ones. */
