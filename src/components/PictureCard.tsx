@@ -43,7 +43,7 @@ const useStyles = defineStyles((colors) => ({
   },
   picture: {
     ...StyleSheet.absoluteFill,
-    left: '45%',
+    left: '54%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PictureCard } from '../../components/PictureCard';
-import { Touchable } from '../../components/Touchable';
+import { CoverButton } from '../../components/CoverButton';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
@@ -27,18 +27,18 @@ export function AndromedaCard(): ReactElement {
 
   return (
     <PictureCard picture={<ObjectPhoto objectId={ANDROMEDA_ID} style={StyleSheet.absoluteFill} />}>
+      <CoverButton
+        accessibilityLabel={t('andromeda.title')}
+        onPress={() => navigation.navigate('Andromeda')}
+        testID="andromeda-card"
+      />
       <View style={styles.text}>
         <AppText variant="overline">{t('andromeda.overline')}</AppText>
         <AppText variant="prose" numberOfLines={2}>
           {message ? `“${message.text}”` : invitation}
         </AppText>
       </View>
-      <Touchable
-        accessibilityLabel={t('andromeda.title')}
-        onPress={() => navigation.navigate('Andromeda')}
-        style={StyleSheet.absoluteFill}
-        testID="andromeda-card"
-      />
+
       {message && <TravelledDistance sentAtMs={message.sentAtMs} variant="valueLarge" />}
       <View style={styles.text}>
         <AppText variant="caption">

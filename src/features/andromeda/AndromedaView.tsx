@@ -68,10 +68,15 @@ export function AndromedaView(): ReactElement {
       {query.status === 'loading' && <LoadingState />}
       {query.status === 'failed' && <LoadFailedState onRetry={query.retry} />}
       {query.status === 'ready' && !message && (
-        <AndromedaPhoto>
-          <AppText variant="subheading">{t('andromeda.invitation')}</AppText>
-          <AppText>{t('andromeda.explanation')}</AppText>
-        </AndromedaPhoto>
+        <>
+          <AndromedaPhoto>
+            <AppText variant="subheading">{t('andromeda.invitation')}</AppText>
+            <AppText>{t('andromeda.explanation')}</AppText>
+          </AndromedaPhoto>
+          <Section title={t('andromeda.milestones')}>
+            <MilestoneTimeline />
+          </Section>
+        </>
       )}
       {message && <MessageProgress message={message} />}
       {messages.length > 1 && (

@@ -18,13 +18,15 @@ import { listMilestones } from './messageProgress';
 
 const MARKER_SIZE = 48;
 
-export function MilestoneTimeline({ sentAtMs }: { sentAtMs: number }): ReactElement {
+/** Without `sentAtMs`, shows how long a message sent now would take. */
+export function MilestoneTimeline({ sentAtMs }: { sentAtMs?: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
   const site = useSite();
-  const nowMs = useCurrentTime(1000);
-  const milestones = useMemo(() => listMilestones(sentAtMs), [sentAtMs]);
+  const nowMs = useCurrentTime(sentAtMs === undefined ? DAY_MS : 1000);
+  const startMs = sentAtMs ?? nowMs;
+  const milestones = useMemo(() => listMilestones(startMs), [startMs]);
 
   function describeSpan(durationMs: number): string {
     if (durationMs < 2 * DAY_MS) return formatDuration(durationMs / 1000, language);
@@ -48,7 +50,7 @@ export function MilestoneTimeline({ sentAtMs }: { sentAtMs: number }): ReactElem
                 <ObjectPicture
                   objectId={objectId}
                   size={MARKER_SIZE - spacing.md}
-                  timeMs={sentAtMs}
+                  timeMs={startMs}
                   observer={site}
                 />
               </View>
@@ -63,7 +65,7 @@ export function MilestoneTimeline({ sentAtMs }: { sentAtMs: number }): ReactElem
                 style={styles.status}
               >
                 {isPassed
-                  ? t('andromeda.passedAfter', { duration: describeSpan(reachedAtMs - sentAtMs) })
+                  ? t('andromeda.passedAfter', { duration: describeSpan(reachedAtMs - startMs) })
                   : t('andromeda.reachedIn', { duration: describeSpan(reachedAtMs - nowMs) })}
               </AppText>
             </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MINUTE_MS } from '../../astronomy/units';
 import { FigureValue } from '../../components/FigureValue';
@@ -21,8 +22,10 @@ export function TravelledDistance({
     <FigureValue
       figure={createTravelFigure(sentAtMs, nowMs)}
       variant={variant}
-      style={{ alignSelf: 'flex-start' }}
+      style={styles.figure}
       testID="andromeda-distance"
     />
   );
 }
+
+const styles = StyleSheet.create({ figure: { alignSelf: 'flex-start' } });

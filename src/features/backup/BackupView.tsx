@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -19,6 +20,7 @@ import { sightings } from '../../storage/schema/sightings';
 import type { Storage } from '../../storage/storage';
 import { RECORD_TABLES } from '../../storage/tables';
 import { formatNumber } from '../../text/formatNumber';
+import { spacing } from '../../theme';
 
 import { type BackupState, useBackupActions } from './useBackupActions';
 
@@ -49,29 +51,27 @@ export function BackupView(): ReactElement {
       overline={t('settings.title')}
       title={t('settings.backup.title')}
       testID="backup-screen"
-      footer={
-        <>
-          <Button
-            label={t('settings.backup.export')}
-            icon="share-outline"
-            isBusy={state.status === 'exporting'}
-            isDisabled={state.status === 'restoring'}
-            onPress={() => void exportBackup()}
-            testID="backup-export"
-          />
-          <Button
-            label={t('settings.backup.import')}
-            icon="download-outline"
-            variant="secondary"
-            isBusy={state.status === 'restoring'}
-            isDisabled={state.status === 'exporting'}
-            onPress={() => void importBackup()}
-            testID="backup-import"
-          />
-        </>
-      }
     >
       <BackupOutcome state={state} />
+      <View style={styles.buttons}>
+        <Button
+          label={t('settings.backup.export')}
+          icon="share-outline"
+          isBusy={state.status === 'exporting'}
+          isDisabled={state.status === 'restoring'}
+          onPress={() => void exportBackup()}
+          testID="backup-export"
+        />
+        <Button
+          label={t('settings.backup.import')}
+          icon="download-outline"
+          variant="secondary"
+          isBusy={state.status === 'restoring'}
+          isDisabled={state.status === 'exporting'}
+          onPress={() => void importBackup()}
+          testID="backup-import"
+        />
+      </View>
       {counts.status === 'failed' && <LoadFailedState onRetry={counts.retry} />}
       <Section title={t('settings.backup.contents')}>
         <RowGroup>
@@ -129,3 +129,5 @@ function BackupOutcome({ state }: { state: BackupState }): ReactElement {
   }
   return <AppText variant="prose">{t('settings.backup.introduction')}</AppText>;
 }
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.sm } });

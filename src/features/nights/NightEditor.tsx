@@ -54,7 +54,7 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
   const { clock, system } = useServices();
   const storage = useStorage();
   const site = useSite();
-  const chartSize = useWindowDimensions().height > 700 ? 108 : 64;
+  const chartSize = useWindowDimensions().height > 700 ? 116 : 64;
 
   const [initialDraft] = useState(() =>
     night ? createDraftFromNight(night) : createBlankDraft(site, clock.getTimeMs()),

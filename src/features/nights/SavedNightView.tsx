@@ -123,7 +123,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
         <SkyChart
           timeMs={timeMs}
           observer={night}
-          size={Math.round(Math.min(width - spacing.xl, height * 0.5, MAX_CHART_SIZE))}
+          size={Math.round(Math.min(width - spacing.xl, height * 0.425, MAX_CHART_SIZE))}
           showsLabels
           showsCompass
         />

@@ -29,7 +29,7 @@ import {
 import { STORY_HEIGHT } from './storyLayout';
 import { areDraftsEqual, toDraft, usePosterExport } from './usePosterExport';
 
-const PREVIEW_HEIGHT_SHARE = 0.54;
+const PREVIEW_HEIGHT_SHARE = 0.47;
 
 interface PosterComposerProps {
   moment: PosterMoment;
@@ -145,6 +145,9 @@ function PosterForm({ subject, defaultTitle, poster }: PosterFormProps): ReactEl
           draft={draft}
           onChange={(patch) => setDraft((current) => ({ ...current, ...patch }))}
         />
+        <AppText variant="caption" isCentered>
+          {t('poster.privacy')}
+        </AppText>
       </Screen>
     </View>
   );

@@ -1,18 +1,25 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { senderNameSchema, TEXT_LIMITS } from '../../api/sharingSchemas';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { RowGroup, SwitchRow } from '../../components/Row';
-import { Section } from '../../components/Section';
+import type { IconName } from '../../components/Icon';
+import { SwitchRow } from '../../components/Row';
 import { TextField } from '../../components/TextField';
 import { useLanguage } from '../../i18n';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { findTitleProblem } from '../nights';
 
 import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
+
+const FACT_ICONS: Partial<Record<string, IconName>> = {
+  'night.planet': 'planet-outline',
+  'night.moon': 'moon-outline',
+  'night.star': 'star-outline',
+};
 
 interface PosterFieldsProps {
   subject: PosterSubject;
@@ -35,9 +42,25 @@ export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): R
   const selectedFact = getSelectedFact(subject, draft);
 
   return (
-    <>
+    <Card style={styles.card}>
+      <FieldRow label={t('poster.fields.title')}>
+        <TextField
+          label={t('poster.fields.title')}
+          isLabelHidden
+          value={draft.title}
+          onChangeText={(title) => onChange({ title })}
+          characterLimit={TEXT_LIMITS.title}
+          error={
+            titleProblem
+              ? t(`nights.titleProblems.${titleProblem}`, { limit: TEXT_LIMITS.title })
+              : undefined
+          }
+          returnKeyType="done"
+          testID="poster-title"
+        />
+      </FieldRow>
       {subject.facts.length > 1 && (
-        <Section title={t('poster.fields.fact')}>
+        <FieldRow label={t('poster.fields.fact')}>
           <View role="radiogroup" aria-label={t('poster.fields.fact')} style={styles.facts}>
             {subject.facts.map((fact, index) => (
               <Chip
@@ -45,6 +68,7 @@ export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): R
                 label={
                   fact.label?.[language] ?? t('poster.fields.numberedFact', { number: index + 1 })
                 }
+                icon={FACT_ICONS[fact.id]}
                 isSelected={fact === selectedFact}
                 onPress={() => onChange({ factId: fact.id })}
                 style={styles.fact}
@@ -52,52 +76,57 @@ export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): R
               />
             ))}
           </View>
-        </Section>
+        </FieldRow>
       )}
-      <TextField
-        label={t('poster.fields.title')}
-        value={draft.title}
-        onChangeText={(title) => onChange({ title })}
-        characterLimit={TEXT_LIMITS.title}
-        error={
-          titleProblem
-            ? t(`nights.titleProblems.${titleProblem}`, { limit: TEXT_LIMITS.title })
-            : undefined
-        }
-        returnKeyType="done"
-        testID="poster-title"
-      />
-      <TextField
-        label={t('poster.fields.name')}
-        placeholder={t('poster.fields.optional')}
-        value={draft.userName}
-        onChangeText={(userName) => onChange({ userName })}
-        characterLimit={TEXT_LIMITS.senderName}
-        error={
-          isUserNameValid(draft.userName)
-            ? undefined
-            : t('poster.fields.nameInvalid', { limit: TEXT_LIMITS.senderName })
-        }
-        autoCapitalize="words"
-        returnKeyType="done"
-        testID="poster-name"
-      />
-      <RowGroup>
-        <SwitchRow
-          title={t('poster.fields.mention')}
-          isOn={draft.showAppMention}
-          onChange={(showAppMention) => onChange({ showAppMention })}
-          testID="poster-mention"
+      <FieldRow label={t('poster.fields.name')}>
+        <TextField
+          label={t('poster.fields.name')}
+          isLabelHidden
+          placeholder={t('poster.fields.optional')}
+          value={draft.userName}
+          onChangeText={(userName) => onChange({ userName })}
+          characterLimit={TEXT_LIMITS.senderName}
+          error={
+            isUserNameValid(draft.userName)
+              ? undefined
+              : t('poster.fields.nameInvalid', { limit: TEXT_LIMITS.senderName })
+          }
+          autoCapitalize="words"
+          returnKeyType="done"
+          testID="poster-name"
         />
-      </RowGroup>
-      <AppText variant="caption" isCentered>
-        {t('poster.privacy')}
+      </FieldRow>
+      <SwitchRow
+        title={t('poster.fields.mention')}
+        isOn={draft.showAppMention}
+        onChange={(showAppMention) => onChange({ showAppMention })}
+        testID="poster-mention"
+      />
+    </Card>
+  );
+}
+
+function FieldRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" color="textSecondary" style={styles.label} aria-hidden>
+        {label}
       </AppText>
-    </>
+      <View style={styles.control}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fact: { flexGrow: 1 },
+  card: { padding: 0, paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs + 2,
+  },
+  label: { minWidth: 46, marginTop: spacing.md + 2 },
+  control: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
+  fact: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
 });

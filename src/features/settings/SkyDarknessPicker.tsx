@@ -30,6 +30,9 @@ export function SkyDarknessPicker(): ReactElement {
 
   return (
     <View>
+      <AppText variant="rowTitle" style={styles.title}>
+        {t('settings.darkness.title')}
+      </AppText>
       <View role="radiogroup" aria-label={t('settings.darkness.title')} style={styles.options}>
         {SKY_DARKNESS_LEVELS.map((option) => (
           <Touchable
@@ -92,11 +95,12 @@ function SkyIllustration({ level }: { level: SkyDarkness }): ReactElement {
 }
 
 const useStyles = defineStyles((colors) => ({
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   options: {
     flexDirection: 'row',
     gap: spacing.sm,
-    padding: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   option: { flex: 1, gap: spacing.xs },
   frame: {

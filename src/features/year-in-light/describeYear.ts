@@ -65,11 +65,13 @@ export function listYearStatistics(
       label: i18n.t('yearInLight.nightsWith', { lng, count, name: object.name[lng] }),
     });
   }
-  return statistics.map(({ objectId, count, label }) => ({
-    objectId,
-    label,
-    value: formatNumber(count, lng),
-  }));
+  return statistics
+    .filter(({ count }) => count > 0)
+    .map(({ objectId, count, label }) => ({
+      objectId,
+      label,
+      value: formatNumber(count, lng),
+    }));
 }
 
 /** How long the light of the farthest object travelled: "2.5 million years" or "1 h 12 min". */

@@ -47,13 +47,11 @@ test('a meteor session and a sighting on one night make one night', async () => 
   const storage = await storeSightings([['saturn', '2026-08-12T22:00']]);
   const startedAtMs = Date.parse('2026-08-13T00:00+03:00');
   await storage.write(async (queries) => {
-    await queries
-      .insert(meteorSessions)
-      .values({
-        ...createSampleRow(meteorSessions),
-        startedAtMs,
-        endedAtMs: startedAtMs + HOUR_MS,
-      });
+    await queries.insert(meteorSessions).values({
+      ...createSampleRow(meteorSessions),
+      startedAtMs,
+      endedAtMs: startedAtMs + HOUR_MS,
+    });
     await queries
       .insert(meteors)
       .values(['a', 'b'].map((id) => ({ ...createSampleRow(meteors), id })));
@@ -101,6 +99,6 @@ test('the description names the busiest month and the longest night', async () =
     ['saturn', '2026-08-13T01:00'],
   ]);
   expect(describeYear(summary, 'en')).toBe(
-    'August was yours. On 12 Aug, 3 h passed between your first look and your last.',
+    'August was yours. Your longest night was 12 Aug: 3 h from first look to last.',
   );
 });

@@ -21,8 +21,8 @@ export const nights = {
     occasion: 'Occasion',
     dateAndTime: 'Local date and time',
     place: 'Place',
-    tooEarly: '{{year}} is too early. Choose a date from {{minimum}} to {{maximum}}.',
-    tooLate: '{{year}} is too late. Choose a date from {{minimum}} to {{maximum}}.',
+    tooEarly: '{{year}} is too early.\nChoose a date from {{minimum}} to {{maximum}}.',
+    tooLate: '{{year}} is too late.\nChoose a date from {{minimum}} to {{maximum}}.',
     gap: 'The clocks in {{town}} go forward on this date and skip {{time}}. You will see the sky of {{shownTime}}.',
     overlap:
       'The clocks in {{town}} go back on this date, so {{time}} comes twice. Which do you mean?',

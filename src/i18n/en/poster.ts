@@ -13,9 +13,9 @@ export const poster = {
   saved: 'Saved to your photos.',
   fields: {
     title: 'Title',
-    fact: 'One true fact',
+    fact: 'Fact',
     numberedFact: 'Fact {{number}}',
-    name: 'Your name',
+    name: 'Name',
     optional: 'Optional',
     nameInvalid: 'Keep the name to one line of {{limit}} characters.',
     mention: 'Mention Starthread',
@@ -23,7 +23,7 @@ export const poster = {
   actions: { save: 'Save', share: 'Share', send: 'Send' },
   problems: {
     denied:
-      'Starthread may not add to your photos. Allow it in Settings, or use Share. The poster is kept on the You tab.',
+      'Starthread is not allowed to add photos. Allow it in Settings, or use Share. The poster is kept on the You tab.',
     failed: 'The picture could not be made or saved. Your phone may be out of space. Try again.',
     unknownTown:
       'This sky’s town is not in the app’s list. Edit the night and choose its place again.',

@@ -11,7 +11,7 @@ export const settings = {
   alerts: 'Alerts',
   darkness: {
     title: 'Sky darkness',
-    automatic: 'Estimate darkness from night lights',
+    automatic: 'Estimate from night lights',
     detail: 'Darkness sets tonight’s odds and best sight. Every star is drawn either way.',
     city: 'City',
     suburb: 'Suburb',

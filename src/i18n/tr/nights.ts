@@ -23,8 +23,8 @@ export const nights: typeof english = {
     occasion: 'Vesile',
     dateAndTime: 'Yerel tarih ve saat',
     place: 'Yer',
-    tooEarly: '{{year}} çok erken. {{minimum}} ile {{maximum}} arasında bir tarih seç.',
-    tooLate: '{{year}} çok geç. {{minimum}} ile {{maximum}} arasında bir tarih seç.',
+    tooEarly: '{{year}} çok erken.\n{{minimum}} ile {{maximum}} arasında bir tarih seç.',
+    tooLate: '{{year}} çok geç.\n{{minimum}} ile {{maximum}} arasında bir tarih seç.',
     gap: '{{town}} için bu tarihte saatler ileri alınıyor ve {{time}} atlanıyor. Saat {{shownTime}} gökyüzünü göreceksin.',
     overlap:
       '{{town}} için bu tarihte saatler geri alınıyor ve {{time}} iki kez yaşanıyor. Hangisi?',

@@ -1,7 +1,7 @@
 import type { poster as english } from '../en/poster';
 
 export const poster: typeof english = {
-  overline: 'Bu gökyüzünü sakla',
+  overline: 'Bu göğü sakla',
   listTitle: 'Posterlerin',
   defaultTitle: 'Bu gecenin gökyüzü',
   preview: 'Poster önizlemesi. {{title}}. {{fact}}',
@@ -15,7 +15,7 @@ export const poster: typeof english = {
   saved: 'Fotoğraflarına kaydedildi.',
   fields: {
     title: 'Başlık',
-    fact: 'Gerçek bir bilgi',
+    fact: 'Bilgi',
     numberedFact: '{{number}}. bilgi',
     name: 'Adın',
     optional: 'İsteğe bağlı',
@@ -38,6 +38,6 @@ export const poster: typeof english = {
   },
   empty: {
     overline: 'Henüz poster yok',
-    message: 'Gökyüzünde bir cisme, sonra “Bu gökyüzünü sakla” düğmesine dokun.',
+    message: 'Gökyüzünde bir cisme, sonra “Bu göğü sakla” düğmesine dokun.',
   },
 };

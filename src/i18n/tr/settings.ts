@@ -13,7 +13,7 @@ export const settings: typeof english = {
   alerts: 'Uyarılar',
   darkness: {
     title: 'Gökyüzü karanlığı',
-    automatic: 'Karanlığı gece ışıklarından tahmin et',
+    automatic: 'Gece ışıklarından tahmin et',
     detail:
       'Karanlık, gecenin olasılıklarını ve önerisini belirler. Yıldızların hepsi yine çizilir.',
     city: 'Şehir',
