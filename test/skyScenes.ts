@@ -1,5 +1,6 @@
 import { toHorizontal } from '../src/astronomy/directions';
 import { createOrientation, writeUprightOrientation } from '../src/orientation/viewOrientation';
+import { STILL_FADE_STEP } from '../src/rendering/fade';
 import { createSkyModel } from '../src/rendering/skyModel';
 import { LIVE_SKY_STYLE } from '../src/rendering/skyStyle';
 import { createObjectLocation } from '../src/rendering/tracking/trackedObject';
@@ -36,7 +37,7 @@ export function createScene({
 /** A sky model after one finished frame of `scene`. */
 export function showScene(scene, style = LIVE_SKY_STYLE) {
   const model = createSkyModel();
-  const frame = model.update(scene, PHONE_SIZE, style, 1);
+  const frame = model.update(scene, PHONE_SIZE, style, STILL_FADE_STEP);
   const locate = (id: string) => {
     const location = createObjectLocation();
     return model.locateObject(id, location) ? location : null;

@@ -29,7 +29,7 @@ export interface RenderFrame {
   scene: SkyScene;
   style: SkyStyle;
   readonly projection: Projection;
-  /** How far a fade between 0 and 1 advances in this frame. It is 1 in a still picture. */
+  /** How far a fade between 0 and 1 advances in this frame. See also `STILL_FADE_STEP`. */
   fadeStep: number;
   skyFrame: SkyFrame;
   /** The Sun, the Moon, then the planets from Mercury outward. */

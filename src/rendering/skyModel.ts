@@ -1,6 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { createEphemeris, type Ephemeris, updateEphemeris } from './ephemeris';
+import { STILL_FADE_STEP } from './fade';
 import { type Annotations, createAnnotations } from './labels/annotations';
 import { findLabelledObject } from './labels/labelLayout';
 import { createRenderFrame, updateRenderFrame } from './renderFrame';
@@ -39,7 +40,7 @@ export interface SkyModel extends SkyQueries {
   readonly annotations: Annotations;
   /** Whether the last update left a fade unfinished or a planet out of date. */
   readonly needsAnotherFrame: boolean;
-  /** A `fadeStep` of 1 completes everything in this one update. */
+  /** `STILL_FADE_STEP` completes everything in this one update. */
   update(scene: SkyScene, size: ViewSize, style: SkyStyle, fadeStep: number): RenderFrame;
 }
 
@@ -55,7 +56,8 @@ export function createSkyModel(): SkyModel {
     needsAnotherFrame: false,
 
     update(scene: SkyScene, size: ViewSize, style: SkyStyle, fadeStep: number) {
-      if (!ephemeris || fadeStep === 1) ephemeris = createEphemeris(scene.timeMs, scene.observer);
+      if (!ephemeris || fadeStep === STILL_FADE_STEP)
+        ephemeris = createEphemeris(scene.timeMs, scene.observer);
       const isCatchingUp = updateEphemeris(ephemeris, scene.timeMs, scene.observer);
       frame ??= createRenderFrame(scene, ephemeris);
       frame.scene = scene;

@@ -1,7 +1,5 @@
-import { clamp } from '../astronomy/units';
-
 import { createDiscLayer } from './discs/discLayer';
-import { FADE_DURATION_MS } from './fade';
+import { FADE_DURATION_MS, STILL_FADE_STEP } from './fade';
 import { createTextureLoader } from './gl/textureLoader';
 import type { LoadTextureSource } from './graphicsContext';
 import { createAnnotationLayer } from './layers/annotationLayer';
@@ -16,8 +14,8 @@ import { createSkyModel, type SkyModel, type SkyQueries, type ViewSize } from '.
 import type { SkyScene } from './skyScene';
 import { LIVE_SKY_STYLE, type SkyStyle } from './skyStyle';
 
-/** The first frame after a rest, or a slow one, advances a fade by no more than this. */
-const MAX_FRAME_INTERVAL_MS = 80;
+/** The first frame after a rest advances a fade as if it followed at 60 Hz. */
+const NOMINAL_FRAME_MS = 1000 / 60;
 
 export interface SkyRendererOptions {
   gl: WebGL2RenderingContext;
@@ -62,7 +60,7 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
   const textureLoader = createTextureLoader(gl, options.loadTextureSource, options.onNeedsRedraw);
   const model = createSkyModel();
   const layers = createLayers({ gl, textureLoader }, model);
-  let previousFrameTimeMs = -Infinity;
+  let animationFrameTimeMs: number | null = null;
 
   function updateLayers(frame: RenderFrame): boolean {
     let needsAnotherFrame = false;
@@ -82,13 +80,16 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
 
   return {
     drawFrame(scene, frameTimeMs) {
-      const intervalMs = clamp(frameTimeMs - previousFrameTimeMs, 1, MAX_FRAME_INTERVAL_MS);
-      previousFrameTimeMs = frameTimeMs;
+      const elapsedMs =
+        animationFrameTimeMs === null ? NOMINAL_FRAME_MS : frameTimeMs - animationFrameTimeMs;
+      const fadeStep = Math.min(Math.max(elapsedMs, 1) / FADE_DURATION_MS, 1);
       const hasUploaded = textureLoader.uploadNextTile();
-      const frame = model.update(scene, viewSize, LIVE_SKY_STYLE, intervalMs / FADE_DURATION_MS);
+      const frame = model.update(scene, viewSize, LIVE_SKY_STYLE, fadeStep);
       const areLayersFading = updateLayers(frame);
       drawLayers(frame, gl.drawingBufferWidth, gl.drawingBufferHeight);
-      return hasUploaded || areLayersFading || model.needsAnotherFrame;
+      const isAnimating = hasUploaded || areLayersFading || model.needsAnotherFrame;
+      animationFrameTimeMs = isAnimating ? frameTimeMs : null;
+      return isAnimating;
     },
 
     async drawStill(scene, { width, height, pixelsPerPoint, ...style }) {
@@ -96,7 +97,7 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
         scene,
         { width, height, pixelsPerPoint },
         { ...LIVE_SKY_STYLE, ...style },
-        1,
+        STILL_FADE_STEP,
       );
       // A layer requests its textures in the first update that needs them.
       updateLayers(frame);

@@ -1,5 +1,5 @@
 import { isSolarSystemBody } from '../../astronomy/objectPosition';
-import { stepToward } from '../fade';
+import { stepToward, STILL_FADE_STEP } from '../fade';
 import type { RenderFrame } from '../skyLayer';
 import type { SkyContents } from '../tracking/skyContents';
 import type { TrackedObject } from '../tracking/trackedObject';
@@ -7,8 +7,8 @@ import type { TrackedObject } from '../tracking/trackedObject';
 import { choosePlacement, createLabel, keepPlacement, type Label } from './labelPlacement';
 import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';
 
-/** Choosing a position is the costly step, so a crowd of new labels is spread over frames. */
-const MAX_PLACEMENTS_PER_FRAME = 2;
+/** Choosing a position is the costly step, so a crowd of new labels is spread over a fade. */
+const PLACEMENTS_PER_FADE = 25;
 
 export interface LabelLayout {
   /** The first `labelCount` have an opacity above 0. */
@@ -78,11 +78,10 @@ export function createLabelLayout(): LabelLayout {
     labels: [],
     labelCount: 0,
     update(contents, frame, areas) {
-      // A still picture has no next frame, and owes nothing to the one before.
-      const isStill = frame.fadeStep === 1;
+      const isStill = frame.fadeStep === STILL_FADE_STEP;
       let isFading = false;
       let waitingCount = 0;
-      placementAllowance = isStill ? Infinity : MAX_PLACEMENTS_PER_FRAME;
+      placementAllowance = PLACEMENTS_PER_FADE * frame.fadeStep;
       layout.labelCount = 0;
       labelAreas.clear();
 
