@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { computeObjectPosition } from '../../src/astronomy/objectPosition';
 import { getSkyObject } from '../../src/catalog/objects';
 
 import { expect, setPreviewState } from './app';
-
-/** The height of the centre ring in the sky view, while no sheet is open. */
-const RING_CENTER_FRACTION = 0.462;
+import { pointAt, tapCenteredObject } from './sky';
 
 /** Matches the object's name in either language and either case. */
 function createNamePattern(objectId: string) {
@@ -14,28 +11,31 @@ function createNamePattern(objectId: string) {
   return new RegExp([en, tr, tr.toLocaleUpperCase('tr')].join('|'), 'i');
 }
 
-/** Turns the simulated phone to a catalogue object, and waits for the centre ring to name it. */
-async function pointAtObject(page: Page, objectId: string) {
+/** Turns the simulated phone to a catalogue object. */
+export async function pointAtObject(page: Page, objectId: string) {
   const { timeMs, ...position } = await page.evaluate(() => {
     const { clockOffsetMs, latitudeDeg, longitudeDeg } = window.previewState.getState();
     return { timeMs: Date.now() + clockOffsetMs, latitudeDeg, longitudeDeg };
   });
-  const object = getSkyObject(objectId)!;
-  const { azimuthDeg, altitudeDeg } = computeObjectPosition(object, timeMs, { ...position, elevationM: 0 });
-  await setPreviewState(page, { azimuthDeg, altitudeDeg });
-  await expect(page.getByTestId('center-ring-label')).toHaveText(createNamePattern(objectId));
+  const { azimuth, altitude } = pointAt(objectId, new Date(timeMs).toISOString(), {
+    ...position,
+    elevationM: 0,
+  });
+  await setPreviewState(page, { azimuthDeg: azimuth, altitudeDeg: altitude });
 }
 
 /** Points at an object and taps it in the centre ring, again if the view was still turning. */
 export async function openObjectSheet(page: Page, objectId: string) {
   await pointAtObject(page, objectId);
-  const { width, height } = page.viewportSize()!;
+  await expect(page.getByTestId('center-ring-label')).toHaveText(createNamePattern(objectId));
   await expect(async () => {
     if (await page.getByTestId('object-sheet').isVisible()) {
       await page.getByTestId('object-sheet-close').click();
     }
-    await page.mouse.click(width / 2, height * RING_CENTER_FRACTION);
-    await expect(page.getByTestId('object-name')).toHaveText(createNamePattern(objectId), { timeout: 5000 });
+    await tapCenteredObject(page);
+    await expect(page.getByTestId('object-name')).toHaveText(createNamePattern(objectId), {
+      timeout: 5000,
+    });
   }).toPass({ timeout: 60_000 });
 }
 

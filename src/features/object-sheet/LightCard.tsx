@@ -28,7 +28,12 @@ export function LightCard({ view }: { view: ObjectView }): ReactElement | null {
           <AppText variant="title" color="accentHighlight" style={styles.count}>
             {count}
           </AppText>
-          <FigureValue figure={photons} formatPhrase={() => ''} showsProvenanceWord testID="object-photons-mark" />
+          <FigureValue
+            figure={photons}
+            formatPhrase={() => ''}
+            showsProvenanceWord
+            testID="object-photons-mark"
+          />
         </View>
         <AppText variant="prose" color="textBody">
           {t(isNow ? 'objectSheet.photons' : 'objectSheet.photonsThen')}
@@ -36,24 +41,48 @@ export function LightCard({ view }: { view: ObjectView }): ReactElement | null {
       </Card>
     );
   }
-  if (!position.isUp) return <Notice icon="earth-outline" message={t('objectSheet.belowHorizon')} />;
-  if (target.kind === 'satellite') return <Notice icon="moon-outline" message={t('objectSheet.inShadow')} />;
-  if (target.kind === 'spacecraft' || target.kind === 'invisible') return <Notice icon="eye-off-outline" message={t('objectSheet.invisible')} />;
+  if (target.kind === 'spacecraft' || target.kind === 'invisible')
+    return <Notice icon="eye-off-outline" message={t('objectSheet.invisible')} />;
+  if (!position.isUp && position.magnitude !== null)
+    return <Notice icon="earth-outline" message={t('objectSheet.belowHorizon')} />;
+  if (position.isUp && target.kind === 'satellite')
+    return <Notice icon="moon-outline" message={t('objectSheet.inShadow')} />;
   return null;
 }
 
 export function isUnsafeToLookAt({ target, position, timeMs, site }: ObjectView): boolean {
-  return target.kind === 'sun' || (position.isUp && isNearSunByDay(position.direction, computeSkyFrame(timeMs, site)));
+  return (
+    target.kind === 'sun' ||
+    (position.isUp && isNearSunByDay(position.direction, computeSkyFrame(timeMs, site)))
+  );
 }
 
 export function EyeSafetyWarning({ view: { target, t } }: { view: ObjectView }): ReactElement {
-  return <Notice isWarning icon="warning-outline" message={t(target.kind === 'sun' ? 'objectSheet.sunWarning' : 'objectSheet.nearSunWarning')} />;
+  return (
+    <Notice
+      isWarning
+      icon="warning-outline"
+      message={t(target.kind === 'sun' ? 'objectSheet.sunWarning' : 'objectSheet.nearSunWarning')}
+    />
+  );
 }
 
-function Notice({ icon, message, isWarning }: { icon: IconName; message: string; isWarning?: boolean }): ReactElement {
+function Notice({
+  icon,
+  message,
+  isWarning,
+}: {
+  icon: IconName;
+  message: string;
+  isWarning?: boolean;
+}): ReactElement {
   const styles = useStyles();
   return (
-    <Card isLead style={[styles.notice, isWarning && styles.warning]} role={isWarning ? 'alert' : undefined}>
+    <Card
+      isLead
+      style={[styles.notice, isWarning && styles.warning]}
+      role={isWarning ? 'alert' : undefined}
+    >
       <Icon name={icon} size={24} color={isWarning ? 'warning' : 'accent'} />
       <AppText variant="label" color="textPrimary" style={styles.message}>
         {message}
@@ -64,9 +93,22 @@ function Notice({ icon, message, isWarning }: { icon: IconName; message: string;
 
 const useStyles = defineStyles((colors) => ({
   photonCard: { paddingVertical: spacing.sm + 2 },
-  countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  countRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   count: { flexShrink: 1 },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  warning: { borderColor: applyOpacity(colors.warning, 0.6), backgroundColor: applyOpacity(colors.warning, 0.1) },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  warning: {
+    borderColor: applyOpacity(colors.warning, 0.6),
+    backgroundColor: applyOpacity(colors.warning, 0.1),
+  },
   message: { flex: 1 },
 }));

@@ -29,13 +29,18 @@ function isAlignmentTarget({ target, position: { isUp, magnitude }, isNow }: Obj
 export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
   const { target, language, t } = view;
   const isUnsafe = isUnsafeToLookAt(view);
+  const leadsWithFact = ['constellation', 'asterism', 'shower', 'invisible'].includes(target.kind);
   const objectCells = createObjectCells(view);
   const positionCells = createPositionCells(view);
-  const rows = objectCells.length + positionCells.length <= 2 ? [[...objectCells, ...positionCells]] : [objectCells, positionCells];
+  const rows =
+    objectCells.length + positionCells.length <= 2
+      ? [[...objectCells, ...positionCells]]
+      : [objectCells, positionCells];
 
   return (
     <>
       {isUnsafe && <EyeSafetyWarning view={view} />}
+      {leadsWithFact && <ObjectFact view={view} isLead />}
       <LightCard view={view} />
       {rows.flat().length > 0 && (
         <Card style={styles.figures}>
@@ -43,13 +48,15 @@ export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
         </Card>
       )}
       <LiveObjectDetails objectId={target.id} />
-      <ObjectFact view={view} />
+      {!leadsWithFact && <ObjectFact view={view} />}
       {!isUnsafe && isAlignmentTarget(view) && (
         <RowGroup>
           <Row
             icon="locate-outline"
             title={t('objectSheet.align')}
-            detail={t('objectSheet.alignDetail', { name: language === 'en' ? getSentenceName(target) : target.name[language] })}
+            detail={t('objectSheet.alignDetail', {
+              name: language === 'en' ? getSentenceName(target) : target.name[language],
+            })}
             onPress={() => alignOnObject(target.id)}
             testID="object-align"
           />

@@ -3,30 +3,44 @@ import { StyleSheet, View } from 'react-native';
 
 import { getObjectFacts } from '../../catalog/facts/objectFacts';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
 
 import type { ObjectView } from './objectView';
 
 const PICTURE_SIZE = 64;
+const LEAD_PICTURE_SIZE = 124;
 
-export function ObjectFact({ view }: { view: ObjectView }): ReactElement {
+interface ObjectFactProps {
+  view: ObjectView;
+  /** Sets the fact in the sheet's lead card, with a large picture. */
+  isLead?: boolean;
+}
+
+export function ObjectFact({ view, isLead }: ObjectFactProps): ReactElement {
   const { target, timeMs, site, language, t } = view;
   const [fact] = getObjectFacts(target, timeMs);
   return (
-    <View style={styles.row} testID="object-fact">
-      <ObjectPicture objectId={target.id} size={PICTURE_SIZE} timeMs={timeMs} observer={site} />
+    <Card isLead={isLead} style={[styles.row, !isLead && styles.bare]} testID="object-fact">
+      <ObjectPicture
+        objectId={target.id}
+        size={isLead ? LEAD_PICTURE_SIZE : PICTURE_SIZE}
+        timeMs={timeMs}
+        observer={site}
+      />
       <View style={styles.text}>
         <AppText variant="prose">{fact.text[language]}</AppText>
         <AppText variant="micro" color="textCaption">
           {t('objectSheet.source', { title: fact.source.title })}
         </AppText>
       </View>
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bare: { padding: spacing.xs, borderWidth: 0, borderRadius: 0, backgroundColor: 'transparent' },
   text: { flex: 1, gap: 2 },
 });

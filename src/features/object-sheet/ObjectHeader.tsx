@@ -22,12 +22,18 @@ function describeType({ target, timeMs, language, t }: ObjectView): string {
 function describeOverline(view: ObjectView): string {
   const { target, position, language, t } = view;
   if (target.kind === 'constellation') return describeObjectCaption(target, language);
-  if (target.kind === 'aircraft') return describeType(view);
+  if (target.kind === 'aircraft' || target.kind === 'shower') return describeType(view);
   const constellation = getConstellation(position.constellation).name[language];
   return t('objectSheet.overline', { type: describeType(view), constellation });
 }
 
-export function ObjectHeader({ view, onClose }: { view: ObjectView; onClose: () => void }): ReactElement {
+export function ObjectHeader({
+  view,
+  onClose,
+}: {
+  view: ObjectView;
+  onClose: () => void;
+}): ReactElement {
   const { target, language, t } = view;
   return (
     <View style={styles.header}>
@@ -39,17 +45,38 @@ export function ObjectHeader({ view, onClose }: { view: ObjectView; onClose: () 
           <AppText variant="title" role="heading" style={styles.name} testID="object-name">
             {target.name[language]}
           </AppText>
-          {target.kind === 'deepSky' && target.hasProperName && <AppText variant="label" color="textCaption">{target.designation}</AppText>}
+          {target.kind === 'deepSky' && target.hasProperName && (
+            <AppText variant="label" color="textCaption">
+              {target.designation}
+            </AppText>
+          )}
         </View>
       </View>
-      <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} testID="object-sheet-close" />
+      <IconButton
+        icon="close"
+        accessibilityLabel={t('common.close')}
+        onPress={onClose}
+        testID="object-sheet-close"
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingLeft: spacing.screen, paddingRight: spacing.screen - 3, paddingBottom: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.screen - 3,
+    paddingBottom: spacing.sm,
+  },
   titles: { flex: 1 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   name: { flexShrink: 1 },
 });

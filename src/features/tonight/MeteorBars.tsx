@@ -34,14 +34,19 @@ export function MeteorBars({ hours, nowMs, timeZone }: MeteorBarsProps): ReactEl
   const showsCloud = hours.some((hour) => hour.cloudFraction !== null);
   const scaleChance = Math.max(MIN_SCALE_CHANCE, ...hours.map((hour) => hour.chance));
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.columns} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.columns}
+      style={styles.scroller}
+    >
       {hours.map((hour) => (
         <MeteorColumn
           key={hour.timeMs}
           hour={hour}
           isNow={hour.timeMs <= nowMs}
           timeZone={timeZone}
- showsCloud={showsCloud}
+          showsCloud={showsCloud}
           barHeight={Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * hour.chance) / scaleChance)}
         />
       ))}
@@ -58,7 +63,13 @@ interface MeteorColumnProps {
   showsCloud: boolean;
 }
 
-function MeteorColumn({ hour, isNow, timeZone, barHeight, showsCloud }: MeteorColumnProps): ReactElement {
+function MeteorColumn({
+  hour,
+  isNow,
+  timeZone,
+  barHeight,
+  showsCloud,
+}: MeteorColumnProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -66,13 +77,19 @@ function MeteorColumn({ hour, isNow, timeZone, barHeight, showsCloud }: MeteorCo
   const minWidth = MIN_COLUMN_WIDTH * Math.max(useWindowDimensions().fontScale, 1);
   const figure = createChanceFigure(hour);
   const chance = `${hour.chance > MAX_SHOWN_CHANCE ? '>' : ''}${formatQuantity(figure)}`;
-  const cloud = hour.cloudFraction === null ? null : formatQuantity({ unit: 'fraction', value: hour.cloudFraction });
+  const cloud =
+    hour.cloudFraction === null
+      ? null
+      : formatQuantity({ unit: 'fraction', value: hour.cloudFraction });
   const barColor = isNow ? colors.accent : colors.info;
   const textColor = isNow ? 'accentHighlight' : undefined;
 
   return (
     <Touchable
-      accessibilityLabel={t(cloud === null ? 'tonight.meteors.bar' : 'tonight.meteors.barWithCloud', { time: formatTime(hour.timeMs, timeZone), chance, cloud })}
+      accessibilityLabel={t(
+        cloud === null ? 'tonight.meteors.bar' : 'tonight.meteors.barWithCloud',
+        { time: formatTime(hour.timeMs, timeZone), chance, cloud },
+      )}
       accessibilityHint={t('common.provenance.hint')}
       onPress={() => navigation.navigate('HowWeKnow', { figure })}
       style={[styles.column, { minWidth }]}
@@ -81,13 +98,19 @@ function MeteorColumn({ hour, isNow, timeZone, barHeight, showsCloud }: MeteorCo
       <AppText variant="micro" color={textColor ?? 'textBody'}>
         {chance}
       </AppText>
-      <LinearGradient colors={[applyOpacity(barColor, isNow ? 0.95 : 0.55), applyOpacity(barColor, isNow ? 0.3 : 0.1)]} style={[styles.bar, { height: barHeight }]} />
+      <LinearGradient
+        colors={[
+          applyOpacity(barColor, isNow ? 0.95 : 0.55),
+          applyOpacity(barColor, isNow ? 0.3 : 0.1),
+        ]}
+        style={[styles.bar, { height: barHeight }]}
+      />
       <AppText variant="micro" color={textColor ?? 'textCaption'}>
         {isNow ? t('tonight.now') : padTwoDigits(getLocalParts(hour.timeMs, timeZone).hour)}
       </AppText>
       {showsCloud && (
         <View style={styles.cloud}>
-          <Icon name={hour.cloudFraction === null ? 'cloud-offline-outline' : getCloudIcon(hour.cloudFraction)} size={13} color="textCaption" />
+          <Icon name={getCloudIcon(hour.cloudFraction)} size={13} color="textCaption" />
           <AppText variant="micro" color="textCaption">
             {cloud ?? '–'}
           </AppText>

@@ -12,19 +12,23 @@ import { createCloudFigure } from '../live';
 import { getCloudIcon } from './cloudIcon';
 
 interface SkyStateChipProps {
- cloudFraction: number | null;
- onUnknownPress: () => void;
+  cloudFraction: number | null;
+  onUnknownPress: () => void;
 }
 
 export function SkyStateChip({ cloudFraction, onUnknownPress }: SkyStateChipProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  
+
   if (cloudFraction !== null) {
     return (
       <View style={styles.chip} testID="tonight-sky-state">
         <Icon name={getCloudIcon(cloudFraction)} size={16} color="textSecondary" />
-        <FigureValue variant="caption" figure={createCloudFigure(cloudFraction)} formatPhrase={(value) => t('tonight.skyState.cloud', { value })} />
+        <FigureValue
+          variant="caption"
+          figure={createCloudFigure(cloudFraction)}
+          formatPhrase={(value) => t('tonight.skyState.cloud', { value })}
+        />
       </View>
     );
   }
@@ -37,7 +41,7 @@ export function SkyStateChip({ cloudFraction, onUnknownPress }: SkyStateChipProp
       style={styles.chip}
       testID="tonight-sky-state"
     >
-      <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
+      <Icon name={getCloudIcon(cloudFraction)} size={16} color="textSecondary" />
       <AppText variant="caption">{t('tonight.skyState.unknown')}</AppText>
     </Touchable>
   );

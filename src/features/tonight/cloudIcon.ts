@@ -1,6 +1,6 @@
 import type { IconName } from '../../components/Icon';
 
-export function getCloudIcon(cloudFraction: number): IconName {
-  if (cloudFraction < 0.15) return 'moon-outline';
-  return cloudFraction < 0.7 ? 'cloudy-night-outline' : 'cloudy';
+export function getCloudIcon(cloudFraction: number | null): IconName {
+  if (cloudFraction === null) return 'cloud-offline-outline';
+  return cloudFraction < 0.5 ? 'cloud-outline' : 'cloud';
 }

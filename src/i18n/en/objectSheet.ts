@@ -6,11 +6,14 @@ export const objectSheet = {
   photonsThen: 'of its photons for an eye, each second',
   belowHorizon: 'It is below the horizon, so none of its light reaches you.',
   inShadow: 'It is in Earth’s shadow, so it cannot be seen just now.',
-  invisible: 'No eye can see it, but it lies exactly this way.',
-  sunWarning: 'Never look at the Sun, even in an eclipse or through sunglasses. It can blind you in seconds.',
-  nearSunWarning: 'It is close to the Sun. Do not look for it, least of all with binoculars: the Sun can blind you.',
+  invisible: 'No eye can see it, but the ring marks exactly where it lies.',
+  sunWarning:
+    'Never look at the Sun, even in an eclipse or through sunglasses. It can blind you in seconds.',
+  nearSunWarning:
+    'It is close to the Sun. Do not look for it, least of all with binoculars: the Sun can blind you.',
   magnitude: 'Magnitude',
   distance: 'Distance',
+  lightYearsAway: 'Light-years away',
   unknown: 'Unknown',
   ringTilt: 'Ring tilt',
   lit: 'Lit',
