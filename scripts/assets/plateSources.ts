@@ -1,7 +1,7 @@
 import { resolveSourceFile } from './sourcePackages';
 
 /** A square part of an image: left, top and side, as fractions of the image's side. */
-export type Crop = [left: number, top: number, side: number];
+type Crop = [left: number, top: number, side: number];
 
 export interface PlateSource {
   /** Stellarium plate names, row by row from the top left; more than one makes a square mosaic. */

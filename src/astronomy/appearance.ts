@@ -38,7 +38,7 @@ export interface GalileanMoon {
 }
 
 /** Earth's shadow in the plane of the Moon's disc. */
-export interface EarthShadow {
+interface EarthShadow {
   center: vec3;
   umbraRadius: number;
   penumbraRadius: number;

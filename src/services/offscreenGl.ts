@@ -1,7 +1,7 @@
 export type SnapshotFormat = 'jpeg' | 'png';
 
 /** A framebuffer to save. iOS crops a snapshot unless `width` and `height` are multiples of 6. */
-export interface SnapshotSource {
+interface SnapshotSource {
   framebuffer: WebGLFramebuffer;
   width: number;
   height: number;

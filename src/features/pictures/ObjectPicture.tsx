@@ -34,7 +34,14 @@ export const ObjectPicture = memo(function ObjectPicture(props: ObjectPicturePro
 function PictureContent({ objectId, size, timeMs, observer }: ObjectPictureProps): ReactElement {
   const styles = useStyles();
   const photo = OBJECT_PHOTOS[objectId];
-  if (photo) return <Photo source={photo} style={styles.photo} />;
+  if (photo) {
+    // Rounding the photograph itself would leave its edge pixels only partly tinted in night vision.
+    return (
+      <View style={styles.photoFrame}>
+        <Photo source={photo} style={StyleSheet.absoluteFill} />
+      </View>
+    );
+  }
   if (objectId.startsWith('satellite-')) return <SatelliteDrawing />;
   if (objectId.startsWith('aircraft-')) return <AircraftDrawing />;
 
@@ -61,8 +68,9 @@ function PictureContent({ objectId, size, timeMs, observer }: ObjectPictureProps
 }
 
 const useStyles = defineStyles((colors) => ({
-  photo: {
+  photoFrame: {
     flex: 1,
+    overflow: 'hidden',
     borderRadius: radii.round,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.borderSubtle,

@@ -12,7 +12,7 @@ const SUN_REACH = 1.3;
 const ECLIPSED_SUN_REACH = 2.1;
 const EDGE_MARGIN = 1.02;
 
-export interface DiscPicture {
+interface DiscPicture {
   bodyId: BodyId;
   timeMs: number;
   observer: Observer;

@@ -12,7 +12,7 @@ import type { Point } from '../drawings/svgPaths';
 
 import { computeApparentDirection, projectToChart } from './chartGeometry';
 
-export type ChartLabelKind = 'body' | 'star' | 'constellation';
+type ChartLabelKind = 'body' | 'star' | 'constellation';
 
 export const LABEL_HEIGHT = 14;
 /** A generous mean advance of each kind's font, in points. */
