@@ -68,7 +68,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
   const diameter = 2 * CANVAS_RADIUS;
 
   return (
-    <Animated.View style={[styles.origin, originStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.origin, originStyle]}>
       <View style={[styles.canvas, hasSelection && styles.hidden]} testID="center-ring">
         <Svg
           width={diameter}
@@ -87,7 +87,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
         </Svg>
       </View>
       {!hasSelection && !isGuiding && (
-        <Animated.View style={[styles.label, labelStyle]}>
+        <Animated.View pointerEvents="box-none" style={[styles.label, labelStyle]}>
           <RingLabel
             gold={gold}
             timeMs={timeMs}
@@ -101,13 +101,12 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  origin: { ...StyleSheet.absoluteFill, alignItems: 'center', pointerEvents: 'box-none' },
+  origin: { ...StyleSheet.absoluteFill, alignItems: 'center' },
   canvas: { position: 'absolute', top: -CANVAS_RADIUS, pointerEvents: 'none' },
   hidden: { opacity: 0 },
   label: {
     alignItems: 'center',
     marginTop: spacing.sm - 2,
     paddingHorizontal: spacing.xl,
-    pointerEvents: 'box-none',
   },
 });
