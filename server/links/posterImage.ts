@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 
 import PQueue from 'p-queue';
 import sharp from 'sharp';
@@ -9,8 +10,8 @@ import { HttpError } from '../errors';
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 
-/** Bounds memory: waiting uploads stay in their temporary files. */
-const encodingQueue = new PQueue({ concurrency: 2 });
+/** Bounds memory: one poster is decoded at a time, and the others wait in their temporary files. */
+const encodingQueue = new PQueue({ concurrency: 1 });
 
 // Each upload is decoded once, so libvips' operation cache would only retain it.
 sharp.cache(false);
@@ -19,16 +20,17 @@ function throwUndecodable(): never {
   throw new HttpError(400, 'poster_damaged', 'poster is truncated or damaged.');
 }
 
-async function encodeJpeg(source: Buffer): Promise<Buffer> {
-  // Checked before sharp sees the bytes, so that its other decoders never run on uploads.
+async function encodeJpeg(filePath: string): Promise<Buffer> {
+  // Checked before sharp opens the file, so that its other decoders never run on uploads.
+  const header = await buffer(createReadStream(filePath, { end: PNG_SIGNATURE.length - 1 }));
   const hasSignature = (signature: Buffer): boolean =>
-    source.subarray(0, signature.length).equals(signature);
+    header.subarray(0, signature.length).equals(signature);
   if (![JPEG_SIGNATURE, PNG_SIGNATURE].some(hasSignature)) {
     throw new HttpError(415, 'poster_not_image', 'poster must be a JPEG or PNG image.');
   }
 
   // The pixel limit is the exact size check below, which reads only the header.
-  const image = sharp(source, { autoOrient: true, limitInputPixels: false });
+  const image = sharp(filePath, { autoOrient: true, limitInputPixels: false });
   const { width, height } = (await image.metadata().catch(throwUndecodable)).autoOrient;
   const { widthPx, heightPx } = POSTER_LIMITS;
   if (width !== widthPx || height !== heightPx) {
@@ -49,5 +51,5 @@ async function encodeJpeg(source: Buffer): Promise<Buffer> {
 
 /** Validates an uploaded poster and re-encodes its pixels as an sRGB JPEG without metadata. */
 export function reencodePoster(filePath: string): Promise<Buffer> {
-  return encodingQueue.add(async () => encodeJpeg(await readFile(filePath)));
+  return encodingQueue.add(() => encodeJpeg(filePath));
 }

@@ -17,7 +17,7 @@ const readMomentText = async (options) => extractText((await openMoment(options)
 const unfoldLines = (calendar) => calendar.replace(/\r\n[ \t]/g, '').split('\r\n');
 
 test('shows both local times', async () => {
-  expect(await readMomentText()).toMatch(/Inês · Lisbon 20:00 .*Elif · Istanbul 23:00/);
+  expect(await readMomentText()).toMatch(/Inês · Lisbon 20:00 .*Elif · [İI]stanbul 23:00/);
 });
 
 test('states the remaining time without a script', async () => {

@@ -18,7 +18,11 @@ export function renderObjectPicture(
         ><stop class="glow-center" /><stop offset="1" class="glow-edge"
       /></radialGradient>
       <circle r="1" fill="url(#star-glow)" />
-      <path class="sparkle" d="M0-.8Q.04-.04.8 0 .04.04 0 .8-.04.04-.8 0-.04-.04 0-.8" />`;
+      <path
+        class="sparkle"
+        transform="scale(.7)"
+        d="M0-.8Q.04-.04.8 0 .04.04 0 .8-.04.04-.8 0-.04-.04 0-.8"
+      />`;
   }
   const { northPole, sunDirection } = computeBodyAppearance(object.id, timeMs, observer);
   const poleRotationDeg = Math.atan2(northPole[0], northPole[1]) / RADIANS_PER_DEGREE;
@@ -57,8 +61,10 @@ export function renderAngles(
   language: Language,
 ): Html {
   const text = PAGE_TEXT[language];
-  return html`${Math.round(azimuthDeg) % 360}° · ${text.high(`${Math.round(altitudeDeg)}°`)}
-    <svg class="mark" viewBox="0 0 14 14" role="img" aria-label="${text.computed}">
-      <path d="m7 1.5 5.5 5.5L7 12.5 1.5 7z" />
-    </svg>`;
+  return html`${Math.round(azimuthDeg) % 360}° ·
+    <span class="angle"
+      >${text.high(`${Math.round(altitudeDeg)}°`)}
+      <svg class="mark" viewBox="0 0 14 14" role="img" aria-label="${text.computed}">
+        <path d="m7 1.5 5.5 5.5L7 12.5 1.5 7z" /></svg
+    ></span>`;
 }

@@ -33,7 +33,7 @@ function renderFooter({ config, language }: PageContext, link: PageContent['link
       <span class="wordmark" lang="en"
         ><img src="/static/brand/logo.svg" alt="" width="24" height="24" />STARTHREAD</span
       >
-      ${link && html`<span>${text.lastsUntil(formatDate(Date.parse(link.expiresAt), link.timeZone, language, 'long'))}</span>`}
+      ${link && html`<span>${text.lastsUntil(formatDate(Date.parse(link.expiresAt), link.timeZone, language))}</span>`}
     </div>
     <div class="footer-links">
       ${config.appStoreUrl && html`<a href="${config.appStoreUrl}">${text.getApp} · App Store</a>`}

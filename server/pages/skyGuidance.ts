@@ -4,7 +4,7 @@ import { runToCompletion } from '../../src/astronomy/slices';
 import type { SkyPoint } from '../../src/astronomy/tonight/candidates';
 import { rankSights } from '../../src/astronomy/tonight/sights';
 import { findTonight } from '../../src/astronomy/twilight';
-import { findViewingTime } from '../../src/astronomy/viewingTime';
+import { EVENING_DURATION_MS, findViewingTime } from '../../src/astronomy/viewingTime';
 import { estimateSkyDarkness } from '../../src/catalog/nightLights';
 import { getSkyObject } from '../../src/catalog/objects';
 import type { SkyObject } from '../../src/catalog/skyObject';
@@ -68,9 +68,11 @@ function renderBestSight(context: PageContext, town: Town): Html {
   const text = PAGE_TEXT[context.language].sky;
   const night = findTonight(context.nowMs, town);
   if (!night) return renderNotice(context.language, text.noDarkness(town.name));
+  // Only the evening competes for the best sight, so the rest of the night is not sampled.
+  const evening = { ...night, endMs: Math.min(night.endMs, night.startMs + EVENING_DURATION_MS) };
   const skyDarkness = estimateSkyDarkness(town.latitudeDeg, town.longitudeDeg);
   const { bestSight } = runToCompletion(
-    rankSights(night, { observer: town, skyDarkness, cloudForecast: null }, []),
+    rankSights(evening, { observer: town, skyDarkness, cloudForecast: null }, []),
   );
   const object = getSkyObject(bestSight.objectId);
   if (!object) throw new Error(`The best sight ${bestSight.objectId} is not in the catalogue`);

@@ -24,7 +24,7 @@ const readSkyText = async (...parameters) => extractText((await openSky(...param
 
 test('shows the sender, the recipient, the message and the expiry', async () => {
   expect(await readSkyText()).toMatch(
-    /Elif sent you a sky.*For Deniz.*Go and say hello for me.*14 February 2027/,
+    /Elif sent you a sky.*For Deniz.*Go and say hello for me.*14 Feb 2027/,
   );
 });
 

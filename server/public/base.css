@@ -110,7 +110,7 @@ blockquote {
   padding: 14px;
   border: 1px solid var(--glassEdge);
   border-radius: 22px;
-  background: var(--fill);
+  background: linear-gradient(var(--fill), var(--fill)) var(--surface);
 }
 .card.lead {
   border-color: var(--borderAccent);
@@ -178,7 +178,8 @@ button:active {
 /* Safari zooms into a field whose text is smaller than 16 pixels. */
 .town-form input {
   flex: 1;
-  min-width: 0;
+  width: 0;
+  text-overflow: ellipsis;
   outline: 0;
   color: var(--textPrimary);
   font:
@@ -219,6 +220,9 @@ button:active {
 }
 
 /* Drawings */
+.angle {
+  white-space: nowrap;
+}
 .mark {
   width: 13px;
   margin-left: 2px;

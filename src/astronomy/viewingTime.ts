@@ -9,7 +9,7 @@ import { findSunCrossing, findTonight, NAUTICAL_TWILIGHT_DEG, type TimeInterval 
 import { HOUR_MS, MINUTE_MS } from './units';
 
 const SAMPLE_STEP_MS = 30 * MINUTE_MS;
-const EVENING_DURATION_MS = 6 * HOUR_MS;
+export const EVENING_DURATION_MS = 6 * HOUR_MS;
 const MIN_ALTITUDE_DEG = 5;
 
 /** An evening time with the object this high is preferred to a higher one late at night. */

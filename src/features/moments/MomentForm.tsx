@@ -121,6 +121,7 @@ export function MomentForm({ initialPerson, initialName }: MomentFormProps): Rea
       testID="moment-editor"
       footer={
         <>
+          <PrivacyNote text={t('moments.editor.disclosure')} />
           {status === 'failed' && <InlineError message={t('common.saveFailed')} />}
           <Button
             label={t('moments.editor.create')}
@@ -176,7 +177,6 @@ export function MomentForm({ initialPerson, initialName }: MomentFormProps): Rea
         returnKeyType="done"
         testID="moment-name"
       />
-      <PrivacyNote text={t('moments.editor.disclosure')} />
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ function Participant({ name, town, object, timeMs }: ParticipantProps): ReactEle
         {formatDate(timeMs, town.timeZone, language, 'weekdayDayMonth')}
       </AppText>
       {position && (
-        <AppText variant="label" isCentered>
+        <AppText variant="caption" color="textPrimary" isCentered>
           {capitalize(describeAzimuth(position.azimuthDeg, language), language)},{' '}
           {describeAltitude(position.altitudeDeg, language)}
         </AppText>

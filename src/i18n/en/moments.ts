@@ -33,7 +33,7 @@ export const moments = {
     suggestion: 'Try {{time}}',
     name: 'Your name (optional)',
     disclosure:
-      'Both names, both towns and the time are uploaded. Anyone with the link can see them. Your position is never sent.',
+      'Both names, both towns and the time are uploaded, and anyone with the link can see them.',
     create: 'Create link',
     timeProblems: {
       past: 'Choose a time that is still to come.',

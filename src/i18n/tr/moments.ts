@@ -36,7 +36,7 @@ export const moments: typeof english = {
     suggestion: 'Şunu dene: {{time}}',
     name: 'Adın (isteğe bağlı)',
     disclosure:
-      'İki ad, iki şehir ve saat yüklenir. Bağlantıya sahip olan herkes bunları görebilir. Konumun hiçbir zaman gönderilmez.',
+      'İki ad, iki şehir ve saat yüklenir; bağlantıya sahip olan herkes bunları görebilir.',
     create: 'Bağlantı oluştur',
     timeProblems: {
       past: 'Henüz geçmemiş bir saat seç.',
