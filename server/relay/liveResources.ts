@@ -1,7 +1,7 @@
 import type * as live from '../../src/api/liveSchemas';
 import { computeGroundCourse, type GroundPosition } from '../../src/astronomy/geodesy';
-
 import { DAY_MS, HOUR_MS } from '../../src/astronomy/units';
+
 import type { Relay, RelayResult } from './relay';
 import type { SatelliteGroup, UpstreamClient, UpstreamClients } from './upstreamClient';
 

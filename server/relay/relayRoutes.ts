@@ -4,11 +4,11 @@ import { z } from 'zod';
 
 import { COORDINATE_DECIMALS } from '../../src/api/liveCoordinates';
 import { aircraftHexSchema, callsignSchema, type LiveReply } from '../../src/api/liveSchemas';
+import { MINUTE_MS } from '../../src/astronomy/units';
 import type { Clock } from '../clock';
 import type { Database } from '../database';
 import { HttpError } from '../errors';
 
-import { MINUTE_MS } from '../../src/astronomy/units';
 import { createLiveResources } from './liveResources';
 import { Relay, type RelayResult } from './relay';
 import { deleteDueEntries } from './relayStore';

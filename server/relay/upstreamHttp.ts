@@ -2,6 +2,7 @@ import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/astronomy/units';
+
 import { UpstreamError } from './upstreamClient';
 
 const MAX_BODY_BYTES = 8_000_000;

@@ -16,11 +16,11 @@ import { useSite } from '../../state/siteStore';
 import { setTimeTravel, startGuidance } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
-import { useDetailStyles } from './detailStyles';
 import { FlightRoute } from './FlightRoute';
+import { LiveNote } from './LiveNote';
+import { useDetailStyles } from './detailStyles';
 import { useNearbyPlanes } from './liveHooks';
 import { BROADCAST_METHOD, DEAD_RECKONING_METHOD } from './liveMethods';
-import { LiveNote } from './LiveNote';
 
 const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
 

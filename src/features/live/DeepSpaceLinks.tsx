@@ -12,12 +12,12 @@ import { RowGroup } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { spacing } from '../../theme';
 
-import { DEEP_SPACE_STATIONS } from './deepSpaceStations';
 import { DISHES_ASPECT_RATIO, DishesDrawing } from './DishesDrawing';
 import { LiveContent } from './LiveContent';
+import { LiveNote } from './LiveNote';
+import { DEEP_SPACE_STATIONS } from './deepSpaceStations';
 import { useDeepSpaceNetwork } from './liveHooks';
 import { DISH_METHOD, SIGNAL_TIME_METHOD } from './liveMethods';
-import { LiveNote } from './LiveNote';
 
 const ACTIVITY_ICONS = {
   both: 'swap-vertical',

@@ -12,9 +12,9 @@ import { useLanguage } from '../../i18n';
 import { formatNumber } from '../../text/formatNumber';
 import { defineStyles, spacing } from '../../theme';
 
+import { LiveNote } from './LiveNote';
 import { describeMissingData } from './describeMissingData';
 import { KP_METHOD } from './liveMethods';
-import { LiveNote } from './LiveNote';
 import { useLiveData } from './useLiveData';
 
 const INTERVALS_PER_DAY = 8;

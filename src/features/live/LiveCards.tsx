@@ -15,15 +15,16 @@ import { spacing, useTheme } from '../../theme';
 import { LIVE_COLORS } from '../../theme/liveColors';
 import { ObjectPicture } from '../pictures';
 
-import { describeMissingData } from './describeMissingData';
 import { DishesDrawing } from './DishesDrawing';
-import { useDeepSpaceNetwork, useSunImage } from './liveHooks';
 import { LiveNote } from './LiveNote';
 import { SkyPathDiagram } from './SkyPathDiagram';
+import { describeMissingData } from './describeMissingData';
+import { useDeepSpaceNetwork, useSunImage } from './liveHooks';
 import { useDayFormatter } from './useDayFormatter';
 import { useStationPasses } from './useSatellitePasses';
 
 const PICTURE_HEIGHT = 116;
+const PREVIEWED_PASS_COUNT = 3;
 
 interface CardProps {
   style?: StyleProp<ViewStyle>;
@@ -78,13 +79,15 @@ function LiveCard({
   );
 }
 
-export function PassesCard({ style }: CardProps): ReactElement {
+/** Needs the screen's full width. */
+export function PassesCard(): ReactElement {
   const { t } = useTranslation();
   const { adaptColor } = useTheme();
   const site = useSite();
   const { formatDay } = useDayFormatter();
   const live = useStationPasses();
-  const pass = live.data?.passes[0];
+  const passes = live.data?.passes.slice(0, PREVIEWED_PASS_COUNT) ?? [];
+  const [pass] = passes;
   return (
     <LiveCard
       route="Passes"
@@ -97,7 +100,14 @@ export function PassesCard({ style }: CardProps): ReactElement {
       }
       picture={
         pass ? (
-          <SkyPathDiagram pass={pass} size={PICTURE_HEIGHT - spacing.sm} />
+          passes.map((preview) => (
+            <SkyPathDiagram
+              key={preview.startMs}
+              pass={preview}
+              size={PICTURE_HEIGHT - spacing.xxl}
+              showsCompass={false}
+            />
+          ))
         ) : (
           <ObjectPicture
             objectId="satellite-25544"
@@ -108,7 +118,6 @@ export function PassesCard({ style }: CardProps): ReactElement {
         )
       }
       pictureBackground={adaptColor(LIVE_COLORS.zenith)}
-      style={style}
       testID="passes-card"
     />
   );
@@ -164,6 +173,11 @@ export function SunCard({ style }: CardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0 },
-  picture: { height: PICTURE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  picture: {
+    height: PICTURE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   text: { gap: 2, padding: spacing.md },
 });

@@ -22,13 +22,13 @@ import { formatTime } from '../../text/formatDateTime';
 import { formatDuration } from '../../text/formatQuantity';
 import { defineStyles, spacing } from '../../theme';
 
+import { SkyPathDiagram } from './SkyPathDiagram';
 import {
   createCloudFigure,
   createPassDurationFigure,
   createPassMagnitudeFigure,
   createPeakFigure,
 } from './passFigures';
-import { SkyPathDiagram } from './SkyPathDiagram';
 import { useDayFormatter } from './useDayFormatter';
 
 const MAX_DIAGRAM_SIZE = 270;

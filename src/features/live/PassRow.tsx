@@ -12,8 +12,8 @@ import { abbreviateAzimuth } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
-import { createPeakFigure } from './passFigures';
 import { SkyPathDiagram } from './SkyPathDiagram';
+import { createPeakFigure } from './passFigures';
 import { useDayFormatter } from './useDayFormatter';
 
 /** One pass in a line. Without `onPress` it is not a button. */

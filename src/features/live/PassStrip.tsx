@@ -13,10 +13,10 @@ import { useSite } from '../../state/siteStore';
 import { formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
-import { describeMissingData } from './describeMissingData';
 import { LiveNote } from './LiveNote';
-import { createPeakFigure } from './passFigures';
 import { SkyPathDiagram } from './SkyPathDiagram';
+import { describeMissingData } from './describeMissingData';
+import { createPeakFigure } from './passFigures';
 import { useDayFormatter } from './useDayFormatter';
 import { useStationPasses } from './useSatellitePasses';
 

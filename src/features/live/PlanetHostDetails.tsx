@@ -12,9 +12,9 @@ import { useTheme } from '../../theme';
 import { DRAWING_COLORS } from '../../theme/pictureColors';
 import { Glow } from '../pictures';
 
+import { LiveNote } from './LiveNote';
 import { useDetailStyles } from './detailStyles';
 import { DEBATED_EXOPLANET_METHOD, EXOPLANET_METHOD } from './liveMethods';
-import { LiveNote } from './LiveNote';
 import { useLiveData } from './useLiveData';
 
 type Planet = PlanetHost['planets'][number];

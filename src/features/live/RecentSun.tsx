@@ -19,9 +19,9 @@ import { LIVE_COLORS } from '../../theme/liveColors';
 
 import { GeomagneticActivity } from './GeomagneticActivity';
 import { LiveContent } from './LiveContent';
+import { LiveNote } from './LiveNote';
 import { useSunImage } from './liveHooks';
 import { SUN_CAMERA_METHOD } from './liveMethods';
-import { LiveNote } from './LiveNote';
 import { useDayFormatter } from './useDayFormatter';
 
 /** The content of the Sun screen. */
@@ -63,6 +63,7 @@ function SunDetails({
       </Card>
       <Card>
         <FigureGrid
+          columnWeights={[4, 5, 6]}
           rows={[
             [
               {

@@ -13,10 +13,10 @@ import { Icon } from '../../components/Icon';
 import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
-import { useDetailStyles } from './detailStyles';
 import { ElementAgeNote } from './ElementAgeNote';
 import { LiveNote } from './LiveNote';
 import { PassRow } from './PassRow';
+import { useDetailStyles } from './detailStyles';
 import { useOrbit, useSatellitePasses } from './useSatellitePasses';
 
 export function SatelliteDetails({ noradId }: { noradId: number }): ReactElement | null {

@@ -7,11 +7,11 @@ import { StateCard } from '../../components/StateCard';
 
 import { ElementAgeNote } from './ElementAgeNote';
 import { LiveContent } from './LiveContent';
-import { useCloudForecast } from './liveHooks';
 import { LiveNote } from './LiveNote';
 import { PassCard } from './PassCard';
 import { PassRow } from './PassRow';
 import { SkyPathDiagram } from './SkyPathDiagram';
+import { useCloudForecast } from './liveHooks';
 import { useStationPasses } from './useSatellitePasses';
 
 /** New elements shift a pass by seconds, and passes are an orbit apart. */

@@ -52,7 +52,7 @@ export const live = {
     disappears: 'Disappears',
     fades: 'Fades out',
     hint: 'A steady, gliding star that never blinks.',
-    shadowHint: 'A steady, gliding star, until it slips into Earth’s shadow.',
+    shadowHint: 'A gliding star that slips into Earth’s shadow.',
     diagram: 'Path across the sky, from {{start}} to {{end}}',
     guide: 'Guide me',
     remind: 'Remind me before passes',

@@ -123,7 +123,7 @@ export const live: typeof english = {
       'Gözün göremediği morötesi ışığın renklendirilmiş hâli. Parlak düğümler, parlamaların başladığı etkin bölgeler.',
     taken: 'Çekildi',
     wavelength: 'Dalga boyu',
-    lightTime: 'Işığın yolculuğu',
+    lightTime: 'Işık süresi',
     safety: 'Güneş’e çıplak gözle de mercekle de asla bakma.',
     activity: 'Dünya’nın manyetik alanı',
     levels: { quiet: 'Sakin', unsettled: 'Hareketli', storm: 'Fırtına' },
