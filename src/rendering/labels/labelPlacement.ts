@@ -21,6 +21,8 @@ const FIGURE_OFFSETS = [
 ];
 const MIN_FIGURE_RADIUS = 16;
 const MAX_FIGURE_RADIUS = 80;
+/** In line crossings. It keeps a name from straying far just to avoid one line. */
+const COST_PER_PLACEMENT = 0.14;
 const OBJECT_GAP = 6;
 /** A label needs more room to appear than to stay, so that it does not flicker. */
 const APPEAR_CLEARANCE = 5;
@@ -107,11 +109,13 @@ export function choosePlacement(
   const placementCount = (isFigure(label.object.source) ? FIGURE_OFFSETS : SIDES).length / 2;
   let bestIndex = -1;
   let bestCost = Infinity;
-  for (let index = 0; index < placementCount && bestCost >= 1; index++) {
+  for (let index = 0; index < placementCount && index * COST_PER_PLACEMENT < bestCost; index++) {
     moveLabel(label, index, contents, frame);
     if (!hasRoom(label, APPEAR_CLEARANCE, frame, areas)) continue;
     if (bestIndex < 0) collectSegments(label.object.direction, contents, frame);
-    const cost = countCrossings(label.x, label.y, label.run.width + 6, label.run.height + 4);
+    const cost =
+      index * COST_PER_PLACEMENT +
+      countCrossings(label.x, label.y, label.run.width + 6, label.run.height + 4);
     if (cost < bestCost) {
       bestIndex = index;
       bestCost = cost;

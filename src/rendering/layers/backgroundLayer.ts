@@ -34,7 +34,9 @@ uniform float milkyWayOpacity;
 uniform float glareOpacity;
 
 out vec3 skyColor;
-out vec3 milkyWayDirection;
+// Longitude from -PI to PI, the same from 0 to 2 PI, latitude, and a value that is positive where
+// the first has no seam.
+out vec4 milkyWayAngles;
 out vec3 milkyWayGain;
 // From the Sun, in degrees at 1×. Zoom shrinks the glare on the sky, to leave the disc clear.
 out vec3 sunOffset;
@@ -58,7 +60,10 @@ void main() {
   color += glare * (1.0 - color);
   skyColor = mix(color, 0.8 * max(color - vec3(0.01, 0.03, 0.08), 0.0), nightVisionFactor);
 
-  milkyWayDirection = enuToMilkyWay * raiseDirection(direction, -computeRefractionRad(direction.z));
+  vec3 galactic = enuToMilkyWay * raiseDirection(direction, -computeRefractionRad(direction.z));
+  float longitude = atan(galactic.y, galactic.x);
+  float latitude = atan(galactic.z, length(galactic.xy));
+  milkyWayAngles = vec4(longitude, mod(longitude, 2.0 * PI), latitude, galactic.x);
   vec3 extinction = EXTINCTION_PER_AIR_MASS * (computeAirMass(direction.z) - 1.0);
   milkyWayGain = pow(vec3(10.0), -0.4 * extinction)
     * milkyWayOpacity * (1.0 - 0.5 * computeRingNameMask(screenPoint));
@@ -72,7 +77,7 @@ uniform float milkyWayOpacity;
 uniform float glareOpacity;
 
 in vec3 skyColor;
-in vec3 milkyWayDirection;
+in vec4 milkyWayAngles;
 in vec3 milkyWayGain;
 in vec3 sunOffset;
 out vec4 fragmentColor;
@@ -90,8 +95,8 @@ float computeGrain(vec2 point) {
 }
 
 vec3 sampleMilkyWay() {
-  float longitude = atan(milkyWayDirection.y, milkyWayDirection.x);
-  float latitude = atan(milkyWayDirection.z, length(milkyWayDirection.xy));
+  float longitude = milkyWayAngles.w > 0.0 ? milkyWayAngles.x : milkyWayAngles.y;
+  float latitude = milkyWayAngles.z;
   vec3 root = textureLod(milkyWay, 0.5 - vec2(longitude / (2.0 * PI), latitude / PI), 0.0).rgb;
   // Grain that is fixed to the sky hides the texels.
   float grain = computeGrain(mat2(700.0, 420.0, -420.0, 700.0) * vec2(longitude, latitude));

@@ -4,7 +4,7 @@ import reliefImage from '../../../assets/sky/groundRelief.jpg';
 import { RADIANS_PER_DEGREE } from '../../astronomy/units';
 import { stepToward } from '../fade';
 import { setBlendMode } from '../gl/blending';
-import { createGridMesh } from '../gl/geometry';
+import { createQuadMesh } from '../gl/geometry';
 import { createShaderProgram } from '../gl/shaderProgram';
 import type { ImageTexture } from '../gl/textureLoader';
 import type { BundledImage } from '../graphicsContext';
@@ -23,8 +23,20 @@ import {
 } from './groundLayout';
 import { GROUND_FRAGMENT_GLSL, GROUND_VERTEX_GLSL } from './groundShader';
 
-const GRID_COLUMN_COUNT = 24;
-const GRID_ROW_COUNT = 48;
+/** Powers of two, so that neighbouring cells compute exactly the same edge. */
+const GRID_COLUMN_COUNT = 16;
+const GRID_ROW_COUNT = 32;
+
+/** Separate cells let the vertex shader drop those that hold only sky. */
+function createCells(): Float32Array {
+  const cells = Array.from({ length: GRID_COLUMN_COUNT * GRID_ROW_COUNT }, (_, index) => [
+    ((index % GRID_COLUMN_COUNT) + 0.5) / GRID_COLUMN_COUNT,
+    (Math.floor(index / GRID_COLUMN_COUNT) + 0.5) / GRID_ROW_COUNT,
+    0.5 / GRID_COLUMN_COUNT,
+    0.5 / GRID_ROW_COUNT,
+  ]);
+  return new Float32Array(cells.flat());
+}
 
 function isGroundInView({ viewAxis, viewCosRadius }: RenderFrame): boolean {
   const lowestAltitudeRad = Math.asin(Math.min(viewAxis[2], 1)) - Math.acos(viewCosRadius);
@@ -43,7 +55,7 @@ export function createGroundLayer(context: LayerContext, contents: SkyContents):
     });
 
   const program = createShaderProgram(gl, GROUND_VERTEX_GLSL, GROUND_FRAGMENT_GLSL);
-  const grid = createGridMesh(gl, GRID_COLUMN_COUNT, GRID_ROW_COUNT);
+  const grid = createQuadMesh(gl, [4], createCells());
   const crests = loadStrip(crestImage, CREST_SAMPLE_COUNT, RIDGES.length);
   const forest = loadStrip(forestImage, FOREST_WIDTH, FOREST_HEIGHT);
   const relief = loadStrip(reliefImage, RELIEF_WIDTH, RELIEF_HEIGHT);

@@ -19,7 +19,8 @@ ${PROJECTION_GLSL}
 ${ATMOSPHERE_GLSL}
 const vec3 DAY_HAZE_COLOR = vec3(0.52, 0.72, 0.94);
 
-layout(location = 0) in vec2 gridPoint;
+// The centre and half size of one cell of a grid over the view, as fractions of it.
+layout(location = 0) in vec4 cell;
 
 out vec3 direction;
 out vec3 hazeColor;
@@ -29,9 +30,20 @@ out float degreesPerPixel;
 flat out vec3 middleColor;
 flat out vec3 nearColor;
 
+vec2 getCorner(vec2 corner) {
+  return (cell.xy + corner * cell.zw) * viewSize;
+}
+
+bool isCellInSky() {
+  float lowestSine = min(
+    min(unprojectPoint(getCorner(vec2(-1.0, -1.0))).z, unprojectPoint(getCorner(vec2(1.0, -1.0))).z),
+    min(unprojectPoint(getCorner(vec2(-1.0, 1.0))).z, unprojectPoint(getCorner(vec2(1.0, 1.0))).z));
+  return lowestSine > sin(radians(float(${HIGHEST_CREST_DEG})));
+}
+
 void main() {
-  vec2 screenPoint = gridPoint * viewSize;
-  gl_Position = toClipPosition(screenPoint);
+  vec2 screenPoint = getCorner(QUAD_CORNER);
+  gl_Position = isCellInSky() ? CULLED_POSITION : toClipPosition(screenPoint);
   direction = unprojectPoint(screenPoint);
   float depth = -dot(direction, deviceToEnu[2]);
   degreesPerPixel = degrees((1.0 + depth) / (2.0 * pointsPerRadian * pixelsPerPoint));
@@ -123,7 +135,6 @@ void addBareRidge(int ridge, vec3 color, float mistStrength, float haziness) {
 }
 
 void main() {
-  if (direction.z > radians(HIGHEST_CREST_DEG)) discard;
   azimuthDeg = degrees(atan(direction.x, direction.y)) + 360.0;
   altitudeDeg = degrees(atan(direction.z, length(direction.xy)));
 
