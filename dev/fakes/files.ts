@@ -1,3 +1,5 @@
+import PQueue from 'p-queue';
+
 import type { Files, FileStore } from '../../src/services/files';
 
 const FREE_SPACE_BYTES = 8e9;
@@ -18,6 +20,9 @@ function readAsDataUrl(blob: Blob): Promise<string> {
 
 /** Keeps files in the browser's origin-private file system, so they survive a reload. */
 function createFakeFileStore(rootName: string): FileStore {
+  // A file exists, empty, from the start of its write. The queue keeps readers from seeing that.
+  const queue = new PQueue({ concurrency: 1 });
+
   async function openParent(path: string, create: boolean) {
     const directoryNames = [rootName, ...path.split('/')];
     const name = directoryNames.pop()!;
@@ -33,14 +38,17 @@ function createFakeFileStore(rootName: string): FileStore {
     return directory.getFileHandle(name, { create });
   }
 
-  const openFile = async (path: string) => (await openHandle(path, false)).getFile();
+  const openFile = (path: string) =>
+    queue.add(async () => (await openHandle(path, false)).getFile());
 
   async function write(path: string, content: string | Uint8Array | Blob, append = false) {
-    const handle = await openHandle(path, true);
-    const stream = await handle.createWritable({ keepExistingData: append });
-    if (append) await stream.seek((await handle.getFile()).size);
-    await stream.write(content as FileSystemWriteChunkType);
-    await stream.close();
+    await queue.add(async () => {
+      const handle = await openHandle(path, true);
+      const stream = await handle.createWritable({ keepExistingData: append });
+      if (append) await stream.seek((await handle.getFile()).size);
+      await stream.write(content as FileSystemWriteChunkType);
+      await stream.close();
+    });
   }
 
   async function copyFrom(sourceUri: string, path: string) {
