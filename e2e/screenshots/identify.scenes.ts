@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
   {
     name: 'jupiter',
     async prepare(page, capture) {
-      for (const objectId of ['saturn', 'moon', 'hip-27989', 'dso-M31']) {
+      for (const objectId of ['saturn', 'moon', 'hip-27989']) {
         await openObjectSheet(page, objectId);
         await capture(objectId);
         await page.getByTestId('object-sheet-close').click();

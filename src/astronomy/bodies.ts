@@ -49,10 +49,6 @@ export interface BodyState {
   constellation: string;
 }
 
-export function isBodyId(id: string): id is BodyId {
-  return (BODY_IDS as readonly string[]).includes(id);
-}
-
 export function computeBodyState(id: BodyId, frame: SkyFrame): BodyState {
   const { engineBody, equatorialRadiusKm } = BODIES[id];
   const time = toEngineTime(frame.timeMs);

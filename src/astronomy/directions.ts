@@ -8,7 +8,7 @@ export interface HorizontalCoordinates {
   altitudeDeg: number;
 }
 
-export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 

@@ -30,7 +30,7 @@ export interface ShowerActivity extends HorizontalCoordinates {
 }
 
 /** Referred to the J2000 equinox, as shower tables are; that of date is 9 hours off by 2027. */
-export function computeSolarLongitudeDeg(timeMs: number): number {
+function computeSolarLongitudeDeg(timeMs: number): number {
   const earth = RotateVector(Rotation_EQJ_ECL(), HelioVector(Body.Earth, toEngineTime(timeMs)));
   return normalizeDegrees(Math.atan2(-earth.y, -earth.x) / RADIANS_PER_DEGREE);
 }
@@ -53,7 +53,7 @@ function toSortKey({ month, day }: CalendarDay): number {
   return month * 100 + day;
 }
 
-export function isShowerActive(shower: MeteorShower, timeMs: number): boolean {
+function isShowerActive(shower: MeteorShower, timeMs: number): boolean {
   const date = new Date(timeMs);
   const today = toSortKey({ month: date.getUTCMonth() + 1, day: date.getUTCDate() });
   const first = toSortKey(shower.activeFrom);

@@ -6,7 +6,7 @@ export const SKY_DARKNESS_LEVELS = ['city', 'suburb', 'rural', 'dark'] as const;
 export type SkyDarkness = (typeof SKY_DARKNESS_LEVELS)[number];
 
 /** Moonless zenith brightness in magnitudes per square arcsecond. */
-export const SITE_BRIGHTNESS: Record<SkyDarkness, number> = {
+const SITE_BRIGHTNESS: Record<SkyDarkness, number> = {
   city: 18,
   suburb: 20,
   rural: 21,
