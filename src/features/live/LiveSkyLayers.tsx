@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getAircraftId, getFlightName } from '../../astronomy/aircraft/aircraftObjects';
 import { AppText } from '../../components/AppText';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { setFollowedFlight, useLiveObjectsStore } from '../../state/liveObjectsStore';
 import { useSettings } from '../../state/settingsStore';
 import { useSkyStore } from '../../state/skyStore';
+import { defineStyles, radii, spacing } from '../../theme';
 
 import { releaseObjects } from './releaseObjects';
 import { useDayFormatter } from './useDayFormatter';
@@ -18,6 +18,7 @@ const LIVE_OBJECT_ID_PATTERN = /^(satellite|aircraft)-/;
 /** Supplies the sky's live objects, and notes the layers that are stale or hidden. */
 export function LiveSkyLayers(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatPastTime } = useDayFormatter();
   const isLiveOn = useSettings((settings) => settings.liveOn);
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
@@ -91,4 +92,14 @@ function FollowedFlightNotice(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ credit: { pointerEvents: 'none' } });
+const useStyles = defineStyles((colors) => ({
+  credit: {
+    pointerEvents: 'none',
+    alignSelf: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.input,
+    backgroundColor: colors.glass,
+  },
+}));
