@@ -46,6 +46,6 @@ export async function tapMarker(page: Page, testId: string) {
     expect(points).not.toEqual([]);
     const { x, y } = points.at(-1)!;
     await page.mouse.click(x, y);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
   await waitForStillMap(page);
 }

@@ -7,6 +7,9 @@ import type { MapRegion } from '../../rendering/mapRegion';
 import { useTheme } from '../../theme';
 import { mapColors } from '../../theme/mapColors';
 
+/** Closer than this the band fills the view, so its tint thins out. */
+const FULL_TINT_WORLD_SIZE = 16_000;
+
 interface EclipsePathProps {
   path: CentralPath;
   region: MapRegion;
@@ -20,7 +23,13 @@ export function EclipsePath({ path, region, isEmphasized }: EclipsePathProps): R
   if (band === '') return null;
   return (
     <G testID="eclipse-path">
-      <Path d={band} fill={color} fillOpacity={isEmphasized ? 0.22 : 0.08} />
+      <Path
+        d={band}
+        fill={color}
+        fillOpacity={
+          (isEmphasized ? 0.22 : 0.08) * Math.min(1, FULL_TINT_WORLD_SIZE / region.worldSize)
+        }
+      />
       <Path
         d={createLinePath(region, path.centerLine)}
         fill="none"

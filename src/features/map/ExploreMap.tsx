@@ -93,6 +93,7 @@ function MapWithSheet({
     <View style={[styles.stage, viewport]}>
       <WorldMap viewport={viewport} content={content} selection={selection} />
       <Animated.View
+        pointerEvents="box-none"
         style={[styles.controls, { height: expandedHeight - TOGGLE_HEIGHT }, controlsStyle]}
       >
         <LinearGradient
@@ -149,7 +150,6 @@ const useStyles = defineStyles((colors) => ({
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingBottom: spacing.md,
-    pointerEvents: 'box-none',
   },
   shade: {
     position: 'absolute',

@@ -74,6 +74,6 @@ const useStyles = defineStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs + 2,
     borderRadius: radii.input,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.background,
   },
 }));

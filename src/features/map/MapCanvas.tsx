@@ -77,7 +77,11 @@ export function MapPin({
       ],
     };
   });
-  return <Animated.View style={[styles.pin, size, style]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.pin, size, style]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -94,6 +98,5 @@ const styles = StyleSheet.create({
     top: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
   },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { GlassPanel } from '../../components/GlassPanel';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { sizes, spacing } from '../../theme';
+import { defineStyles, radii, sizes, spacing } from '../../theme';
 
 interface MapPanelProps {
   children: ReactNode;
@@ -17,9 +16,9 @@ interface MapPanelProps {
 /** A dismissible card over the map. It scrolls where the screen is too short for it. */
 export function MapPanel({ children, isBare, onClose }: MapPanelProps): ReactElement {
   const { t } = useTranslation();
-  const Frame = isBare ? View : GlassPanel;
+  const styles = useStyles();
   return (
-    <Frame style={styles.panel} testID="map-panel">
+    <View style={[styles.panel, !isBare && styles.framed]} testID="map-panel">
       <ScrollView indicatorStyle="black" contentContainerStyle={!isBare && styles.content}>
         {children}
       </ScrollView>
@@ -31,11 +30,18 @@ export function MapPanel({ children, isBare, onClose }: MapPanelProps): ReactEle
       >
         <Icon name="close" color="textSecondary" />
       </Touchable>
-    </Frame>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles((colors) => ({
+  framed: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderAccent,
+    backgroundColor: colors.surface,
+  },
   panel: { flexShrink: 1, marginHorizontal: spacing.screen },
   content: { padding: spacing.lg },
   close: {
@@ -47,4 +53,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

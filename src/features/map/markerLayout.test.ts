@@ -8,7 +8,7 @@ function createMarker(longitudeDeg, layer = 'darkSites') {
     id: `${layer}${longitudeDeg}`,
     layer,
     title: 'Marker',
-    isProminent: true,
+    isProminent: layer !== 'events',
     position: { latitudeDeg: 0, longitudeDeg },
   };
 }
@@ -52,5 +52,11 @@ test('turns a label away from a neighbouring marker', () => {
   expect(layOut([createMarker(-10), createMarker(-5)]).map(({ labelSide }) => labelSide)).toEqual([
     'left',
     'right',
+  ]);
+});
+
+test('leaves out an eclipse marker rather than the label of the station', () => {
+  expect(layOut([createMarker(-10, 'station'), createMarker(-4, 'events')])).toMatchObject([
+    { labelSide: 'right' },
   ]);
 });

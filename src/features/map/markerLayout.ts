@@ -4,11 +4,15 @@ import { type MapPoint, type MapRegion, projectToMap } from '../../rendering/map
 import { MAX_ZOOM } from './mapCamera';
 import type { MapMarker } from './mapMarker';
 
+type LabelSide = 'left' | 'right';
+
+type Cluster = MapPoint & Omit<PlacedMarker, 'labelSide'>;
+
 export interface PlacedMarker {
   /** The first marker of its cluster. */
   marker: MapMarker;
   clusterSize: number;
-  labelSide: 'left' | 'right' | null;
+  labelSide: LabelSide | null;
 }
 
 interface Box extends MapPoint {
@@ -27,7 +31,7 @@ const LABEL_PADDING = 18;
 export const LABEL_OFFSET = 18;
 export const MAX_LABEL_WIDTH = 160;
 
-function createLabelBox(anchor: MapPoint, lines: string[], side: 'left' | 'right'): Box {
+function createLabelBox(anchor: MapPoint, lines: string[], side: LabelSide): Box {
   const characterCount = Math.max(...lines.map((line) => line.length));
   const halfWidth = Math.min(MAX_LABEL_WIDTH, characterCount * CHARACTER_WIDTH + LABEL_PADDING) / 2;
   const x = anchor.x + (side === 'right' ? 1 : -1) * (LABEL_OFFSET + halfWidth);
@@ -55,47 +59,56 @@ function createGlyphBox({ x, y }: MapPoint): Box {
   return { x, y, halfWidth: GLYPH_RADIUS, halfHeight: GLYPH_RADIUS };
 }
 
+/** An eclipse has many markers along its path, so an unnamed one gives way to anything else. */
+function isExpendable(marker: MapMarker): boolean {
+  return marker.layer === 'events' && !marker.isProminent;
+}
+
+function clusterMarkers(markers: readonly MapMarker[], frame: MapRegion): Cluster[] {
+  // At the closest zoom a cluster could never be opened, so there are none.
+  const clusterDistance = frame.worldSize >= 2 ** MAX_ZOOM ? 0 : CLUSTER_DISTANCE;
+  const clusters: Cluster[] = [];
+  for (const marker of markers) {
+    const point = projectToMap(frame, marker.position);
+    const neighbors = clusters.filter(
+      ({ x, y }) => Math.hypot(x - point.x, y - point.y) < clusterDistance,
+    );
+    if (isExpendable(marker) && neighbors.length > 0) continue;
+    const cluster = neighbors.find((neighbor) => neighbor.marker.layer === marker.layer);
+    if (cluster) cluster.clusterSize += 1;
+    else clusters.push({ ...point, marker, clusterSize: 1 });
+  }
+  return clusters;
+}
+
 /**
  * Clusters the markers of each layer, places the labels that fit, and drops what is outside the
- * frame. Earlier markers take precedence. An eclipse has several markers along its path, so those
- * that would touch another marker are left out.
+ * frame. Earlier markers take precedence.
  */
 export function layOutMarkers(
   markers: readonly MapMarker[],
   frame: MapRegion,
   user: GroundPosition & { townName: string },
 ): PlacedMarker[] {
-  const userPoint = projectToMap(frame, user);
-  const userBoxes = [createGlyphBox(userPoint), createTownLabelBox(userPoint, user.townName)];
-  // At the closest zoom a cluster could never be opened, so there are none.
-  const clusterDistance = frame.worldSize >= 2 ** MAX_ZOOM ? 0 : CLUSTER_DISTANCE;
-  const clusters: (MapPoint & { marker: MapMarker; clusterSize: number })[] = [];
-  for (const marker of markers) {
-    const point = projectToMap(frame, marker.position);
-    const neighbors = clusters.filter(
-      ({ x, y }) => Math.hypot(x - point.x, y - point.y) < clusterDistance,
-    );
-    const touchesUser = userBoxes.some((box) => isOverlapping(box, createGlyphBox(point)));
-    if (marker.layer === 'events' && (neighbors.length > 0 || touchesUser)) continue;
-    const cluster = neighbors.find((neighbor) => neighbor.marker.layer === marker.layer);
-    if (cluster) cluster.clusterSize += 1;
-    else clusters.push({ ...point, marker, clusterSize: 1 });
-  }
-
-  const shown = clusters.filter(
+  const clusters = clusterMarkers(markers, frame).filter(
     ({ x, y }) => x >= 0 && x <= frame.width && y >= 0 && y <= frame.height,
   );
-  const occupied = [...userBoxes, ...shown.map(createGlyphBox)];
-  return shown.map(({ marker, clusterSize, ...point }) => {
+  const userPoint = projectToMap(frame, user);
+  const occupied = [
+    createGlyphBox(userPoint),
+    createTownLabelBox(userPoint, user.townName),
+    ...clusters.filter(({ marker }) => !isExpendable(marker)).map(createGlyphBox),
+  ];
+  const isFree = (box: Box) => !occupied.some((other) => isOverlapping(box, other));
+
+  return clusters.flatMap(({ marker, clusterSize, ...point }) => {
+    if (isExpendable(marker) && !isFree(createGlyphBox(point))) return [];
     const isNamed =
       clusterSize === 1 && (marker.isProminent || frame.worldSize >= DETAILED_WORLD_SIZE);
     const lines = [marker.title, marker.subtitle].filter((line) => line !== undefined);
-    const sides =
-      point.x < frame.width / 2 ? (['right', 'left'] as const) : (['left', 'right'] as const);
+    const sides: LabelSide[] = point.x < frame.width / 2 ? ['right', 'left'] : ['left', 'right'];
     const labelSide = isNamed
-      ? sides.find(
-          (side) => !occupied.some((box) => isOverlapping(box, createLabelBox(point, lines, side))),
-        )
+      ? sides.find((side) => isFree(createLabelBox(point, lines, side)))
       : undefined;
     if (labelSide) occupied.push(createLabelBox(point, lines, labelSide));
     return { marker, clusterSize, labelSide: labelSide ?? null };

@@ -17,8 +17,8 @@ import { formatDate } from '../../text/formatDateTime';
 
 import type { MapMarker } from './mapMarker';
 
-/** Points of the centre line from one marker to the next: about 3,500 km. */
-const PATH_MARKER_SPACING = 22;
+/** Points of the centre line from one marker to the next: about 2,500 km. */
+const PATH_MARKER_SPACING = 15;
 const NEARBY_PATH_DISTANCE_KM = 2500;
 
 export interface EclipseLayer {
