@@ -3,11 +3,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { registerBackgroundWork } from './src/backgroundWork';
+import { loadWidgetContent, refreshInBackground } from './src/backgroundWork';
+import { registerBackgroundTask } from './src/services/device/backgroundTask';
 import { createDeviceServices } from './src/services/device/deviceServices';
+import { registerWidgetHandler } from './src/services/device/widgets';
 
 const services = createDeviceServices();
 
 void preventAutoHideAsync();
-registerBackgroundWork(services);
+registerBackgroundTask(() => refreshInBackground(services));
+registerWidgetHandler(() => loadWidgetContent(services));
 registerRootComponent(() => createElement(App, { services }));

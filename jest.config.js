@@ -2,10 +2,12 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const esModulePackages = ['p-queue', 'p-timeout', 'magvar'];
 
+// Looking Math up through Jest's sandbox makes the ephemeris five times slower.
+const sandboxInjectedGlobals = ['Math'];
+
 const nodeProject = {
   testEnvironment: 'node',
-  // Looking Math up through Jest's sandbox makes the ephemeris five times slower.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals,
   transform: expoPreset.transform,
   transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')})/)`],
 };
@@ -32,6 +34,7 @@ module.exports = {
     {
       displayName: 'components',
       preset: 'jest-expo',
+      sandboxInjectedGlobals,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',

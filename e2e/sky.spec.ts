@@ -1,7 +1,8 @@
 import { readReferenceTable } from '../test/referenceTables';
 
-import { expect, loadApp, openApp, setPreviewState, test } from './support/app';
+import { DEFAULT_TIME, expect, loadApp, openApp, setPreviewState, test } from './support/app';
 import { dragSky, pointAt, tapCenteredObject } from './support/sky';
+import { chooseTown } from './support/town';
 
 const SIRIUS = pointAt('hip-32349');
 
@@ -26,17 +27,18 @@ test('acceptance check 1: a fresh install opens on the sky and names the centred
   ).toEqual([]);
 });
 
-test('acceptance check 2: with location denied, a chosen town gets its own sky', async ({
+test('acceptance check 2: with location denied, a town picker appears and the sky renders for the chosen town', async ({
   page,
 }) => {
-  const sydney = { latitudeDeg: -33.87, longitudeDeg: 151.21, elevationM: 0 };
-  const { time, azimuth, altitude } = pointAt('hip-30438', '2027-01-15T12:00:00Z', sydney);
-  await loadApp(page, { time, azimuth, altitude, location: 'denied' });
+  // Canopus never rises over Istanbul, the preview's own position.
+  const capeTown = { latitudeDeg: -33.93, longitudeDeg: 18.42, elevationM: 0 };
+  const { azimuth, altitude } = pointAt('hip-30438', DEFAULT_TIME, capeTown);
+  await loadApp(page, { azimuth, altitude, location: 'denied' });
+  await expect(page.getByTestId('town-picker')).toContainText('LOCATION IS OFF');
 
-  await page.getByTestId('town-input').fill('Sydney');
-  await page.getByTestId('town-confirm').click();
+  await chooseTown(page, 'cape town');
 
-  await expect(page.getByTestId('place-chip')).toContainText('Sydney');
+  await expect(page.getByTestId('place-chip')).toContainText('Cape Town');
   await expectRingLabel(page, 'Canopus');
 });
 

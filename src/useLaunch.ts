@@ -1,12 +1,10 @@
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-import { i18n } from './i18n';
 import type { Services } from './services/services';
-import { loadSettings, useSettings } from './state/settingsStore';
+import { loadStoredState } from './state/storedState';
 import { NewerDatabaseError } from './storage/migrate';
-import { openStorage, type Storage } from './storage/storage';
-import { resolveLanguage } from './text/language';
+import type { Storage } from './storage/storage';
 import { fontFiles } from './theme/fonts';
 
 type Launch =
@@ -15,23 +13,13 @@ type Launch =
   | { status: 'failed'; isDatabaseNewer: boolean; retry: () => void };
 
 /** Loads the fonts, the database and the settings behind the splash screen. */
-export function useLaunch({ database, system }: Services): Launch {
+export function useLaunch(services: Services): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: 'loading' });
-
-  useEffect(() => {
-    function applyLanguage(): void {
-      const language = useSettings.getState().language ?? resolveLanguage(system.getLanguageTag());
-      if (language !== i18n.language) void i18n.changeLanguage(language);
-    }
-    applyLanguage();
-    return useSettings.subscribe(applyLanguage);
-  }, [system]);
 
   useEffect(() => {
     async function start(): Promise<void> {
       try {
-        const [storage] = await Promise.all([openStorage(database), loadFonts(fontFiles)]);
-        await loadSettings(storage);
+        const [storage] = await Promise.all([loadStoredState(services), loadFonts(fontFiles)]);
         setLaunch({ status: 'ready', storage });
       } catch (error) {
         const isDatabaseNewer = error instanceof NewerDatabaseError;
@@ -39,12 +27,12 @@ export function useLaunch({ database, system }: Services): Launch {
       }
     }
     void start();
-  }, [database]);
+  }, [services]);
 
   const isLoading = launch.status === 'loading';
   useEffect(() => {
-    if (!isLoading) system.hideSplashScreen();
-  }, [isLoading, system]);
+    if (!isLoading) services.system.hideSplashScreen();
+  }, [isLoading, services]);
 
   return launch;
 }

@@ -1,5 +1,8 @@
 import type { Widgets } from '../../src/services/widgets';
 
 export function createFakeWidgets(): Widgets {
-  return {};
+  return {
+    showTimeline: async (entries) =>
+      console.debug(`Widget: ${JSON.stringify(entries[0]?.content)}`),
+  };
 }

@@ -25,6 +25,7 @@ const MODULES_DIRECTORY = path.join(__dirname, '../../node_modules');
 interface Manifest {
   'uses-permission'?: { name: string; node?: string }[];
   application: {
+    receiver?: { name: string }[];
     activity: { 'intent-filter'?: { autoVerify?: string; data?: Record<string, string>[] }[] }[];
   };
 }
@@ -33,7 +34,8 @@ const manifestParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
   removeNSPrefix: true,
-  isArray: (name) => ['uses-permission', 'activity', 'intent-filter', 'data'].includes(name),
+  isArray: (name) =>
+    ['uses-permission', 'activity', 'receiver', 'intent-filter', 'data'].includes(name),
 });
 
 function readManifest(filePath: string): Manifest {
@@ -57,6 +59,11 @@ function listMergedPermissions(appManifest: Manifest): string[] {
 export function checkAndroidProject(androidDirectory: string, linkHost: string): void {
   const manifest = readManifest(path.join(androidDirectory, 'app/src/main/AndroidManifest.xml'));
   assert.deepEqual(listMergedPermissions(manifest), EXPECTED_PERMISSIONS);
+
+  assert.deepEqual(
+    manifest.application.receiver?.map(({ name }) => name),
+    ['.widget.Tonight'],
+  );
 
   const filters = manifest.application.activity.flatMap(
     (activity) => activity['intent-filter'] ?? [],

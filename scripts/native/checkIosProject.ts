@@ -34,5 +34,9 @@ export function checkIosProject(iosDirectory: string, linkHost: string): void {
     `applinks:${linkHost}`,
   ]);
 
+  const widgetInfo = plist.parse(readText('ExpoWidgetsTarget/Info.plist'));
+  assert.equal(widgetInfo.NSExtension.NSExtensionPointIdentifier, 'com.apple.widgetkit-extension');
+  assert.match(readText('ExpoWidgetsTarget/index.swift'), /Tonight\(\)\s+Meteors\(\)/);
+
   assert.equal(plist.parse(readText('Starthread/PrivacyInfo.xcprivacy')).NSPrivacyTracking, false);
 }

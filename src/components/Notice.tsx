@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../theme';
 
@@ -19,7 +19,11 @@ interface NoticeProps {
 export function Notice({ drawing, message, action, testID }: NoticeProps): ReactElement {
   return (
     <GlassPanel style={styles.notice} aria-live="polite" testID={testID}>
-      {typeof drawing === 'string' ? <Icon name={drawing} size={18} color="accent" /> : drawing}
+      {typeof drawing === 'string' ? (
+        <Icon name={drawing} size={18} color="accent" />
+      ) : (
+        <View>{drawing}</View>
+      )}
       <AppText variant="label" color="textPrimary" style={styles.message}>
         {message}
       </AppText>

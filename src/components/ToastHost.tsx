@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { radii, spacing } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
 
 import { AppText } from './AppText';
 import { GlassPanel } from './GlassPanel';
@@ -25,12 +25,12 @@ export function showToast(kind: ToastKind, message: string): void {
 function createToastRenderer(kind: ToastKind) {
   return function renderToast({ text1 }: ToastConfigParams<unknown>): ReactElement {
     return (
-      <GlassPanel style={styles.toast} testID="toast">
+      <ToastCard>
         <Icon name={ICONS[kind]} color={kind} />
         <AppText variant="label" color="textPrimary" style={styles.message}>
           {text1}
         </AppText>
-      </GlassPanel>
+      </ToastCard>
     );
   };
 }
@@ -40,6 +40,16 @@ const toastRenderers = {
   error: createToastRenderer('error'),
   info: createToastRenderer('info'),
 };
+
+/** Opaque, since it appears over other text. */
+function ToastCard({ children }: { children: ReactNode }): ReactElement {
+  const backgroundColor = useTheme().colors.surfaceRaised;
+  return (
+    <GlassPanel style={[styles.toast, { backgroundColor }]} testID="toast">
+      {children}
+    </GlassPanel>
+  );
+}
 
 export function ToastHost(): ReactElement {
   return <Toast config={toastRenderers} topOffset={useSafeAreaInsets().top + spacing.sm} />;

@@ -1,3 +1,5 @@
+import { getGlobalEvent } from '../catalog/globalEvents';
+
 import { createActionForUrl } from './incomingUrls';
 
 const LINK_ID = '-k3_'.padEnd(22, 'A');
@@ -29,4 +31,20 @@ test.each([
   'exp+starthread://expo-development-client/?url=x',
 ])('"%s" opens nothing', (url) => {
   expect(createActionForUrl(url)).toBeUndefined();
+});
+
+test.each([
+  ['passes', { name: 'Passes' }],
+  ['sun', { name: 'Sun' }],
+  [
+    'guide/hip-78322',
+    { name: 'Tabs', params: { screen: 'Sky', params: { guideTargetId: 'hip-78322' } } },
+  ],
+])('the alert path %s opens its screen', (path, expected) => {
+  expect(createActionForUrl(`starthread://${path}`).payload).toMatchObject(expected);
+});
+
+test.each(['123', 'abc'])('the event link %s opens an event that exists', (text) => {
+  const { params } = createActionForUrl(`starthread://event/${text}`).payload;
+  expect(() => getGlobalEvent(params.eventTimeMs)).not.toThrow();
 });

@@ -1,16 +1,27 @@
 import {
   getActionFromState,
   getStateFromPath,
+  type LinkingOptions,
   type NavigationAction,
 } from '@react-navigation/native';
 
+import { findNearestGlobalEvent } from '../catalog/globalEvents';
 import { APP_URL_PREFIX } from '../services/links';
 
+/** A link can come from anywhere, so its instant need not be that of an event. */
+function parseEventTime(text: string): number {
+  return findNearestGlobalEvent(Number(text)).timeMs;
+}
+
 /** The routes that a link or a notification can open, by URL path. */
-const LINKING_CONFIG = {
+const LINKING_CONFIG: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
   screens: {
     MomentInvitation: 'm/:remoteId',
     Moment: 'moment/:momentId',
+    Passes: 'passes',
+    Sun: 'sun',
+    EventDetail: { path: 'event/:eventTimeMs', parse: { eventTimeMs: parseEventTime } },
+    Tabs: { screens: { Sky: 'guide/:guideTargetId' } },
   },
 };
 

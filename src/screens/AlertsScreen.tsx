@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../components/Screen';
+import { AlertSettings } from '../features/alerts';
 
 export function AlertsScreen(): ReactElement {
-  return <Screen title="Alerts">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen overline={t('alerts.overline')} title={t('alerts.title')} testID="alerts-screen">
+      <AlertSettings />
+    </Screen>
+  );
 }

@@ -1,1 +1,3 @@
-export function useAlertChecks(): void {}
+export { AlertSettings } from './AlertSettings';
+export { checkAlerts } from './checkAlerts';
+export { useAlertChecks } from './useAlertChecks';

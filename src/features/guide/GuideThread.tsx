@@ -105,7 +105,7 @@ export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElem
 const PIVOT_RADIUS = RING_RADIUS + THREAD_LENGTH;
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   // Centred on the ring, since a view rotates about its centre.
   pivot: {
     position: 'absolute',

@@ -23,7 +23,7 @@ import { RingLabel } from './RingLabel';
 import { useCenteredObject } from './useCenteredObject';
 
 /** Room for the ring round the Moon at 16×. */
-const CANVAS_RADIUS = 200;
+const CANVAS_RADIUS = 180;
 const TICK_LENGTH = 4;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -101,7 +101,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  origin: { ...StyleSheet.absoluteFill, alignItems: 'center' },
+  origin: { position: 'absolute', top: 0, left: 0, right: 0, alignItems: 'center' },
   canvas: { position: 'absolute', top: -CANVAS_RADIUS, pointerEvents: 'none' },
   hidden: { opacity: 0 },
   label: {

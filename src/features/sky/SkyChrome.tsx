@@ -28,6 +28,7 @@ import { ViewControls } from './ViewControls';
 
 /** The ring's resting height: the middle of the sky that the top row and bottom card leave free. */
 const RESTING_CENTER_FRACTION = 0.462;
+const ZOOM_PILL_WIDTH = 104;
 const SIDE_MARGIN = spacing.screen - 3;
 
 interface SkyChromeProps {
@@ -50,6 +51,7 @@ export function SkyChrome({
   const aligningObject = useObject(useSkyViewStore((view) => view.aligningObjectId));
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
   const guideTargetId = useSkyStore((sky) => sky.guideTargetId);
+  const isFollowingSensors = useSkyStore((sky) => sky.isFollowingSensors);
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
   const [topHeight, setTopHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
@@ -64,6 +66,7 @@ export function SkyChrome({
       : bottomInset + (bottomCard === 'tonight' ? tonightHeight : spacing.sm);
   const freeTop = topInset + topHeight;
   const freeBottom = height - controlsBottom - controlsHeight;
+  const controlsLeft = isFollowingSensors ? width - SIDE_MARGIN - ZOOM_PILL_WIDTH : 0;
   const centerY = findCenterY();
 
   function selectBottomCard(): 'objectSheet' | 'alignment' | 'time' | 'guide' | 'tonight' | null {
@@ -88,10 +91,11 @@ export function SkyChrome({
     controller.updateScene({
       reservedRects: [
         { x: 0, y: 0, width, height: freeTop },
-        { x: 0, y: freeBottom, width, height: height - freeBottom },
+        { x: controlsLeft, y: freeBottom, width: width - controlsLeft, height: sizes.touchTarget },
+        { x: 0, y: freeBottom + sizes.touchTarget, width, height },
       ],
     });
-  }, [controller, width, height, freeTop, freeBottom]);
+  }, [controller, width, height, freeTop, freeBottom, controlsLeft]);
 
   return (
     <>

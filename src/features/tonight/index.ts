@@ -1,1 +1,2 @@
 export { TonightCard } from './TonightCard';
+export { getSightName, summarizeSight } from './sightText';

@@ -1,1 +1,4 @@
-export function useWidgetUpdates(): void {}
+export { updateWidgets } from './updateWidgets';
+export { useWidgetUpdates } from './useWidgetUpdates';
+export { createOpenAppContent } from './widgetContent';
+export { buildWidgetTimeline } from './widgetTimeline';

@@ -16,7 +16,7 @@ export const guide = {
   sunWarning: 'The Sun is close to it. Never look at the Sun, least of all through a lens.',
   stop: 'Stop guiding',
   found: 'Found',
-  photons: 'of its photons just reached your eye, in one second',
+  photons: 'of its photons reached your eye this second',
   details: 'Tell me more',
   speech: {
     on: 'Speaking the sky',

@@ -1,1 +1,14 @@
-export const widgets = {};
+export const widgets = {
+  tonight: 'Tonight',
+  openTitle: 'Look up',
+  openSummary: 'Open Starthread for tonight’s sky',
+  noDarknessTitle: 'No darkness',
+  noDarknessSummary: 'The sky stays light all night',
+  meteorChance: '{{percent}} for a meteor in 15 min',
+  skyState: {
+    unknown: 'Sky state unknown',
+    clear: 'Clear',
+    partlyCloudy: 'Partly cloudy',
+    cloudy: 'Cloudy',
+  },
+};

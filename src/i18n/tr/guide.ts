@@ -18,7 +18,7 @@ export const guide: typeof english = {
   sunWarning: 'Güneş ona çok yakın. Güneş’e asla bakma, hele mercekle hiç.',
   stop: 'Yönlendirmeyi bitir',
   found: 'Buldun',
-  photons: 'fotonu az önce, bir saniyede gözüne ulaştı',
+  photons: 'fotonu şu bir saniyede gözüne ulaştı',
   details: 'Daha fazlasını anlat',
   speech: {
     on: 'Gökyüzü seslendiriliyor',

@@ -10,3 +10,5 @@ export const alertRules = sqliteTable('alert_rules', {
 });
 
 export type AlertRule = typeof alertRules.$inferSelect;
+
+export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -8,3 +8,5 @@ export const firedAlerts = sqliteTable('fired_alerts', {
   kind: text({ enum: ALERT_KINDS }).notNull(),
   firedAtMs: integer().notNull(),
 });
+
+export type FiredAlert = typeof firedAlerts.$inferSelect;

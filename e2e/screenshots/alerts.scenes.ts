@@ -1,0 +1,25 @@
+import { openAlerts } from '../support/alerts';
+
+import type { Scene } from './scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'on',
+    parameters: { lat: 55.95, lon: -3.19 },
+    async prepare(page, capture) {
+      await openAlerts(page);
+      await capture('live-off');
+      await page.getByTestId('alerts-screen').getByTestId('live-turn-on').click();
+      for (const kind of ['aurora', 'iss', 'meteor'])
+        await page.getByTestId(`alert-${kind}`).click();
+    },
+  },
+  {
+    name: 'denied',
+    parameters: { notifications: 'denied' },
+    async prepare(page) {
+      await openAlerts(page);
+      await page.getByTestId('alert-meteor').click();
+    },
+  },
+];

@@ -1,0 +1,25 @@
+import PQueue from 'p-queue';
+
+import type { Site } from '../../astronomy/observer';
+import { DAY_MS } from '../../astronomy/units';
+import type { Services } from '../../services/services';
+import { createSkyOutlook } from '../../state/skyOutlook';
+import type { Storage } from '../../storage/storage';
+
+import { buildWidgetTimeline } from './widgetTimeline';
+
+const TIMELINE_DURATION_MS = 3 * DAY_MS;
+
+/** Keeps an earlier timeline, perhaps with cloud in it, from replacing a later one. */
+const updateQueue = new PQueue({ concurrency: 1 });
+
+export function updateWidgets(
+  services: Pick<Services, 'appState' | 'clock' | 'skyApi' | 'widgets'>,
+  storage: Storage,
+  site: Site,
+): Promise<void> {
+  return updateQueue.add(async () => {
+    const outlook = createSkyOutlook(services, storage, site);
+    await services.widgets.showTimeline(await buildWidgetTimeline(outlook, TIMELINE_DURATION_MS));
+  });
+}
