@@ -37,9 +37,10 @@ CREATE TABLE `meteor_sessions` (
 	`showerCode` text,
 	`startedAtMs` integer NOT NULL,
 	`endedAtMs` integer,
+	`lastActiveAtMs` integer NOT NULL,
 	`limitingMagnitude` real,
-	`fieldRightAscensionDeg` real,
-	`fieldDeclinationDeg` real,
+	`fieldAzimuthDeg` real DEFAULT 0 NOT NULL,
+	`fieldAltitudeDeg` real DEFAULT 90 NOT NULL,
 	`obstructionFraction` real DEFAULT 0 NOT NULL,
 	`latitudeDeg` real NOT NULL,
 	`longitudeDeg` real NOT NULL,
@@ -55,7 +56,7 @@ CREATE TABLE `meteors` (
 	`sessionId` text NOT NULL,
 	`timeMs` integer NOT NULL,
 	`isSporadic` integer NOT NULL,
-	`magnitude` real,
+	`magnitude` integer,
 	FOREIGN KEY (`sessionId`) REFERENCES `meteor_sessions`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -8,11 +8,15 @@ export const meteorSessions = sqliteTable('meteor_sessions', {
   showerCode: text(),
   startedAtMs: integer().notNull(),
   endedAtMs: integer(),
+  /** When the counter was last known to be on screen. An interruption starts here. */
+  lastActiveAtMs: integer().notNull(),
   limitingMagnitude: real(),
-  fieldRightAscensionDeg: real(),
-  fieldDeclinationDeg: real(),
+  /** The centre of the observer's field of view. */
+  fieldAzimuthDeg: real().notNull().default(0),
+  fieldAltitudeDeg: real().notNull().default(90),
   obstructionFraction: real().notNull().default(0),
   ...siteColumns,
+  /** Set by an export, and cleared by a correction. */
   isSubmitted: integer({ mode: 'boolean' }).notNull().default(false),
 });
 

@@ -1,4 +1,4 @@
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { meteorSessions } from './meteorSessions';
 
@@ -11,7 +11,7 @@ export const meteors = sqliteTable(
       .references(() => meteorSessions.id, { onDelete: 'cascade' }),
     timeMs: integer().notNull(),
     isSporadic: integer({ mode: 'boolean' }).notNull(),
-    magnitude: real(),
+    magnitude: integer(),
   },
   (table) => [index('meteors_session').on(table.sessionId), index('meteors_time').on(table.timeMs)],
 );
