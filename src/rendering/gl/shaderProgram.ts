@@ -47,6 +47,18 @@ function linkProgram(
   return program;
 }
 
+/** Most scalars keep their value from frame to frame, and on a phone each GL call crosses to C++. */
+function createScalarSetter(
+  gl: WebGL2RenderingContext,
+  location: WebGLUniformLocation,
+): UniformSetter['setValue'] {
+  let currentValue: UniformValue = NaN;
+  return (value) => {
+    if (value !== currentValue) gl.uniform1f(location, value as number);
+    currentValue = value;
+  };
+}
+
 function createValueSetter(
   gl: WebGL2RenderingContext,
   { name, type, size }: WebGLActiveInfo,
@@ -56,7 +68,7 @@ function createValueSetter(
     case gl.FLOAT:
       return size > 1
         ? (value) => gl.uniform1fv(location, value as Float32List)
-        : (value) => gl.uniform1f(location, value as number);
+        : createScalarSetter(gl, location);
     case gl.FLOAT_VEC2:
       return (value) => gl.uniform2fv(location, value as Float32List);
     case gl.FLOAT_VEC3:

@@ -10,6 +10,9 @@ import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';
 /** Choosing a position is the costly step, so a crowd of new labels is spread over a fade. */
 const PLACEMENTS_PER_FADE = 25;
 
+/** Taller than the text, but no more: a taller area would take taps from the stars beside it. */
+const LABEL_TAP_HEIGHT = 26;
+
 export interface LabelLayout {
   /** The first `labelCount` have an opacity above 0. */
   readonly labels: Label[];
@@ -116,6 +119,6 @@ export function findLabelledObject(
     .slice(0, layout.labelCount)
     .find(
       ({ run, ...label }) =>
-        2 * Math.abs(label.x - x) <= run.width && 2 * Math.abs(label.y - y) <= run.height,
+        2 * Math.abs(label.x - x) <= run.width && 2 * Math.abs(label.y - y) <= LABEL_TAP_HEIGHT,
     )?.object;
 }
