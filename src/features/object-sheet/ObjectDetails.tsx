@@ -10,8 +10,8 @@ import { spacing } from '../../theme';
 import { LiveObjectDetails } from '../live';
 
 import { EyeSafetyWarning, isUnsafeToLookAt, LightCard } from './LightCard';
-import { createObjectCells } from './objectCells';
 import { ObjectFact } from './ObjectFact';
+import { createObjectCells } from './objectCells';
 import type { ObjectView } from './objectView';
 import { createPositionCells } from './positionCells';
 

@@ -7,8 +7,8 @@ import { getConstellation } from '../../catalog/constellations';
 import { describeObjectCaption, describeObjectType } from '../../catalog/objectType';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { spacing } from '../../theme';
 import { MOON_PHASE_NAMES } from '../../text/moonPhaseNames';
+import { spacing } from '../../theme';
 
 import type { ObjectView } from './objectView';
 

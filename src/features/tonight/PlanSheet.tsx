@@ -17,17 +17,17 @@ import { formatDate } from '../../text/formatDateTime';
 import { sizes, spacing } from '../../theme';
 
 import { BestSightCard } from './BestSightCard';
-import { DarknessSection } from './DarknessSection';
+import { DarknessCard } from './DarknessCard';
 import { HighlightList } from './HighlightList';
 import { LiveCredits, WeatherHelp } from './LiveStatus';
 import { MeteorCard } from './MeteorCard';
 import { NightTimesCard } from './NightTimesCard';
 import { NoDarknessCard } from './NoDarknessCard';
-import type { PlanViewProps } from './planView';
 import { SkyStateChip } from './SkyStateChip';
+import type { PlanViewProps } from './planView';
 
 /** Leaves the Sky screen's top row uncovered. */
-const TOP_ROW_HEIGHT = 60;
+const TOP_ROW_HEIGHT = 53;
 const SNAP_POINTS = ['100%'];
 
 interface PlanSheetProps {
@@ -47,27 +47,56 @@ export function PlanSheet({ plan, nowMs, site, onClose }: PlanSheetProps): React
   const nightPlan = plan?.status === 'night' ? plan : null;
 
   return (
-    <Sheet ref={sheet} snapPoints={SNAP_POINTS} topInset={topInset} bottomInset={bottomInset} enableDynamicSizing={false} enablePanDownToClose onClose={onClose}>
+    <Sheet
+      ref={sheet}
+      snapPoints={SNAP_POINTS}
+      topInset={topInset}
+      bottomInset={bottomInset}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      onClose={onClose}
+    >
       <View style={styles.content} testID="tonight-card">
         <View style={styles.header}>
-<AppText variant="overline">
-              {formatDate(nightPlan?.night.startMs ?? nowMs, site.timeZone, language, 'weekdayDayMonth')}
-            </AppText>
+          <AppText variant="overline">
+            {formatDate(
+              nightPlan?.night.startMs ?? nowMs,
+              site.timeZone,
+              language,
+              'weekdayDayMonth',
+            )}
+          </AppText>
           <View style={styles.titleRow}>
             <AppText variant="title" role="heading">
               {t('tonight.title')}
             </AppText>
-            {nightPlan && <SkyStateChip cloudFraction={nightPlan.cloudFraction} onUnknownPress={() => setShowsWeatherHelp(!showsWeatherHelp)} />}
+            {nightPlan && (
+              <SkyStateChip
+                cloudFraction={nightPlan.cloudFraction}
+                onUnknownPress={() => setShowsWeatherHelp(!showsWeatherHelp)}
+              />
+            )}
           </View>
-          <Touchable accessibilityLabel={t('common.close')} onPress={() => sheet.current?.close()} style={styles.close} testID="tonight-close">
+          <Touchable
+            accessibilityLabel={t('common.close')}
+            onPress={() => sheet.current?.close()}
+            style={styles.close}
+            testID="tonight-close"
+          >
             <Icon name="chevron-down" color="textSecondary" />
           </Touchable>
         </View>
         {/* The key scrolls back to the top, where the help appears. */}
-        <BottomSheetScrollView key={String(showsWeatherHelp)} contentContainerStyle={styles.cards} testID="tonight-plan">
-{showsWeatherHelp && nightPlan?.cloudFraction === null && <WeatherHelp />}
+        <BottomSheetScrollView
+          key={String(showsWeatherHelp)}
+          contentContainerStyle={styles.cards}
+          testID="tonight-plan"
+        >
+          {showsWeatherHelp && nightPlan?.cloudFraction === null && <WeatherHelp />}
           {plan === null && <LoadingState message={t('tonight.planning')} />}
-          {plan?.status === 'noDarkness' && <NoDarknessCard plan={plan} nowMs={nowMs} site={site} />}
+          {plan?.status === 'noDarkness' && (
+            <NoDarknessCard plan={plan} nowMs={nowMs} site={site} />
+          )}
           {nightPlan && <NightCards plan={nightPlan} nowMs={nowMs} site={site} />}
         </BottomSheetScrollView>
       </View>
@@ -85,15 +114,33 @@ function NightCards(props: PlanViewProps): ReactElement {
       <HighlightList title={t('tonight.later')} sights={props.plan.laterSights} {...props} />
       <LiveCredits plan={props.plan} />
       <NightTimesCard {...props} />
-      <DarknessSection {...props} />
+      <DarknessCard {...props} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  header: { paddingLeft: spacing.screen, paddingRight: sizes.touchTarget + spacing.sm, paddingBottom: spacing.sm },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
-  close: { position: 'absolute', top: spacing.md + 1, right: spacing.sm, width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  header: {
+    paddingLeft: spacing.screen,
+    paddingRight: sizes.touchTarget + spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  close: {
+    position: 'absolute',
+    top: spacing.md + 1,
+    right: spacing.sm,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   cards: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
 });

@@ -14,7 +14,7 @@ export const objectSheet: typeof english = {
   nearSunWarning: 'Güneş’e çok yakın. Onu arama, hele dürbünle hiç: Güneş gözlerini kör edebilir.',
   magnitude: 'Kadir',
   distance: 'Uzaklık',
-  lightYearsAway: 'Uzaklık (ışık yılı)',
+  lightYearsAway: 'Işık yılı uzakta',
   unknown: 'Bilinmiyor',
   ringTilt: 'Halka eğimi',
   lit: 'Aydınlık',
@@ -41,5 +41,5 @@ export const objectSheet: typeof english = {
   align: 'Bu gök cismine göre hizala',
   alignDetail: 'Gökyüzü kaymış görünüyorsa pusulayı {{name}} ile düzelt.',
   guideMe: 'Yol göster',
-  keepSky: 'Bu göğü sakla',
+  keepSky: 'Göğü sakla',
 };

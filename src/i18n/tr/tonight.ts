@@ -21,7 +21,11 @@ export const tonight: typeof english = {
   also: 'Bu gece ayrıca',
   later: 'Gecenin ilerleyen saatlerinde',
   limitingMagnitude: 'Bu gece {{value}} kadire kadar yıldızları görebilirsin',
-  window: { ahead: 'En iyisi {{start}}–{{end}} arası', open: 'En iyisi şimdi, bitiş {{end}}', pass: '{{start}}–{{end}} arası görünür' },
+  window: {
+    ahead: 'En iyisi {{start}}–{{end}}',
+    open: 'En iyisi şimdi, bitiş {{end}}',
+    pass: '{{start}}–{{end}} arası görünür',
+  },
   summary: {
     at: '{{direction}}, saat {{time}}',
     from: '{{direction}}, {{time}} sonrası',
@@ -64,7 +68,8 @@ export const tonight: typeof english = {
   },
   noDarkness: {
     title: 'Bu gece karanlık yok',
-    message: '{{town}} göğü bütün gece yıldızları gizleyecek kadar aydınlık. Yıldızlar yine yerinde; gökyüzü ekranı onları gösteriyor.',
+    message:
+      '{{town}} göğü bütün gece yıldızları gizleyecek kadar aydınlık. Yıldızlar yine yerinde; gökyüzü ekranı onları gösteriyor.',
     preview: 'İlk karanlık geceyi gör',
     returns: 'Karanlığın dönüşü',
   },

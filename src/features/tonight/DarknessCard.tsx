@@ -5,27 +5,24 @@ import { StyleSheet } from 'react-native';
 import { createLimitingMagnitudeFigure } from '../../astronomy/figures/tonightFigures';
 import { FigureValue } from '../../components/FigureValue';
 import { RowGroup } from '../../components/Row';
-import { Section } from '../../components/Section';
 import { spacing } from '../../theme';
 import { SkyDarknessPicker } from '../settings';
 
 import type { PlanViewProps } from './planView';
 
-export function DarknessSection({ plan }: PlanViewProps): ReactElement {
+export function DarknessCard({ plan }: PlanViewProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('settings.darkness.title')}>
-      <RowGroup>
-        <SkyDarknessPicker />
-        <FigureValue
-          variant="label"
-          figure={createLimitingMagnitudeFigure(plan.limitingMagnitude)}
-          formatPhrase={(value) => t('tonight.limitingMagnitude', { value })}
-          style={styles.limit}
-          testID="tonight-limiting-magnitude"
-        />
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      <SkyDarknessPicker />
+      <FigureValue
+        variant="label"
+        figure={createLimitingMagnitudeFigure(plan.limitingMagnitude)}
+        formatPhrase={(value) => t('tonight.limitingMagnitude', { value })}
+        style={styles.limit}
+        testID="tonight-limiting-magnitude"
+      />
+    </RowGroup>
   );
 }
 
