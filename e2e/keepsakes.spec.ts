@@ -13,6 +13,7 @@ import {
   pickBackupFile,
   restoreBackupFile,
 } from './support/keepsakes';
+import { pointAt, tapCenteredObject } from './support/sky';
 import { chooseTown } from './support/town';
 
 const SKY_REGION = { left: 240, top: 280, width: 600, height: 600 };
@@ -69,6 +70,18 @@ test('acceptance check 8: a poster saved with a blank name has the sky, no name 
   expect(await countGoldPixels(image)).toBeLessThan((await countGoldPixels(namedImage)) - 300);
   await expect(page.getByTestId('poster-preview')).toContainText(/STANBUL · 15 JANUARY 2027/);
   await expect(page.getByTestId('poster-preview')).not.toContainText(/Elif|from|41[.,]|28[.,]|°/);
+});
+
+test('a poster of an object shows its part of the sky', async ({ page }) => {
+  await openApp(page, pointAt('hip-32349'));
+  await expect(page.getByTestId('center-ring-label')).toHaveText(/sirius/i);
+  await tapCenteredObject(page);
+  await page.getByTestId('object-keep').click();
+  const image = await downloadFrom(page, 'poster-share');
+
+  // The object is drawn in the middle, three eighths of the way down.
+  const objectRegion = { left: 535, top: 715, width: 10, height: 10 };
+  expect(await countPixels(image, objectRegion, (_red, green) => green > 200)).toBeGreaterThan(50);
 });
 
 test('a poster saved in night vision keeps its colours', async ({ page }) => {

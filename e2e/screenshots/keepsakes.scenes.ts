@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { createSampleBackup, SAMPLE_NOW } from '../../test/sampleKeepsakes';
 import { setWheel } from '../support/app';
 import { downloadFrom, goBack, pickBackupFile, restoreBackupFile } from '../support/keepsakes';
+import { pointAt, tapCenteredObject } from '../support/sky';
 
 import type { Scene } from './scene';
 
@@ -14,7 +15,19 @@ async function waitForCharts(page: Page) {
   }
 }
 
+const ANTALYA = { latitudeDeg: 36.9, longitudeDeg: 30.7, elevationM: 0 };
+
 export const scenes: Scene[] = [
+  {
+    name: 'object-poster',
+    parameters: pointAt('hip-80763', '2027-07-03T20:00:00Z', ANTALYA),
+    async prepare(page) {
+      await expect(page.getByTestId('center-ring-label')).toHaveText(/antares/i);
+      await tapCenteredObject(page);
+      await page.getByTestId('object-keep').click();
+      await page.getByTestId('poster-preview').getByTestId('picture-ready').waitFor();
+    },
+  },
   {
     name: 'credits',
     async prepare(page, capture) {

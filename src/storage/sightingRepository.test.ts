@@ -1,10 +1,11 @@
-import { openMemoryStorage } from '../../test/memoryDatabase';
+import { createMemoryDatabase, openMemoryStorage } from '../../test/memoryDatabase';
 import {
   addSighting,
   findFirstSighting,
   listSightedObjects,
   listSightingNights,
 } from './sightingRepository';
+import { openStorage } from './storage';
 
 async function storeSightings(entries) {
   const storage = await openMemoryStorage();
@@ -53,3 +54,17 @@ test('the first sighting of a year ignores earlier years', async () => {
   ]);
   expect(await findFirstSighting(storage, 2027, 'mars')).toMatchObject({ nightDate: '2027-03-02' });
 });
+
+test.each([listSightingNights, listSightedObjects])(
+  '%p reads only the index',
+  async (listSummary) => {
+    const database = createMemoryDatabase();
+    const storage = await openStorage(database);
+    const executeStatement = jest.spyOn(database, 'executeStatement');
+    await listSummary(storage, 2027);
+
+    const [sql, parameters] = executeStatement.mock.calls[0];
+    const plan = await database.executeStatement(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+    expect(plan.join()).toContain('SEARCH sightings USING COVERING INDEX');
+  },
+);

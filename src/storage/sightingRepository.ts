@@ -1,4 +1,4 @@
-import { asc, between, count, countDistinct, desc, eq, max, min, and, type SQL } from 'drizzle-orm';
+import { asc, between, count, desc, eq, max, min, and, type SQL } from 'drizzle-orm';
 
 import { getNightDate } from './nightDate';
 import { sightings, type Sighting } from './schema/sightings';
@@ -60,13 +60,19 @@ export function listSightingNights(storage: Storage, year: number): Promise<Sigh
 }
 
 export function listSightedObjects(storage: Storage, year: number): Promise<SightedObject[]> {
-  return storage.read((queries) =>
-    queries
-      .select({ objectId: sightings.objectId, nightCount: countDistinct(sightings.nightDate) })
+  return storage.read((queries) => {
+    // Grouping in index order first leaves few rows to sort by object.
+    const objectNights = queries
+      .select({ objectId: sightings.objectId })
       .from(sightings)
       .where(matchYear(year))
-      .groupBy(sightings.objectId),
-  );
+      .groupBy(sightings.nightDate, sightings.objectId)
+      .as('object_nights');
+    return queries
+      .select({ objectId: objectNights.objectId, nightCount: count() })
+      .from(objectNights)
+      .groupBy(objectNights.objectId);
+  });
 }
 
 export function findFirstSighting(

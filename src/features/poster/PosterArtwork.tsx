@@ -13,6 +13,7 @@ import { SkyChart, SkyPicture } from '../pictures';
 import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
 import { AppMention, StoryFrame } from './StoryFrame';
 import {
+  layOutFact,
   selectTitleSize,
   STORY_HEIGHT,
   STORY_PIXEL_SIZE,
@@ -23,7 +24,6 @@ import { StoryText } from './StoryText';
 
 const CHART_SIZE = 322;
 const OBJECT_CENTER_Y = 240;
-const LONG_FACT_LENGTH = 90;
 
 interface PosterArtworkProps extends StoryProps {
   subject: PosterSubject;
@@ -42,6 +42,7 @@ export function PosterArtwork({
   const { colors, adaptColor } = useTheme();
   const { town, timeMs, timeZone, view } = subject;
   const fact = getSelectedFact(subject, draft);
+  const factLayout = layOutFact(fact.text[language]);
   const title = draft.title.trim();
   const userName = draft.userName.trim();
   const shade = adaptColor(keepsakeColors.posterShade);
@@ -113,13 +114,11 @@ export function PosterArtwork({
           {fact.provenance && <ProvenanceMark provenance={fact.provenance} size={12 * scale} />}
           {fact.provenance && rule}
         </View>
-        <StoryText
-          scale={scale}
-          variant="prose"
-          fontSize={fact.text[language].length > LONG_FACT_LENGTH ? 13 : 15}
-        >
-          {fact.text[language]}
-        </StoryText>
+        <View style={{ width: factLayout.width * scale }}>
+          <StoryText scale={scale} variant="prose" fontSize={factLayout.fontSize}>
+            {fact.text[language]}
+          </StoryText>
+        </View>
         {userName !== '' && (
           <StoryText
             scale={scale}

@@ -32,3 +32,19 @@ export function selectTitleSize(title: string): number {
   );
   return size?.fontSize ?? SMALLEST_TITLE_SIZE;
 }
+
+const LONG_FACT_LENGTH = 90;
+const MAX_FACT_WIDTH = 300;
+/** The mean advance of Playfair Display Italic, as a share of the font size. */
+const CHARACTER_WIDTH = 0.44;
+/** Room for a line to end at the end of a word. */
+const SPARE_CHARACTER_COUNT = 8;
+
+/** A column that gives the lines of `fact` similar lengths, so that no word is left alone. */
+export function layOutFact(fact: string): { fontSize: number; width: number } {
+  const fontSize = fact.length > LONG_FACT_LENGTH ? 13 : 15;
+  const characterWidth = CHARACTER_WIDTH * fontSize;
+  const lineCount = Math.ceil((fact.length * characterWidth) / MAX_FACT_WIDTH);
+  const width = (fact.length / lineCount + SPARE_CHARACTER_COUNT) * characterWidth;
+  return { fontSize, width: Math.min(width, MAX_FACT_WIDTH) };
+}

@@ -173,5 +173,4 @@ CREATE TABLE `sightings` (
 	`nightDate` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `sightings_night` ON `sightings` (`nightDate`,`timeMs`);--> statement-breakpoint
-CREATE INDEX `sightings_object` ON `sightings` (`objectId`,`nightDate`);
+CREATE INDEX `sightings_night` ON `sightings` (`nightDate`,`objectId`,`timeMs`);

@@ -13,11 +13,8 @@ export const sightings = sqliteTable(
     /** See `getNightDate`. Stored so that a year is summarised without zone conversions. */
     nightDate: text().notNull(),
   },
-  // Each index covers one of the yearly summaries, which then read no table row.
-  (table) => [
-    index('sightings_night').on(table.nightDate, table.timeMs),
-    index('sightings_object').on(table.objectId, table.nightDate),
-  ],
+  // The index covers the yearly summaries, which then read no table row.
+  (table) => [index('sightings_night').on(table.nightDate, table.objectId, table.timeMs)],
 );
 
 export type Sighting = typeof sightings.$inferSelect;
