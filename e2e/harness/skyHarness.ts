@@ -8,7 +8,6 @@ import { createShaderProgram } from '../../src/rendering/gl/shaderProgram';
 import { projectDirection, unprojectPoint } from '../../src/rendering/projection';
 import { PROJECTION_GLSL, REFRACTION_GLSL } from '../../src/rendering/shaderChunks';
 import { createSkyRenderer } from '../../src/rendering/skyRenderer';
-
 import { createMovingObject } from '../../test/movingObjects';
 import { createScene, createSceneAt, PHONE_SIZE, showScene } from '../../test/skyScenes';
 

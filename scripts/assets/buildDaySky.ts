@@ -5,6 +5,7 @@ import { execFileSync } from 'node:child_process';
 import sharp from 'sharp';
 
 import { smoothstep } from '../../src/rendering/smoothstep';
+
 import {
   applyGaussianBlur,
   createImage,

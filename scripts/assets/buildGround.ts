@@ -14,6 +14,7 @@ import {
   RIDGES,
 } from '../../src/rendering/layers/groundLayout';
 import { smoothstep } from '../../src/rendering/smoothstep';
+
 import { applyGaussianBlur, createImage, encodeRgb, getPixel, mix } from './sky/floatImage';
 import { hashCell, sampleNoise } from './sky/noise';
 import { resolveOutputFile } from './sourcePackages';

@@ -7,6 +7,7 @@ import {
   MILKY_WAY_WIDTH,
 } from '../../src/rendering/layers/milkyWayLayout';
 import { smoothstep } from '../../src/rendering/smoothstep';
+
 import {
   applyBilateralFilter,
   applyGaussianBlur,

@@ -1,4 +1,5 @@
 import { smoothstep } from '../../../src/rendering/smoothstep';
+
 import { mix } from './floatImage';
 
 /** A repeatable pseudo-random value in [0, 1) for three integers. */

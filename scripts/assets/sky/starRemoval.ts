@@ -3,6 +3,7 @@ import { vec3 } from 'gl-matrix';
 import { writeJ2000Vector } from '../../../src/astronomy/frames';
 import { getStar, getStarTable } from '../../../src/catalog/stars';
 import { J2000_TO_MILKY_WAY } from '../../../src/rendering/layers/milkyWayLayout';
+
 import {
   applyGaussianBlur,
   applyMedianFilter,

@@ -12,7 +12,6 @@ import { isFigure } from '../tracking/trackedObject';
 import { addCompass } from './compass';
 import { createLabelLayout, type LabelLayout } from './labelLayout';
 import type { Label } from './labelPlacement';
-
 import { addLabelRing, addMarkers } from './markers';
 import { createOccupiedAreas, type OccupiedAreas } from './occupiedAreas';
 import { createPlanetHostMarks } from './planetHostMarks';
