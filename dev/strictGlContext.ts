@@ -27,7 +27,7 @@ const BLOCKING_METHOD_PATTERN = /^(get|is)[A-Z]|^(checkFramebufferStatus|readPix
 const UNSUPPORTED_PARAMETER_PATTERN =
   /^(.*FRAMEBUFFER|RENDERBUFFER|SAMPLER|VERTEX_ARRAY|UNIFORM_BUFFER|COPY_.*|TRANSFORM_.*|TEXTURE)_BINDING/;
 
-export interface StrictGlContext {
+interface StrictGlContext {
   gl: WebGL2RenderingContext;
   /** Runs `drawFrame`, during which a blocking call throws. */
   runFrame<Result>(drawFrame: () => Result): Result;

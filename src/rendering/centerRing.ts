@@ -4,7 +4,7 @@ const MIN_RING_RADIUS = 32;
 const RING_CLEARANCE = 11;
 
 /** The area under the ring that holds the name and its caption. */
-export const RING_NAME_WIDTH = 200;
+export const RING_NAME_WIDTH = 270;
 export const RING_NAME_HEIGHT = 56;
 
 /** The radius in points of the centre ring round an object of `drawnRadius`. */

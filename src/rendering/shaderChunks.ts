@@ -118,7 +118,7 @@ uniform float ringNameOpacity;
 
 // 1 behind the name, falling to 0 round it.
 float computeRingNameMask(vec2 screenPoint) {
-  vec2 offset = (screenPoint - ringNameCenter) / vec2(105.0, 36.0);
+  vec2 offset = (screenPoint - ringNameCenter) / vec2(120.0, 36.0);
   return ringNameOpacity * smoothRamp(1.3, 0.35, dot(offset, offset));
 }
 `;

@@ -27,7 +27,7 @@ export interface SkyRendererOptions {
   onNeedsRedraw: () => void;
 }
 
-export type StillOptions = ViewSize & Partial<SkyStyle>;
+type StillOptions = ViewSize & Partial<SkyStyle>;
 
 /** It draws into the bound framebuffer. The caller presents the frame. */
 export interface SkyRenderer extends SkyQueries {

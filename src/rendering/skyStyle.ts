@@ -1,4 +1,4 @@
-export type OptionalLayer = 'constellationLines' | 'ground' | 'compass' | 'labels';
+type OptionalLayer = 'constellationLines' | 'ground' | 'compass' | 'labels';
 
 /** How a picture of the sky differs from the live view. */
 export interface SkyStyle {

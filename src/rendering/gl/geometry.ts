@@ -1,5 +1,5 @@
 /** Quads that a vertex shader positions from per-instance attributes and `QUAD_CORNER`. */
-export interface InstancedQuads {
+interface InstancedQuads {
   /** Replaces the instance attributes. A dynamic layer passes the same array every frame. */
   upload(instanceData: Float32Array): void;
   draw(instanceCount: number): void;

@@ -1,5 +1,5 @@
 /** A float, the components of a vector, matrix or array, or the texture of a `sampler2D`. */
-export type UniformValue = number | ArrayLike<number> | WebGLTexture;
+type UniformValue = number | ArrayLike<number> | WebGLTexture;
 
 /** Values by uniform name. Keep one object and mutate it, so that a frame allocates nothing. */
 export type UniformValues = Readonly<Record<string, UniformValue>>;

@@ -1,7 +1,7 @@
 import type { BundledImage, LoadTextureSource } from '../graphicsContext';
 
 /** One image and the pixel at which its top left corner goes. Texture coordinate v = 0 is the top. */
-export interface TextureTile {
+interface TextureTile {
   image: BundledImage;
   x: number;
   y: number;
