@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
+declare const harness: Record<string, (...args: unknown[]) => unknown>;
+
 const bundles = new Map<string, string>();
 
 function bundleEntry(entryFile: string) {
@@ -11,7 +13,7 @@ function bundleEntry(entryFile: string) {
     globalName: 'harness',
     loader: { '.jpg': 'dataurl', '.png': 'dataurl' },
   });
-  return outputFiles[0].text;
+  return outputFiles[0]!.text;
 }
 
 /**
@@ -23,5 +25,5 @@ export async function openHarness(page: Page, entryFile: string) {
   await page.setContent('<body style="margin: 0"></body>');
   await page.addScriptTag({ content: bundles.get(entryFile) });
   return (exportName: string, ...args: unknown[]) =>
-    page.evaluate(([name, values]) => window.harness[name](...values), [exportName, args]);
+    page.evaluate(([name, values]) => harness[name]!(...values), [exportName, args] as const);
 }

@@ -1,11 +1,6 @@
 // Writes the star-free, tone-mapped tiles of the Milky Way photograph.
 import sharp from 'sharp';
 
-import {
-  MILKY_WAY_HEIGHT,
-  MILKY_WAY_TILE_SIZE,
-  MILKY_WAY_WIDTH,
-} from '../../src/rendering/layers/milkyWayLayout';
 import { smoothstep } from '../../src/rendering/smoothstep';
 
 import {
@@ -22,8 +17,8 @@ import {
   mix,
   type Rgb,
 } from './sky/floatImage';
+import { PANORAMA_SOURCE_FILE, writePanoramaTiles } from './sky/panorama';
 import { removeStars } from './sky/starRemoval';
-import { resolveOutputFile, resolveSourceFile } from './sourcePackages';
 
 const SEAM_SAMPLE_WIDTH = 6;
 const SEAM_FADE_WIDTH = 90;
@@ -111,19 +106,9 @@ function developPhotograph(background: Rgb<FloatImage>): Rgb<FloatImage> {
 }
 
 async function buildMilkyWay(): Promise<void> {
-  const sourceFile = resolveSourceFile('spacekit.js', 'src/assets/skybox/eso_milkyway.jpg');
-  const starless = removeStars(await decodeRgb(sharp(sourceFile)));
+  const starless = removeStars(await decodeRgb(sharp(PANORAMA_SOURCE_FILE)));
   const image = encodeRgb(developPhotograph(mapRgb((channel) => levelSeam(starless[channel]))));
-  const size = MILKY_WAY_TILE_SIZE;
-  for (let row = 0; row < MILKY_WAY_HEIGHT / size; row++) {
-    for (let column = 0; column < MILKY_WAY_WIDTH / size; column++) {
-      await image
-        .clone()
-        .extract({ left: column * size, top: row * size, width: size, height: size })
-        .jpeg({ quality: 97, chromaSubsampling: '4:4:4' })
-        .toFile(resolveOutputFile(`sky/milkyWay${row}${column}.jpg`));
-    }
-  }
+  await writePanoramaTiles(image, 'sky/milkyWay', 97);
 }
 
 void buildMilkyWay();

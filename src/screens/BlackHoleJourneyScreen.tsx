@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { BlackHoleJourney } from '../features/journeys';
 
 export function BlackHoleJourneyScreen(): ReactElement {
-  return <Screen title="BlackHoleJourney">{null}</Screen>;
+  return <BlackHoleJourney />;
 }

@@ -12,8 +12,9 @@ import { spacing } from '../theme';
 export function ExploreScreen(): ReactElement {
   return (
     <ExploreMap>
-      <JourneyCards />
-      <GalleryCard />
+      <JourneyCards>
+        <GalleryCard />
+      </JourneyCards>
       <EventsCard />
       <DarkSkyCard />
       <PassesCard />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { GalaxyJourney } from '../features/journeys';
 
 export function GalaxyJourneyScreen(): ReactElement {
-  return <Screen title="GalaxyJourney">{null}</Screen>;
+  return <GalaxyJourney />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { GalleryGrid } from '../features/gallery';
 
 export function GalleryScreen(): ReactElement {
-  return <Screen title="Gallery">{null}</Screen>;
+  return <GalleryGrid />;
 }

@@ -27,6 +27,9 @@ const TYPE_CORRECTIONS: Record<string, string> = {
   M85: 'lenticularGalaxy',
   M102: 'lenticularGalaxy',
   Cr399: 'starGroup',
+  NGC2736: 'supernovaRemnant',
+  NGC3293: 'openCluster',
+  NGC3370: 'spiralGalaxy',
 };
 
 /** Ids in `dsos.bright.json` to our codes. */
@@ -45,17 +48,19 @@ const EXTRA_CODES: Record<string, string> = {
   'Cr 399': 'Cr399',
 };
 
-/** Ids in `dsos.20.json` of fainter objects that the sky view shows in photographs. */
+/** Ids in `dsos.20.json` of fainter objects that the sky view or the gallery shows in photographs. */
 // prettier-ignore
 const PHOTOGRAPHED_IDS = [
   'NGC 253', 'NGC 1499', 'NGC 2264', 'NGC 4755', 'NGC 5128', 'NGC 6231', 'NGC 6752', 'NGC 6960',
-  'NGC 7293', 'IC 1396', 'IC 2944', 'B 33',
+  'NGC 7293', 'IC 1396', 'IC 2944', 'B 33', 'NGC 300', 'NGC 908', 'NGC 1313', 'NGC 2736', 'NGC 3293',
+  'NGC 3370', 'NGC 3603', 'NGC 3621', 'NGC 4945', 'NGC 6769',
 ];
 
 /** Where the source describes only a part of the object, or has a placeholder magnitude. */
 const CORRECTIONS: Record<string, object> = {
   NGC6960: { rightAscensionDeg: 312.75, declinationDeg: 30.7 },
   NGC1499: { magnitude: 6 },
+  NGC2736: { magnitude: 12 },
   M40: { majorAxisArcmin: 0.8, minorAxisArcmin: 0.8 },
   M73: { majorAxisArcmin: 2.8, minorAxisArcmin: 2.8 },
   IC1396: { majorAxisArcmin: 170, minorAxisArcmin: 140 },
@@ -113,6 +118,7 @@ const NAMES: Record<string, [english: string, turkish: string]> = {
   NGC7293: ['Helix Nebula', 'Helis Bulutsusu'],
   IC2944: ['Running Chicken Nebula', 'Koşan Tavuk Bulutsusu'],
   B33: ['Horsehead Nebula', 'Atbaşı Bulutsusu'],
+  NGC2736: ['Pencil Nebula', 'Kalem Bulutsusu'],
   Cr399: ['Coathanger', 'Elbise Askısı'],
 };
 
@@ -136,7 +142,8 @@ const DISTANCES_LY: Record<string, number> = {
   NGC104: 15_000, NGC869: 7500, NGC3372: 7500, NGC3532: 1500, IC2602: 490, Mel25: 153, Mel20: 570,
   Mel111: 280, NGC253: 11e6, NGC1499: 1500, NGC2264: 2400, NGC4755: 6400, NGC5128: 12e6,
   NGC6231: 5600, NGC6752: 13_000, NGC6960: 2400, NGC7293: 650, IC1396: 3000, IC2944: 6500,
-  B33: 1400,
+  B33: 1400, NGC300: 6e6, NGC908: 65e6, NGC1313: 15e6, NGC2736: 800, NGC3293: 8000, NGC3370: 98e6,
+  NGC3603: 20_000, NGC3621: 22e6, NGC4945: 13e6, NGC6769: 190e6,
 };
 
 type Properties = Record<'desig' | 'type' | 'mag' | 'dim', string>;

@@ -22,7 +22,7 @@ interface Ellipse {
   radiusY: number;
 }
 
-const PHOTOGRAPHED_PLANETS: Ellipse[] = [
+export const PHOTOGRAPHED_PLANETS: Ellipse[] = [
   { x: 1895, y: 1212, radiusX: 30, radiusY: 28 },
   { x: 1264, y: 1687, radiusX: 70, radiusY: 40 },
 ];

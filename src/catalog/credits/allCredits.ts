@@ -2,6 +2,7 @@ import { CATALOG_CREDITS } from './catalog';
 import type { Credit } from './credit';
 import { DISC_CREDITS } from './discs';
 import { FONT_CREDITS } from './fonts';
+import { JOURNEY_CREDITS } from './journeys';
 import { LIVE_CREDITS } from './live';
 import { MAP_CREDITS } from './map';
 import { SKY_CREDITS } from './sky';
@@ -10,6 +11,7 @@ export const ALL_CREDITS: readonly Credit[] = [
   ...CATALOG_CREDITS,
   ...DISC_CREDITS,
   ...FONT_CREDITS,
+  ...JOURNEY_CREDITS,
   ...LIVE_CREDITS,
   ...MAP_CREDITS,
   ...SKY_CREDITS,

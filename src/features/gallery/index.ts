@@ -1,3 +1,3 @@
-export function GalleryCard(): null {
-  return null;
-}
+export { GalleryCard } from './GalleryCard';
+export { GalleryGrid } from './GalleryGrid';
+export { GalleryViewer } from './GalleryViewer';

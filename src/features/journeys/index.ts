@@ -1,3 +1,3 @@
-export function JourneyCards(): null {
-  return null;
-}
+export { BlackHoleJourney } from './BlackHoleJourney';
+export { GalaxyJourney } from './GalaxyJourney';
+export { JourneyCards } from './JourneyCards';

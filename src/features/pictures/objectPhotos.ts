@@ -1,3 +1,13 @@
+import ngc1313 from '../../../assets/gallery/thumbnails/ngc1313.jpg';
+import ngc300 from '../../../assets/gallery/thumbnails/ngc300.jpg';
+import ngc3293 from '../../../assets/gallery/thumbnails/ngc3293.jpg';
+import ngc3370 from '../../../assets/gallery/thumbnails/ngc3370.jpg';
+import ngc3603 from '../../../assets/gallery/thumbnails/ngc3603.jpg';
+import ngc3621 from '../../../assets/gallery/thumbnails/ngc3621.jpg';
+import ngc4945 from '../../../assets/gallery/thumbnails/ngc4945.jpg';
+import ngc6769 from '../../../assets/gallery/thumbnails/ngc6769.jpg';
+import ngc908 from '../../../assets/gallery/thumbnails/ngc908.jpg';
+import pencil from '../../../assets/gallery/thumbnails/pencil.jpg';
 import california from '../../../assets/plates/photos/california.jpg';
 import deepField from '../../../assets/plates/photos/deep-field.jpg';
 import galacticCenter from '../../../assets/plates/photos/galactic-center.jpg';
@@ -53,6 +63,16 @@ export const OBJECT_PHOTOS: Partial<Record<string, BundledImage>> = {
   'dso-NGC6752': ngc6752,
   'dso-NGC6960': veil,
   'dso-NGC7293': ngc7293,
+  'dso-NGC300': ngc300,
+  'dso-NGC908': ngc908,
+  'dso-NGC1313': ngc1313,
+  'dso-NGC2736': pencil,
+  'dso-NGC3293': ngc3293,
+  'dso-NGC3370': ngc3370,
+  'dso-NGC3603': ngc3603,
+  'dso-NGC3621': ngc3621,
+  'dso-NGC4945': ngc4945,
+  'dso-NGC6769': ngc6769,
   'hubble-deep-field': deepField,
   'sagittarius-a-star': galacticCenter,
 };

@@ -1,3 +1,19 @@
 import type { gallery as english } from '../en/gallery';
 
-export const gallery: typeof english = {};
+export const gallery: typeof english = {
+  title: 'Teleskop Galerisi',
+  overline: '{{imageCount}} görüntü · {{telescopeCount}} teleskop',
+  imageCount: '{{imageCount}} görüntü',
+  position: '{{position}} / {{imageCount}}',
+  creditNote: 'Görüntüler: NASA, ESA, ESO, NRAO. Tam künye her resmin altında.',
+  publicDomain: 'Kamu malı',
+  findInSky: 'Gökyüzünde bul',
+  previous: 'Önceki görüntü',
+  next: 'Sonraki görüntü',
+  telescope: {
+    hubble: { name: 'Hubble', detail: 'Yörüngede' },
+    mpgEso: { name: 'MPG/ESO 2,2 m', detail: 'La Silla, Şili' },
+    vlt: { name: 'Çok Büyük Teleskop', detail: 'Paranal' },
+    alma: { name: 'ALMA', detail: 'Radyo' },
+  },
+};
