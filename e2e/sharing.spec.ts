@@ -103,6 +103,7 @@ test('a recipient without scripts sees the sky and their own direction, until it
   await recipientPage.getByRole('button', { name: 'Find my sky' }).click();
   await expect(recipientPage.locator('#town')).toContainText(
     /Look .*\d\d:\d\d · \d+° · \d+° high/s,
+    { useInnerText: true },
   );
   expect([...responses]).toEqual([`${new URL(link).origin} true`]);
 

@@ -1,4 +1,5 @@
 import { linkIdSchema } from '../src/api/sharingSchemas';
+
 import { systemClock } from './clock';
 import { parseDatabaseUrl } from './config';
 import { closeDatabase, openDatabase } from './database';

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { MINUTE_MS } from '../../src/astronomy/units';
 import type { Clock } from '../clock';
 import type { Database } from '../database';
+
 import { eraseExpiredData } from './linkErasure';
 
 /** Erases expired data once the server listens and then every minute, until it closes. */

@@ -11,6 +11,7 @@ import {
   readRows,
 } from '../../test/server/linkRequests';
 import { setUpTestServers } from '../../test/server/testServer';
+
 import { eraseExpiredData } from './linkErasure';
 
 const { createServer, clock, getTemporaryDatabase } = setUpTestServers();

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { DAY_MS } from '../../src/astronomy/units';
 import { type Database, type Queries, runTransaction } from '../database';
 import { type LinkKind, links, posters } from '../schema/links';
+
 import { hashText } from './hashes';
 import { generateLinkId } from './linkAddresses';
 import { deletePastUploadCounts } from './uploadLimits';

@@ -14,6 +14,7 @@ import { getMomentPhase } from '../../src/astronomy/momentCountdown';
 import type { Clock } from '../clock';
 import type { Database } from '../database';
 import { HttpError } from '../errors';
+
 import { assertKnownReferences } from './catalogReferences';
 import { hashFile, hashText } from './hashes';
 import { withdrawLink } from './linkErasure';

@@ -11,6 +11,7 @@ import type { ServerConfig } from '../config';
 import { type Database, type Queries, runTransaction } from '../database';
 import { HttpError } from '../errors';
 import { type LinkKind, links, posters } from '../schema/links';
+
 import { hashText } from './hashes';
 import { buildLinkPath, generateLinkId } from './linkAddresses';
 import { assertWithinStorageCap, consumeUploadQuota } from './uploadLimits';

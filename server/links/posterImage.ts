@@ -41,10 +41,11 @@ async function encodeJpeg(filePath: string): Promise<Buffer> {
     );
   }
 
-  // Full chroma resolution keeps one-pixel stars and gold lines their colour.
+  // Full chroma resolution keeps one-pixel stars and gold lines their colour. Optimised coding
+  // would hold the whole image in memory, where the standard tables let it stream.
   return image
     .flatten()
-    .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
+    .jpeg({ quality: 88, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer()
     .catch(throwUndecodable);
 }

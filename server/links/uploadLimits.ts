@@ -3,6 +3,7 @@ import { isNotNull, lt, sql, sum } from 'drizzle-orm';
 import { ADVISORY_LOCKS, type Queries } from '../database';
 import { HttpError } from '../errors';
 import { links, uploadCounts } from '../schema/links';
+
 import { hashText } from './hashes';
 
 function formatUtcDay(timeMs: number): string {

@@ -5,6 +5,7 @@ import { MOMENT_DURATION_MS } from '../../src/astronomy/momentCountdown';
 import { getSkyObject } from '../../src/catalog/objects';
 import type { Language } from '../../src/text/language';
 import type { StoredLink } from '../links/linkStore';
+
 import { describeLocalTimes } from './momentPage';
 import { PAGE_TEXT } from './pageText';
 

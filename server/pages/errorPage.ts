@@ -1,4 +1,5 @@
 import type { HttpError } from '../errors';
+
 import { html } from './html';
 import { type PageContext, renderPage } from './pageLayout';
 import { PAGE_TEXT } from './pageText';

@@ -16,6 +16,7 @@ import { capitalize, type Language } from '../../src/text/language';
 import { requireTown } from '../links/catalogReferences';
 import { buildLinkPath } from '../links/linkAddresses';
 import type { StoredLink } from '../links/linkStore';
+
 import { type Html, html } from './html';
 import { renderMomentScene } from './momentSceneSvg';
 import { renderAngles, renderObjectPicture } from './objectPicture';

@@ -10,6 +10,7 @@ import {
 import { layoutMomentScene, MOMENT_SCENE } from '../../src/rendering/momentScene';
 import { mapColors } from '../../src/theme/mapColors';
 import { momentColors } from '../../src/theme/momentColors';
+
 import { type Html, html } from './html';
 import { NIGHT_LIGHTS_DIRECTORY } from './staticRoutes';
 

@@ -4,6 +4,7 @@ import type { Observer } from '../../src/astronomy/observer';
 import { RADIANS_PER_DEGREE } from '../../src/astronomy/units';
 import type { SkyObject } from '../../src/catalog/skyObject';
 import type { Language } from '../../src/text/language';
+
 import { type Html, html } from './html';
 import { PAGE_TEXT } from './pageText';
 

@@ -2,6 +2,7 @@ import { formatDate } from '../../src/text/formatDateTime';
 import type { Language } from '../../src/text/language';
 import { defaultPalette } from '../../src/theme/palettes';
 import type { ServerConfig } from '../config';
+
 import { type Html, html } from './html';
 import { PAGE_TEXT } from './pageText';
 
@@ -76,6 +77,7 @@ export function renderPage(
         <link rel="icon" href="/static/brand/logo.svg" />
         <link rel="stylesheet" href="/static/palette.css" />
         <link rel="stylesheet" href="/static/base.css" />
+        <link rel="stylesheet" href="/static/townForm.css" />
         <link rel="stylesheet" href="/static/${kind}.css" />
         ${head}
       </head>

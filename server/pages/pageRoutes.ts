@@ -6,6 +6,7 @@ import type { Clock } from '../clock';
 import type { ServerConfig } from '../config';
 import { HttpError, reportError } from '../errors';
 import type { LinkStore } from '../links/linkStore';
+
 import { renderCalendarFile } from './calendarFile';
 import { renderErrorPage } from './errorPage';
 import { renderMomentPage } from './momentPage';

@@ -1,7 +1,7 @@
 import type { Language } from '../../src/text/language';
 
 const en = {
-  lastsUntil: (date: string) => `This link lasts until ${date}`,
+  lastsUntil: (date: string): string => `This link lasts until ${date}`,
   getApp: 'Get Starthread',
   report: 'Report this page',
   about: {
@@ -15,38 +15,41 @@ const en = {
     label: 'Your town',
     placeholder: 'Type its name',
     submit: 'Find my sky',
-    notFound: (query: string) => `We could not find “${query}”. Try the nearest larger town.`,
+    notFound: (query: string): string =>
+      `We could not find “${query}”. Try the nearest larger town.`,
     others: 'Or did you mean',
   },
   computed: 'computed',
-  high: (altitude: string) => `${altitude} high`,
+  high: (altitude: string): string => `${altitude} high`,
   sky: {
-    overline: (sender?: string) => (sender ? `${sender} sent you a sky` : 'Someone sent you a sky'),
-    dedication: (recipient: string) => `For ${recipient}`,
-    posterDescription: (title: string, town: string, date: string) =>
+    overline: (sender?: string): string =>
+      sender ? `${sender} sent you a sky` : 'Someone sent you a sky',
+    dedication: (recipient: string): string => `For ${recipient}`,
+    posterDescription: (title: string, town: string, date: string): string =>
       `${title}. The sky over ${town} on ${date}.`,
     invitation: 'Open it to see where to look from your own town.',
     promptOverline: 'Your own night',
-    prompt: (object?: string) =>
+    prompt: (object?: string): string =>
       object ? `Where is ${object} in your sky?` : 'What is up in your sky tonight?',
     promptDetail: 'Type your town to learn when and where to look.',
     tonight: 'Tonight',
     nextNight: 'Next night',
     bestSight: 'Your best sight tonight',
     tooFaint: 'It is too faint for the eye alone, but that is where it is.',
-    neverRises: (object: string, town: string) => `${object} never rises in ${town}.`,
-    staysDown: (object: string, town: string) =>
+    neverRises: (object: string, town: string): string => `${object} never rises in ${town}.`,
+    staysDown: (object: string, town: string): string =>
       `${object} stays below the horizon in ${town} these days.`,
-    notUpAtNight: (object: string, town: string) =>
+    notUpAtNight: (object: string, town: string): string =>
       `${object} is not high enough to see after dark in ${town} these days.`,
-    noDarkness: (town: string) => `It does not get dark in ${town} tonight.`,
+    noDarkness: (town: string): string => `It does not get dark in ${town} tonight.`,
   },
   moment: {
     overline: 'Same moment',
-    title: (sender?: string) => (sender ? `Look up with ${sender}` : 'Look up together'),
-    scheduled: (sender?: string) =>
+    title: (sender?: string): string => (sender ? `Look up with ${sender}` : 'Look up together'),
+    scheduled: (sender?: string): string =>
       sender ? `You and ${sender} look up in` : 'You both look up in',
-    live: (sender?: string) => (sender ? `Look up now, with ${sender}` : 'Look up now, together'),
+    live: (sender?: string): string =>
+      sender ? `Look up now, with ${sender}` : 'Look up now, together',
     liveDetail: 'This is your moment',
     done: 'This moment has passed',
     units: { days: 'd', hours: 'h', minutes: 'min', seconds: 's' },

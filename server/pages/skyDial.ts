@@ -2,6 +2,7 @@ import { type HorizontalCoordinates } from '../../src/astronomy/directions';
 import { RADIANS_PER_DEGREE } from '../../src/astronomy/units';
 import { abbreviateAzimuth } from '../../src/text/describeDirection';
 import type { Language } from '../../src/text/language';
+
 import { type Html, html } from './html';
 
 const HORIZON_RADIUS = 48;

@@ -12,6 +12,7 @@ import type { Town } from '../../src/catalog/towns';
 import { describeWhereToLook } from '../../src/text/describeDirection';
 import { formatDate, formatTime } from '../../src/text/formatDateTime';
 import { capitalize, type Language } from '../../src/text/language';
+
 import { type Html, html } from './html';
 import { renderAngles, renderObjectPicture } from './objectPicture';
 import type { PageContext } from './pageLayout';

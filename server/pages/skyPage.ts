@@ -4,6 +4,7 @@ import { formatDate } from '../../src/text/formatDateTime';
 import { requireTown } from '../links/catalogReferences';
 import { buildLinkPath } from '../links/linkAddresses';
 import type { StoredLink } from '../links/linkStore';
+
 import { type Html, html } from './html';
 import { type PageContext, renderPage } from './pageLayout';
 import { PAGE_TEXT } from './pageText';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { describeTownRegion, getTown, type Town } from '../../src/catalog/towns';
 import { searchTowns } from '../../src/catalog/townSearch';
+import { describeTownRegion, getTown, type Town } from '../../src/catalog/towns';
 import type { Language } from '../../src/text/language';
+
 import { type Html, html } from './html';
 import { PAGE_TEXT } from './pageText';
 

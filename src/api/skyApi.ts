@@ -1,4 +1,5 @@
 import type { UploadFile } from '../services/files';
+
 import type { LiveApi } from './liveApi';
 import type { CreatedLink, MomentPayload, RemoteMoment, SkyPayload } from './sharingSchemas';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { getSkyObject } from '../catalog/objects';
+
 import { computeSunAltitudeDeg } from './twilight';
 import { DAY_MS, HOUR_MS } from './units';
 import { findViewingTime } from './viewingTime';

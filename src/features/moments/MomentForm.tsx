@@ -25,11 +25,11 @@ import { addMoment } from '../../storage/sharedMomentRepository';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { describeTextProblem, PersonChips, PrivacyNote, useDeliveryActions } from '../sending';
 
-import { resolveMomentTime } from './momentTime';
 import { MomentTimeField, type TimeChoice } from './MomentTimeField';
-import { getSiteTown } from './momentTowns';
 import { ParticipantsCard } from './ParticipantsCard';
 import { SightChoice } from './SightChoice';
+import { resolveMomentTime } from './momentTime';
+import { getSiteTown } from './momentTowns';
 import { requestReminderPermission } from './useMomentReminders';
 
 const SIGHT_CHOICE_COUNT = 3;

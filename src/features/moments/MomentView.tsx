@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getMomentPhase } from '../../astronomy/momentCountdown';
 import { getSkyObject } from '../../catalog/objects';
@@ -23,12 +23,15 @@ import { applyOpacity, spacing, useTheme } from '../../theme';
 import { DeliveryNotice, useDeliveryActions } from '../sending';
 
 import { Countdown } from './Countdown';
-import { useMoment } from './momentQueries';
 import { MomentScene } from './MomentScene';
-import { getMomentTowns } from './momentTowns';
 import { ParticipantsCard } from './ParticipantsCard';
 import { ReminderNote } from './ReminderNote';
+import { useMoment } from './momentQueries';
+import { getMomentTowns } from './momentTowns';
 import { isReminded } from './reminders';
+
+/** On a shorter screen the scene would push the countdown out of sight. */
+const MIN_HEIGHT_FOR_SCENE_FIRST = 720;
 
 export function MomentView({ momentId }: { momentId: string }): ReactElement {
   return (
@@ -53,6 +56,8 @@ function StoredMoment({ moment }: { moment: SharedMomentWithPerson }): ReactElem
   const object = getSkyObject(moment.objectId ?? '');
   const phase = getMomentPhase(startsAtMs, useCurrentTime());
   const isAwaitingShare = !moment.isReceived && moment.sharedAtMs === null;
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_SCENE_FIRST;
+  const countdown = <Countdown startsAtMs={startsAtMs} name={person.label} />;
 
   function askToDelete(): void {
     confirmDeletion({
@@ -99,13 +104,14 @@ function StoredMoment({ moment }: { moment: SharedMomentWithPerson }): ReactElem
       }
       testID="moment-screen"
     >
+      {isShortScreen && countdown}
       <View style={styles.hero}>
         <MomentScene towns={towns} object={object} timeMs={startsAtMs} />
         <LinearGradient
           colors={[colors.surface, applyOpacity(colors.surface, 0)]}
           style={styles.countdown}
         >
-          <Countdown startsAtMs={startsAtMs} name={person.label} />
+          {!isShortScreen && countdown}
         </LinearGradient>
       </View>
       <ParticipantsCard
@@ -172,8 +178,8 @@ function MomentActions({ moment }: { moment: SharedMomentWithPerson }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  hero: { marginHorizontal: -spacing.screen, marginTop: -spacing.sm, marginBottom: -spacing.xs },
-  countdown: { paddingHorizontal: spacing.screen },
+  hero: { marginHorizontal: -spacing.screen, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  countdown: { minHeight: spacing.lg, paddingHorizontal: spacing.screen },
   notice: { paddingVertical: spacing.sm + 2 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },

@@ -19,10 +19,10 @@ import { saveSkyDraft } from '../../storage/sharedSkyRepository';
 import { spacing } from '../../theme';
 import { TownField } from '../location';
 
-import { describeTextProblem } from './describeTextProblem';
 import { PersonChips } from './PersonChips';
 import { PosterThumbnail } from './PosterThumbnail';
 import { PrivacyNote } from './PrivacyNote';
+import { describeTextProblem } from './describeTextProblem';
 import { useDeliveryActions } from './useDeliveryActions';
 
 type SkyFields = Pick<SharedSky, 'recipientLabel' | 'message' | 'recipientTownId'>;

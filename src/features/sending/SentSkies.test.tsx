@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { createSharingPhone } from '../../../test/sharingPhone';
-import { sharedSkies } from '../../storage/schema/sharedSkies';
 import { useSiteStore } from '../../state/siteStore';
+import { sharedSkies } from '../../storage/schema/sharedSkies';
 
 import { SentSkies } from './SentSkies';
 

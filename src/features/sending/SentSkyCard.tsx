@@ -16,8 +16,8 @@ import type { SharedSkyWithPoster } from '../../storage/sharedSkyRepository';
 import { spacing, useTheme } from '../../theme';
 
 import { DeliveryNotice } from './DeliveryNotice';
-import { type DeliveryStatus, getDeliveryStatus, STATUS_STYLES } from './deliveryStatus';
 import { PosterThumbnail } from './PosterThumbnail';
+import { type DeliveryStatus, getDeliveryStatus, STATUS_STYLES } from './deliveryStatus';
 import { useDeliveryActions } from './useDeliveryActions';
 
 const MAIN_ACTIONS: Partial<

@@ -13,6 +13,7 @@ import { deletePerson, savePerson } from '../../storage/personRepository';
 import { sharedSkies } from '../../storage/schema/sharedSkies';
 import { findMoment } from '../../storage/sharedMomentRepository';
 import { findSharedSky } from '../../storage/sharedSkyRepository';
+
 import { createUploadQueue } from './uploadQueue';
 
 let phone;

@@ -7,6 +7,7 @@ import {
   listPendingDeliveries,
   listPendingWithdrawals,
 } from '../../storage/deliveryRepository';
+
 import { type UploadDependencies, uploadRecord } from './uploadRecord';
 
 const FIRST_RETRY_DELAY_MS = 15_000;

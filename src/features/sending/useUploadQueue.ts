@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServices, useStorage } from '../../state/servicesContext';
 import { useIsAppActive } from '../../state/useIsAppActive';
 import type { Storage } from '../../storage/storage';
+
 import { createUploadQueue, type UploadQueue } from './uploadQueue';
 import type { UploadDependencies } from './uploadRecord';
 

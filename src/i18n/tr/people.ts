@@ -20,7 +20,7 @@ export const people: typeof english = {
     addTitle: 'Kişi ekle',
     editTitle: 'Kişiyi düzenle',
     name: 'Ad',
-    namePlaceholder: 'Adı ya da ona nasıl sesleniyorsan',
+    namePlaceholder: 'Adı ya da takma adı',
     town: 'Şehri',
     townMissing: 'Şehrini seç.',
     privacy: 'Sen ona bir bağlantı gönderene kadar bunlar telefonunda kalır.',

@@ -7,7 +7,7 @@ export const sending: typeof english = {
     promise:
       'Bağlantıyı açar, bu gökyüzünü görür ve kendi şehrinden nereye bakacağını öğrenir. Uygulamaya gerek yok.',
     recipient: 'Kime',
-    recipientPlaceholder: 'Adı ya da ona nasıl sesleniyorsan',
+    recipientPlaceholder: 'Adı ya da takma adı',
     message: 'Mesaj',
     messagePlaceholder: 'Yanına birkaç söz',
     town: 'Şehri (isteğe bağlı)',
