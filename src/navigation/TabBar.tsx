@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { GlassPanel } from '../components/GlassPanel';
@@ -68,6 +68,8 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: 0,
     borderWidth: 0,
     borderTopWidth: 1,
+    // Text scrolls under the bar, and only iOS blurs it.
+    backgroundColor: Platform.OS === 'ios' ? undefined : applyOpacity(colors.background, 0.85),
     borderColor: applyOpacity(colors.accent, 0.18),
   },
   tabs: { flexDirection: 'row', height: sizes.tabBar },
