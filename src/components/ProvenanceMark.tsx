@@ -18,7 +18,7 @@ export function ProvenanceMark({
 }: ProvenanceMarkProps): ReactElement {
   const ink = useTheme().colors[color];
   return (
-    <Svg width={size} height={size} viewBox="0 0 14 14" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 14 14" style={{ flexShrink: 0 }} aria-hidden>
       <G fill="none" stroke={ink} strokeWidth={1.1} strokeLinecap="round" strokeLinejoin="round">
         {provenance === 'measured' && <Circle cx={7} cy={7} r={3.6} fill={ink} />}
         {provenance === 'computed' && <Path d="M7 2.4 11.6 7 7 11.6 2.4 7Z" />}

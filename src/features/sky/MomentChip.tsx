@@ -52,6 +52,8 @@ export function MomentChip(): ReactElement {
         <AppText
           variant="label"
           color={isNow ? 'textSecondary' : 'accent'}
+          numberOfLines={1}
+          style={styles.time}
           maxFontSizeMultiplier={1.1}
         >
           {dateAndTime}
@@ -72,5 +74,6 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.round,
   },
   travelling: { borderColor: colors.accent },
+  time: { flexShrink: 0 },
   town: { flexShrink: 1 },
 }));

@@ -30,7 +30,11 @@ export function ViewControls({ controller, isOverCamera }: ViewControlsProps): R
   return (
     <View style={styles.row}>
       <ZoomPill controller={controller} isOverCamera={isOverCamera} />
-      {isSelectionEnlarged && <AppText variant="caption">{t('sky.enlarged')}</AppText>}
+      {isSelectionEnlarged && (
+        <GlassPanel style={styles.pill}>
+          <AppText variant="caption">{t('sky.enlarged')}</AppText>
+        </GlassPanel>
+      )}
       {hasSensors && !isFollowingSensors && !hasSelection && (
         <Touchable
           accessibilityLabel={t('sky.followSensors')}
