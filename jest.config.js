@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const esModulePackages = ['p-queue', 'p-timeout', 'magvar'];
+const esModulePackages = ['p-queue', 'p-timeout', 'magvar', 'csv-stringify'];
 
 // Looking Math up through Jest's sandbox makes the ephemeris five times slower.
 const sandboxInjectedGlobals = ['Math'];

@@ -7,8 +7,8 @@ import type { Storage } from '../src/storage/storage';
 import { ALL_TABLES, RECORD_TABLES } from '../src/storage/tables';
 
 export const SAMPLE_IMAGE_PATH = 'posters/sample.jpg';
-export const SAMPLE_TITLE = 'Deniz’in doğduğu gece 🌙 "İzmir"';
-export const SAMPLE_TIME_MS = Date.UTC(1990, 7, 29, 18, 40);
+const SAMPLE_TITLE = 'Deniz’in doğduğu gece 🌙 "İzmir"';
+const SAMPLE_TIME_MS = Date.UTC(1990, 7, 29, 18, 40);
 
 const SAMPLE_VALUES: readonly [RegExp, unknown][] = [
   [/^key$/, 'units'],

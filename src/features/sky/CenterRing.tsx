@@ -20,6 +20,7 @@ import { spacing, useTheme } from '../../theme';
 import { DAYLIGHT_GOLD } from '../../theme/skyChromeColors';
 
 import { RingLabel } from './RingLabel';
+import { useSkyViewStore } from './skyViewStore';
 import { useCenteredObject } from './useCenteredObject';
 
 /** Room for the ring round the Moon at 16×. */
@@ -43,6 +44,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
   const { timeMs, site } = useSkyMoment();
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
   const isGuiding = useSkyStore((sky) => sky.guideTargetId !== null);
+  const isScrubbing = useSkyViewStore((view) => view.scrubTimeMs !== null);
   const radius = useCenteredObject();
   const centerY = useSharedValue(initialCenterY);
 
@@ -86,7 +88,7 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
           <AnimatedPath animatedProps={ringProps} fill="none" stroke={gold} />
         </Svg>
       </View>
-      {!hasSelection && !isGuiding && (
+      {!hasSelection && !isGuiding && !isScrubbing && (
         <Animated.View pointerEvents="box-none" style={[styles.label, labelStyle]}>
           <RingLabel
             gold={gold}

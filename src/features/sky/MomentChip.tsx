@@ -19,7 +19,8 @@ export function MomentChip(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const { timeMs, site, isNow } = useSkyMoment();
+  const { timeMs: skyTimeMs, site, isNow } = useSkyMoment();
+  const timeMs = useSkyViewStore((view) => view.scrubTimeMs ?? skyTimeMs);
   const lookedUpName = useSiteStore((state) => (state.site === site ? state.placeName : null));
   const placeName = lookedUpName ?? site.townName;
   const date = formatDate(timeMs, site.timeZone, language, 'dayMonth');

@@ -19,7 +19,7 @@ import { spacing } from '../../theme';
 
 import { addLocalDays, clampToSupportedYears, FIRST_YEAR, LAST_YEAR } from './scrubberRange';
 import type { SkyController } from './skyController';
-import { closePanel } from './skyViewStore';
+import { closePanel, useSkyViewStore } from './skyViewStore';
 import { TimeScrubber } from './TimeScrubber';
 
 /** Moves the sky through the night, or to any date from 1900 to 2100. */
@@ -63,9 +63,7 @@ export function TimePanel({ controller }: { controller: SkyController }): ReactE
           style={styles.reading}
           testID="pick-date"
         >
-          <AppText variant="valueLarge" color="accentHighlight">
-            {formatTime(timeMs, timeZone)}
-          </AppText>
+          <ClockReading timeMs={timeMs} timeZone={timeZone} />
           <View style={styles.row}>
             <AppText variant="label" color="accent">
               {date}
@@ -112,6 +110,15 @@ export function TimePanel({ controller }: { controller: SkyController }): ReactE
         />
       </View>
     </GlassPanel>
+  );
+}
+
+function ClockReading({ timeMs, timeZone }: { timeMs: number; timeZone: string }): ReactElement {
+  const shownTimeMs = useSkyViewStore((view) => view.scrubTimeMs ?? timeMs);
+  return (
+    <AppText variant="valueLarge" color="accentHighlight">
+      {formatTime(shownTimeMs, timeZone)}
+    </AppText>
   );
 }
 

@@ -12,10 +12,11 @@ import { defineStyles, radii } from '../../theme';
 
 import { findScrubberRange } from './scrubberRange';
 import { BAND_HEIGHT, ScrubberTrack, TRACK_HEIGHT } from './ScrubberTrack';
+import { useSkyViewStore } from './skyViewStore';
 
 const THUMB_WIDTH = 8;
-/** While dragging, the sky follows every frame but React hears of the time only this often. */
-const COMMIT_INTERVAL_MS = 250;
+/** While dragging, the sky follows every frame; of the rest, only the clocks render, this often. */
+const CLOCK_INTERVAL_MS = 200;
 const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS;
 
 interface TimeScrubberProps {
@@ -47,18 +48,26 @@ export function TimeScrubber({
     // The closing noon belongs to the next night's range.
     const findTime = (x: number) =>
       clamp(startMs + (x / width) * (endMs - startMs), startMs, endMs - MINUTE_MS);
-    const commitThrottled = throttle(onChange, COMMIT_INTERVAL_MS, { edges: ['leading'] });
+    const showTime = throttle(
+      (scrubTimeMs: number) => useSkyViewStore.setState({ scrubTimeMs }),
+      CLOCK_INTERVAL_MS,
+    );
     function scrubTo({ x }: { x: number }): void {
       thumbX.set(clamp(x, 0, width));
       onPreview(findTime(x));
-      commitThrottled(findTime(x));
+      showTime(findTime(x));
+    }
+    function commitTime({ x }: { x: number }): void {
+      showTime.cancel();
+      useSkyViewStore.setState({ scrubTimeMs: null });
+      onChange(Math.round(findTime(x) / MINUTE_MS) * MINUTE_MS);
     }
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
-      .onBegin(scrubTo)
+      .onBegin(commitTime)
       .onUpdate(scrubTo)
-      .onFinalize(({ x }) => onChange(Math.round(findTime(x) / MINUTE_MS) * MINUTE_MS));
+      .onFinalize(commitTime);
   }, [startMs, endMs, width, thumbX, onPreview, onChange]);
 
   return (

@@ -12,6 +12,8 @@ interface SkyViewState {
   aligningObjectId: string | null;
   /** Whether the selected, or else the centred, object is drawn larger than its true size. */
   isDiscEnlarged: boolean;
+  /** The instant under the finger, while the time scrubber is dragged. */
+  scrubTimeMs: number | null;
   openPanel: 'menu' | 'time' | 'cameraDenied' | null;
 }
 
@@ -23,6 +25,7 @@ export const useSkyViewStore = create<SkyViewState>(() => ({
   isHeadingAligned: false,
   aligningObjectId: null,
   isDiscEnlarged: false,
+  scrubTimeMs: null,
   openPanel: null,
 }));
 

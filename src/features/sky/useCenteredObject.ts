@@ -26,6 +26,8 @@ export function useCenteredObject(): SharedValue<number> {
 
     function updateCenteredObject(renderer: SkyRenderer): void {
       timer = undefined;
+      // The sky passes the ring too fast to be named while time is scrubbed.
+      if (useSkyViewStore.getState().scrubTimeMs !== null) return;
       const { centeredObjectId: previousId, selectedObjectId } = useSkyStore.getState();
       const objectId = selectedObjectId ?? renderer.findCenteredObject(previousId);
       if (objectId !== previousId) {

@@ -10,7 +10,7 @@ export const siteColumns = {
   timeZone: text().notNull(),
 };
 
-export const DELIVERY_STATES = ['draft', 'pending', 'sent', 'failed', 'expired'] as const;
+const DELIVERY_STATES = ['draft', 'pending', 'sent', 'failed', 'expired'] as const;
 
 /** The columns of a record that is uploaded in exchange for a link. */
 export const deliveryColumns = {
