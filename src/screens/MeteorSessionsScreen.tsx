@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { SessionList } from '../features/meteors';
 
 export function MeteorSessionsScreen(): ReactElement {
-  return <Screen title="MeteorSessions">{null}</Screen>;
+  return <SessionList />;
 }

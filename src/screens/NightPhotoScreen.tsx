@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { NightPhotoView } from '../features/night-photo';
 
 export function NightPhotoScreen(): ReactElement {
-  return <Screen title="NightPhoto">{null}</Screen>;
+  return <NightPhotoView />;
 }

@@ -1,5 +1,0 @@
-import type { BurstCamera } from '../../src/services/burstCamera';
-
-export function createFakeBurstCamera(): BurstCamera {
-  return {};
-}

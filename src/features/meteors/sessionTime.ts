@@ -1,0 +1,66 @@
+import { sumBy } from 'es-toolkit';
+
+import { MINUTE_MS } from '../../astronomy/units';
+import type { MeteorLog } from '../../storage/meteorRepository';
+import { padTwoDigits } from '../../text/formatDateTime';
+
+/** A count can be submitted once its watched time is longer than this. */
+export const MIN_WATCHED_MS = 15 * MINUTE_MS;
+
+/** A counter that is off screen for longer than this was not being used. */
+const MAX_ABSENCE_MS = 2 * MINUTE_MS;
+
+/** How often a running clock is read. A session does not start on a whole second. */
+export const CLOCK_STEP_MS = 250;
+
+export interface Interval {
+  startMs: number;
+  endMs: number;
+}
+
+export function isPaused(log: MeteorLog): boolean {
+  return log.breaks.some(({ endedAtMs }) => endedAtMs === null);
+}
+
+export function isInterrupted(log: MeteorLog, nowMs: number): boolean {
+  return !isPaused(log) && nowMs - log.lastActiveAtMs > MAX_ABSENCE_MS;
+}
+
+/** The session without its breaks. An open session runs until `nowMs`. */
+export function listWatchedIntervals(log: MeteorLog, nowMs = log.lastActiveAtMs): Interval[] {
+  const sessionEndMs = log.endedAtMs ?? nowMs;
+  const intervals: Interval[] = [];
+  let startMs = log.startedAtMs;
+  for (const { startedAtMs, endedAtMs } of log.breaks) {
+    intervals.push({ startMs, endMs: Math.min(startedAtMs, sessionEndMs) });
+    startMs = Math.max(startMs, endedAtMs ?? Infinity);
+  }
+  intervals.push({ startMs, endMs: sessionEndMs });
+  return intervals.filter((interval) => interval.endMs > interval.startMs);
+}
+
+/** The total length of the parts of `intervals` that lie inside `range`. */
+export function sumOverlapMs(intervals: readonly Interval[], range: Interval): number {
+  return sumBy(intervals, ({ startMs, endMs }) =>
+    Math.max(0, Math.min(endMs, range.endMs) - Math.max(startMs, range.startMs)),
+  );
+}
+
+/** The time watched up to `untilMs`, which defaults to the whole session. */
+export function computeWatchedMs(log: MeteorLog, untilMs = log.lastActiveAtMs): number {
+  return sumOverlapMs(listWatchedIntervals(log, untilMs), { startMs: -Infinity, endMs: untilMs });
+}
+
+/** Whole seconds until the displayed time passes `MIN_WATCHED_MS`: 1 at 15:00, and 0 from 15:01. */
+export function computeMissingSeconds(watchedMs: number): number {
+  return Math.max(0, MIN_WATCHED_MS / 1000 + 1 - Math.floor(watchedMs / 1000));
+}
+
+/** "4:37" or "1:05:09". */
+export function formatStopwatch(durationMs: number): string {
+  const totalSeconds = Math.floor(durationMs / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padTwoDigits(totalSeconds % 60);
+  return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}

@@ -1,0 +1,1 @@
+export { NightPhotoView } from './NightPhotoView';

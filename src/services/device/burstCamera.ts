@@ -1,5 +1,0 @@
-import type { BurstCamera } from '../burstCamera';
-
-export function createDeviceBurstCamera(): BurstCamera {
-  return {};
-}
