@@ -6,3 +6,7 @@ export function getNightDate(timeMs: number, timeZone: string): string {
   const wallClockMs = timeMs + getUtcOffsetMs(timeMs, timeZone);
   return new Date(wallClockMs - 12 * HOUR_MS).toISOString().slice(0, 10);
 }
+
+export function getNightYear(nightDate: string): number {
+  return Number(nightDate.slice(0, 4));
+}

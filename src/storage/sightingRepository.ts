@@ -1,23 +1,66 @@
-import { asc, between, count, desc, eq, max, min, and, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  type Column,
+  countDistinct,
+  desc,
+  eq,
+  max,
+  min,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
-import { getNightDate } from './nightDate';
+import { getNightDate, getNightYear } from './nightDate';
 import { sightings, type Sighting } from './schema/sightings';
-import type { Storage } from './storage';
+import {
+  type SightedObject,
+  sightedObjects,
+  type SightingNight,
+  sightingNights,
+} from './schema/sightingSummaries';
+import type { Queries, Storage } from './storage';
 
-export interface SightingNight {
-  nightDate: string;
-  sightingCount: number;
-  firstTimeMs: number;
-  lastTimeMs: number;
+function matchYear(nightDate: Column, year: number): SQL {
+  return between(nightDate, `${year}-01-01`, `${year}-12-31`);
 }
 
-export interface SightedObject {
-  objectId: string;
-  nightCount: number;
+async function summarizeYear(queries: Queries, year: number): Promise<void> {
+  const { nightDate, objectId, timeMs } = sightings;
+  await queries.delete(sightingNights).where(matchYear(sightingNights.nightDate, year));
+  await queries.insert(sightingNights).select(
+    queries
+      .select({
+        nightDate,
+        firstTimeMs: min(timeMs).as('first'),
+        lastTimeMs: max(timeMs).as('last'),
+      })
+      .from(sightings)
+      .where(matchYear(nightDate, year))
+      .groupBy(nightDate),
+  );
+  await queries.delete(sightedObjects).where(eq(sightedObjects.year, year));
+  await queries.insert(sightedObjects).select(
+    queries
+      .select({
+        year: sql`${year}`.as('year'),
+        objectId,
+        nightCount: countDistinct(nightDate).as('nights'),
+        firstNightDate: min(nightDate).as('first'),
+      })
+      .from(sightings)
+      .where(matchYear(nightDate, year))
+      .groupBy(objectId),
+  );
 }
 
-function matchYear(year: number): SQL {
-  return between(sightings.nightDate, `${year}-01-01`, `${year}-12-31`);
+/** Call it in any transaction that inserts into `sightings` other than through this module. */
+export async function summarizeAllSightings(queries: Queries): Promise<void> {
+  const nights = await queries.selectDistinct({ nightDate: sightings.nightDate }).from(sightings);
+  for (const year of new Set(nights.map(({ nightDate }) => getNightYear(nightDate)))) {
+    await summarizeYear(queries, year);
+  }
 }
 
 export async function addSighting(
@@ -25,11 +68,17 @@ export async function addSighting(
   sighting: Omit<Sighting, 'nightDate'>,
 ): Promise<void> {
   const nightDate = getNightDate(sighting.timeMs, sighting.timeZone);
-  await storage.write((queries) => queries.insert(sightings).values({ ...sighting, nightDate }));
+  await storage.write(async (queries) => {
+    await queries.insert(sightings).values({ ...sighting, nightDate });
+    await summarizeYear(queries, getNightYear(nightDate));
+  });
 }
 
 export async function deleteSighting(storage: Storage, id: string): Promise<void> {
-  await storage.write((queries) => queries.delete(sightings).where(eq(sightings.id, id)));
+  await storage.write(async (queries) => {
+    const [sighting] = await queries.delete(sightings).where(eq(sightings.id, id)).returning();
+    if (sighting) await summarizeYear(queries, getNightYear(sighting.nightDate));
+  });
 }
 
 /** The latest `limit` sightings of `year`, newest first. */
@@ -38,7 +87,7 @@ export function listSightings(storage: Storage, year: number, limit: number): Pr
     queries
       .select()
       .from(sightings)
-      .where(matchYear(year))
+      .where(matchYear(sightings.nightDate, year))
       .orderBy(desc(sightings.nightDate), desc(sightings.timeMs))
       .limit(limit),
   );
@@ -46,33 +95,14 @@ export function listSightings(storage: Storage, year: number, limit: number): Pr
 
 export function listSightingNights(storage: Storage, year: number): Promise<SightingNight[]> {
   return storage.read((queries) =>
-    queries
-      .select({
-        nightDate: sightings.nightDate,
-        sightingCount: count(),
-        firstTimeMs: min(sightings.timeMs).mapWith(Number),
-        lastTimeMs: max(sightings.timeMs).mapWith(Number),
-      })
-      .from(sightings)
-      .where(matchYear(year))
-      .groupBy(sightings.nightDate),
+    queries.select().from(sightingNights).where(matchYear(sightingNights.nightDate, year)),
   );
 }
 
 export function listSightedObjects(storage: Storage, year: number): Promise<SightedObject[]> {
-  return storage.read((queries) => {
-    // Grouping in index order first leaves few rows to sort by object.
-    const objectNights = queries
-      .select({ objectId: sightings.objectId })
-      .from(sightings)
-      .where(matchYear(year))
-      .groupBy(sightings.nightDate, sightings.objectId)
-      .as('object_nights');
-    return queries
-      .select({ objectId: objectNights.objectId, nightCount: count() })
-      .from(objectNights)
-      .groupBy(objectNights.objectId);
-  });
+  return storage.read((queries) =>
+    queries.select().from(sightedObjects).where(eq(sightedObjects.year, year)),
+  );
 }
 
 export function findFirstSighting(
@@ -80,15 +110,19 @@ export function findFirstSighting(
   year: number,
   objectId: string,
 ): Promise<Sighting | undefined> {
-  return storage.read((queries) =>
-    queries
+  return storage.read((queries) => {
+    const firstNightDate = queries
+      .select({ nightDate: sightedObjects.firstNightDate })
+      .from(sightedObjects)
+      .where(and(eq(sightedObjects.year, year), eq(sightedObjects.objectId, objectId)));
+    return queries
       .select()
       .from(sightings)
-      .where(and(eq(sightings.objectId, objectId), matchYear(year)))
-      .orderBy(asc(sightings.nightDate), asc(sightings.timeMs))
+      .where(and(eq(sightings.nightDate, firstNightDate), eq(sightings.objectId, objectId)))
+      .orderBy(asc(sightings.timeMs))
       .limit(1)
-      .get(),
-  );
+      .get();
+  });
 }
 
 export async function findEarliestSightingDate(storage: Storage): Promise<string | null> {

@@ -15,6 +15,7 @@ import { settings } from './schema/settings';
 import { sharedMoments } from './schema/sharedMoments';
 import { sharedSkies } from './schema/sharedSkies';
 import { sightings } from './schema/sightings';
+import { sightedObjects, sightingNights } from './schema/sightingSummaries';
 
 /** The tables of the user's own records, which a backup holds. A table follows those it references. */
 export const RECORD_TABLES: readonly SQLiteTable[] = [
@@ -34,6 +35,8 @@ export const RECORD_TABLES: readonly SQLiteTable[] = [
 
 export const ALL_TABLES: readonly SQLiteTable[] = [
   ...RECORD_TABLES,
+  sightingNights,
+  sightedObjects,
   firedAlerts,
   liveCache,
   pendingWithdrawals,

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -25,14 +25,14 @@ function renderEditor(write) {
   );
 }
 
-function saveWithTitle(title) {
+async function saveWithTitle(title) {
   fireEvent.changeText(screen.getByTestId('night-title'), title);
-  fireEvent.press(screen.getByTestId('night-save'));
+  await act(async () => fireEvent.press(screen.getByTestId('night-save')));
 }
 
 test('a failed write is reported and keeps what was typed', async () => {
   renderEditor(() => Promise.reject(new Error('Disk full')));
-  saveWithTitle('Our wedding');
+  await saveWithTitle('Our wedding');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByTestId('night-title')).toHaveDisplayValue('Our wedding');
 });
@@ -40,13 +40,13 @@ test('a failed write is reported and keeps what was typed', async () => {
 test('a blank title is explained and nothing is written', async () => {
   const write = jest.fn();
   renderEditor(write);
-  saveWithTitle('  ');
+  await saveWithTitle('  ');
   expect(await screen.findByText('Give it a title.')).toBeOnTheScreen();
   expect(write).not.toHaveBeenCalled();
 });
 
 test('saving opens the night', async () => {
   renderEditor(() => Promise.resolve());
-  saveWithTitle('Our wedding');
+  await saveWithTitle('Our wedding');
   expect(await screen.findByText('The saved night')).toBeOnTheScreen();
 });

@@ -1,8 +1,6 @@
 import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
-import { getNightDate } from '../../storage/nightDate';
-
-import { getNightYear } from './yearSummary';
+import { getNightDate, getNightYear } from '../../storage/nightDate';
 
 /** The year that a sighting made now would count toward. */
 export function useCurrentYear(): number {

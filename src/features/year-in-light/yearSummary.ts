@@ -5,15 +5,16 @@ import type { Figure } from '../../catalog/figure';
 import { getSkyObject } from '../../catalog/objects';
 import type { SkyObject } from '../../catalog/skyObject';
 import { listMeteorTotals, type MeteorTotal } from '../../storage/meteorTotals';
+import { getNightYear } from '../../storage/nightDate';
 import { meteors } from '../../storage/schema/meteors';
 import { meteorSessions } from '../../storage/schema/meteorSessions';
 import { type Sighting, sightings } from '../../storage/schema/sightings';
+import type { SightedObject, SightingNight } from '../../storage/schema/sightingSummaries';
 import {
   findEarliestSightingDate,
   findFirstSighting,
   listSightedObjects,
   listSightingNights,
-  type SightedObject,
 } from '../../storage/sightingRepository';
 import type { Storage } from '../../storage/storage';
 
@@ -39,14 +40,8 @@ export interface YearSummary {
   farthest: { object: SkyObject; distance: Figure; sighting: Sighting } | null;
 }
 
-type NightSpan = Pick<MeteorTotal, 'nightDate' | 'firstTimeMs' | 'lastTimeMs'>;
-
-export function getNightYear(nightDate: string): number {
-  return Number(nightDate.slice(0, 4));
-}
-
-function mergeNights(spans: NightSpan[]): ObservedNight[] {
-  const spansByDate = new Map<string, NightSpan>();
+function mergeNights(spans: SightingNight[]): ObservedNight[] {
+  const spansByDate = new Map<string, SightingNight>();
   for (const span of spans) {
     const merged = spansByDate.get(span.nightDate) ?? span;
     spansByDate.set(span.nightDate, {

@@ -16,6 +16,7 @@ import { savedNights } from '../schema/savedNights';
 import { sharedMoments } from '../schema/sharedMoments';
 import { sharedSkies } from '../schema/sharedSkies';
 import { readSettings, writeSettings } from '../settingsRepository';
+import { listSightedObjects } from '../sightingRepository';
 import { BACKUP_VERSION, InvalidBackupError } from './backupFormat';
 import { restoreBackup } from './restoreBackup';
 import { writeBackup } from './writeBackup';
@@ -77,6 +78,13 @@ test('a table of several pages is restored whole, whatever its text', async () =
   await source.storage.write((queries) => queries.insert(savedNights).values(nights));
   const target = await copyToEmptyPhone(source);
   expect((await readAllRecords(target.storage)).saved_nights).toEqual(nights);
+});
+
+test('restored sightings are summarised', async () => {
+  const { storage } = await copyToEmptyPhone(await createFilledPhone());
+  expect(await listSightedObjects(storage, 1990)).toMatchObject([
+    { objectId: 'saturn', nightCount: 1 },
+  ]);
 });
 
 test('a lost image does not prevent a backup', async () => {

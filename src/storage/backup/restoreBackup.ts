@@ -3,6 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { getFileUri, type Files } from '../../services/files';
 import { settings } from '../schema/settings';
+import { summarizeAllSightings } from '../sightingRepository';
 import type { Queries, Storage } from '../storage';
 import { RECORD_TABLES } from '../tables';
 import type { Row } from './backupFormat';
@@ -40,6 +41,7 @@ async function insertMissingRows(
     }
     summary.set(table, (await queries.$count(table)) - previousRowCount);
   }
+  await summarizeAllSightings(queries);
   return summary;
 }
 

@@ -163,6 +163,20 @@ CREATE TABLE `shared_skies` (
 	FOREIGN KEY (`posterId`) REFERENCES `posters`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `sighted_objects` (
+	`year` integer NOT NULL,
+	`objectId` text NOT NULL,
+	`nightCount` integer NOT NULL,
+	`firstNightDate` text NOT NULL,
+	PRIMARY KEY(`year`, `objectId`)
+);
+--> statement-breakpoint
+CREATE TABLE `sighting_nights` (
+	`nightDate` text PRIMARY KEY NOT NULL,
+	`firstTimeMs` integer NOT NULL,
+	`lastTimeMs` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sightings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`objectId` text NOT NULL,
