@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import PQueue from 'p-queue';
 import { z } from 'zod';
 
 import {
@@ -59,6 +60,10 @@ export async function linkRoutes(
 ): Promise<void> {
   await server.register(multipart, { limits: MULTIPART_LIMITS });
 
+  // Uploads wait here in their temporary files, so that a burst holds neither decoded images nor
+  // the database connections that the pages need.
+  const uploadQueue = new PQueue({ concurrency: 2 });
+
   server.post('/skies', async (request, reply) => {
     const idempotencyKey = parseIdempotencyKey(request);
     const { payload, posterPath } = await receiveSkyUpload(request);
@@ -66,13 +71,15 @@ export async function linkRoutes(
     assertKnownReferences([content.townId, content.recipientTownId], content.objectId);
 
     const requestHash = hashText(JSON.stringify(content) + (await hashFile(posterPath)));
-    const link = await linkStore.createLink(
-      { kind: 'sky', idempotencyKey, requestHash, clientAddress: normalizeIP(request.ip) },
-      async () => ({
-        content,
-        posterJpeg: await reencodePoster(posterPath),
-        expiresAtMs: clock.getTimeMs() + LINK_LIFETIME_MS,
-      }),
+    const link = await uploadQueue.add(() =>
+      linkStore.createLink(
+        { kind: 'sky', idempotencyKey, requestHash, clientAddress: normalizeIP(request.ip) },
+        async () => ({
+          content,
+          posterJpeg: await reencodePoster(posterPath),
+          expiresAtMs: clock.getTimeMs() + LINK_LIFETIME_MS,
+        }),
+      ),
     );
     return reply.code(201).send(link);
   });

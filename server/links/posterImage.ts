@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 
-import PQueue from 'p-queue';
 import sharp from 'sharp';
 
 import { POSTER_LIMITS } from '../../src/api/sharingSchemas';
@@ -10,9 +9,6 @@ import { HttpError } from '../errors';
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const PNG_SIGNATURE = Buffer.from([0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a]);
 
-/** Bounds memory: one poster is decoded at a time, and the others wait in their temporary files. */
-const encodingQueue = new PQueue({ concurrency: 1 });
-
 // Each upload is decoded once, so libvips' operation cache would only retain it.
 sharp.cache(false);
 
@@ -20,7 +16,8 @@ function throwUndecodable(): never {
   throw new HttpError(400, 'poster_damaged', 'poster is truncated or damaged.');
 }
 
-async function encodeJpeg(filePath: string): Promise<Buffer> {
+/** Validates an uploaded poster and re-encodes its pixels as an sRGB JPEG without metadata. */
+export async function reencodePoster(filePath: string): Promise<Buffer> {
   // Checked before sharp opens the file, so that its other decoders never run on uploads.
   const header = await buffer(createReadStream(filePath, { end: PNG_SIGNATURE.length - 1 }));
   const hasSignature = (signature: Buffer): boolean =>
@@ -48,9 +45,4 @@ async function encodeJpeg(filePath: string): Promise<Buffer> {
     .jpeg({ quality: 88, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer()
     .catch(throwUndecodable);
-}
-
-/** Validates an uploaded poster and re-encodes its pixels as an sRGB JPEG without metadata. */
-export function reencodePoster(filePath: string): Promise<Buffer> {
-  return encodingQueue.add(() => encodeJpeg(filePath));
 }

@@ -128,6 +128,10 @@ describe('guidance', () => {
     expect(await readSkyText({}, '?town=Qqqxyzzy')).toContain('We could not find “Qqqxyzzy”');
   });
 
+  test('finds a town despite a typo', async () => {
+    expect((await openSky({}, '?town=Aukland')).body).toContain('value="Auckland, New Zealand"');
+  });
+
   test('offers the other towns of the same name', async () => {
     expect(await readSkyText({}, '?town=Paris')).toContain('Paris, Texas');
   });

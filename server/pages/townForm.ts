@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { searchTowns } from '../../src/catalog/townSearch';
+import { findTownsByName, searchTowns } from '../../src/catalog/townSearch';
 import { describeTownRegion, getTown, type Town } from '../../src/catalog/towns';
 import type { Language } from '../../src/text/language';
 
@@ -42,7 +42,8 @@ export function resolveTown(
       namesakes: [],
     };
   }
-  const [town, ...others] = searchTowns(typedName);
+  const namedTowns = findTownsByName(typedName);
+  const [town, ...others] = namedTowns.length > 0 ? namedTowns : searchTowns(typedName);
   return {
     town,
     typedName,

@@ -50,6 +50,17 @@ function findQualifiedTowns(key: string): number[] {
   return [];
 }
 
+function findFullyNamedTowns(key: string): number[] {
+  const namedTowns = findNamedTowns(key);
+  return namedTowns.length > 0 ? namedTowns : findQualifiedTowns(key);
+}
+
+/** The leading results of `searchTowns` that `query` names in full, without its slower typo scan. */
+export function findTownsByName(query: string): Town[] {
+  const key = createQueryKey(query);
+  return key ? mergeMatches(findFullyNamedTowns(key)).map(getTownAtIndex) : [];
+}
+
 /**
  * Matches names, and local or foreign names of large towns. Returns at most 50, best first. Among
  * the towns that an unfinished name matches, those in `homeTimeZone` come first.
@@ -57,12 +68,11 @@ function findQualifiedTowns(key: string): number[] {
 export function searchTowns(query: string, homeTimeZone?: string): Town[] {
   const key = createQueryKey(query);
   if (!key) return [];
-  const namedTowns = findNamedTowns(key);
   const homeTowns = findPrefixMatches(searchData.names, key).filter(
     (townIndex) => getTownAtIndex(townIndex).timeZone === homeTimeZone,
   );
   return mergeMatches(
-    namedTowns.length > 0 ? namedTowns : findQualifiedTowns(key),
+    findFullyNamedTowns(key),
     homeTowns,
     searchKeyIndex(searchData.names, key),
     findPrefixMatches(searchData.aliases, key).map(toTownIndex),

@@ -59,7 +59,7 @@ export const sending: typeof english = {
   actions: {
     continue: 'Devam et',
     send: 'Gönder',
-    share: 'Bağlantıyı paylaş',
+    share: 'Paylaş',
     retry: 'Yeniden dene',
     tryNow: 'Şimdi dene',
     sendAgain: 'Yeniden gönder',
