@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../astronomy/supportedYears';
 import { DAY_MS } from '../astronomy/units';
 import { countCharacters } from '../text/graphemes';
 import { LANGUAGES } from '../text/language';
@@ -42,10 +43,13 @@ const instantSchema = z.iso.datetime({ offset: true });
 const townIdSchema = z.int().positive();
 const objectIdSchema = z.string().regex(/^[\w~+.-]{1,64}$/, 'Expected an object id');
 
-/** Local dates from 1900 to 2100, so the bounds allow a day for the zone offset. */
+/** The supported years are local, so each bound allows a day for the zone offset. */
+const MIN_SKY_TIME_MS = Date.UTC(MINIMUM_YEAR, 0) - DAY_MS;
+const MAX_SKY_TIME_MS = Date.UTC(MAXIMUM_YEAR + 1, 0) + DAY_MS;
+
 const skyTimeSchema = instantSchema.refine(
-  (time) => Date.parse(time) >= Date.UTC(1899, 11, 31) && Date.parse(time) < Date.UTC(2101, 0, 2),
-  'Expected a date from 1900 to 2100',
+  (time) => Date.parse(time) >= MIN_SKY_TIME_MS && Date.parse(time) < MAX_SKY_TIME_MS,
+  `Expected a date from ${MINIMUM_YEAR} to ${MAXIMUM_YEAR}`,
 );
 
 /** 128 bits in base64url. */

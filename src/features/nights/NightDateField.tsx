@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -12,13 +13,7 @@ import { Section } from '../../components/Section';
 import { formatTime, padTwoDigits } from '../../text/formatDateTime';
 import { applyOpacity, defineStyles, spacing } from '../../theme';
 
-import {
-  MAXIMUM_YEAR,
-  MINIMUM_YEAR,
-  type NightDraft,
-  type NightValidation,
-  type Occurrence,
-} from './nightDraft';
+import { type NightDraft, type NightValidation, type Occurrence } from './nightDraft';
 
 /** The wheel turns past the limits, so that an earlier date gets an explanation, not a dead stop. */
 const WHEEL_MARGIN_YEARS = 100;

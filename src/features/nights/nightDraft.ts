@@ -1,5 +1,6 @@
 import { skyPayloadSchema } from '../../api/sharingSchemas';
 import type { Site } from '../../astronomy/observer';
+import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import {
   getLocalParts,
   type LocalDateTime,
@@ -8,9 +9,6 @@ import {
 } from '../../astronomy/timeZones';
 import { getTown, findNearestTown, type Town } from '../../catalog/towns';
 import type { Occasion, SavedNight } from '../../storage/schema/savedNights';
-
-export const MINIMUM_YEAR = 1900;
-export const MAXIMUM_YEAR = 2100;
 
 const UNKNOWN_TIME = { hour: 22, minute: 0 };
 

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import { getLocalParts, resolveLocalTime } from '../../astronomy/timeZones';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -17,7 +18,7 @@ import { useSkyMoment } from '../../state/useSkyMoment';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
-import { addLocalDays, clampToSupportedYears, FIRST_YEAR, LAST_YEAR } from './scrubberRange';
+import { addLocalDays, clampToSupportedYears } from './scrubberRange';
 import type { SkyController } from './skyController';
 import { closePanel, useSkyViewStore } from './skyViewStore';
 import { TimeScrubber } from './TimeScrubber';
@@ -82,8 +83,8 @@ export function TimePanel({ controller }: { controller: SkyController }): ReactE
         <DateTimeWheel
           value={getLocalParts(timeMs, timeZone)}
           onChange={(local) => travelTo(resolveLocalTime({ ...local, second: 0 }, timeZone).timeMs)}
-          minimumYear={FIRST_YEAR}
-          maximumYear={LAST_YEAR}
+          minimumYear={MINIMUM_YEAR}
+          maximumYear={MAXIMUM_YEAR}
         />
       ) : (
         <TimeScrubber

@@ -1,9 +1,7 @@
+import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import { getLocalParts, resolveLocalTime } from '../../astronomy/timeZones';
 import type { TimeInterval } from '../../astronomy/twilight';
 import { clamp } from '../../astronomy/units';
-
-export const FIRST_YEAR = 1900;
-export const LAST_YEAR = 2100;
 
 /** From the local noon before `timeMs` to the next, so that the night is in the middle. */
 export function findScrubberRange(timeMs: number, timeZone: string): TimeInterval {
@@ -21,8 +19,8 @@ export function addLocalDays(timeMs: number, dayCount: number, timeZone: string)
 }
 
 export function clampToSupportedYears(timeMs: number, timeZone: string): number {
-  const first = { year: FIRST_YEAR, month: 1, day: 1, hour: 0, minute: 0 };
-  const last = { year: LAST_YEAR, month: 12, day: 31, hour: 23, minute: 59 };
+  const first = { year: MINIMUM_YEAR, month: 1, day: 1, hour: 0, minute: 0 };
+  const last = { year: MAXIMUM_YEAR, month: 12, day: 31, hour: 23, minute: 59 };
   return clamp(
     timeMs,
     resolveLocalTime(first, timeZone).timeMs,

@@ -1,4 +1,4 @@
-import { createTextureLoader } from './textureLoader';
+import { createTextureLoader, RETRY_DELAY_MS } from './textureLoader';
 
 const TWO_TILES = {
   width: 2,
@@ -53,4 +53,47 @@ test('fails a still picture whose tile cannot be read', async () => {
   const { loader } = setUpLoader(() => Promise.reject(new Error('unreadable')));
   loader.loadTexture(TWO_TILES);
   await expect(loader.uploadAllTiles()).rejects.toThrow('unreadable');
+});
+
+describe('after a tile fails to load', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'setTimeout'] }));
+  afterEach(() => jest.useRealTimers());
+
+  async function failFirstTile() {
+    const loadTextureSource = jest
+      .fn(async (image) => `pixels of ${image}`)
+      .mockRejectedValueOnce(new Error('unreadable'));
+    const { loader, uploadedSources } = setUpLoader(loadTextureSource);
+    const texture = loader.loadTexture(TWO_TILES);
+    await flushPromises();
+    return { loader, uploadedSources, texture, loadTextureSource };
+  }
+
+  test('the other tiles are still uploaded', async () => {
+    const { loader, uploadedSources } = await failFirstTile();
+    loader.uploadNextTile();
+    expect(uploadedSources).toEqual(['pixels of 2']);
+  });
+
+  test('a frame within the retry delay does not fetch it again', async () => {
+    const { loader, loadTextureSource } = await failFirstTile();
+    jest.advanceTimersByTime(RETRY_DELAY_MS - 1);
+    loader.uploadNextTile();
+    expect(loadTextureSource).toHaveBeenCalledTimes(2);
+  });
+
+  test('frames after the retry delay complete the texture', async () => {
+    const { loader, texture } = await failFirstTile();
+    jest.advanceTimersByTime(RETRY_DELAY_MS);
+    loader.uploadNextTile();
+    await flushPromises();
+    loader.uploadNextTile();
+    expect(texture.isLoaded).toBe(true);
+  });
+
+  test('a still picture completes the texture at once', async () => {
+    const { loader, texture } = await failFirstTile();
+    await loader.uploadAllTiles();
+    expect(texture.isLoaded).toBe(true);
+  });
 });

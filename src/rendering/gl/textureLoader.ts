@@ -1,5 +1,8 @@
 import type { BundledImage, LoadTextureSource } from '../graphicsContext';
 
+/** The least time between a failed fetch and the frame that repeats it. */
+export const RETRY_DELAY_MS = 5000;
+
 /** One image and the pixel at which its top left corner goes. Texture coordinate v = 0 is the top. */
 interface TextureTile {
   image: BundledImage;
@@ -27,7 +30,7 @@ export interface ImageTexture {
 export interface TextureLoader {
   /** Starts loading. It makes no blocking call, so a layer may call it when it first needs to. */
   loadTexture(description: TextureDescription): ImageTexture;
-  /** Uploads one fetched tile. Returns whether there was one. */
+  /** Uploads one fetched tile, and refetches failed ones when due. Returns whether it uploaded. */
   uploadNextTile(): boolean;
   /** Uploads every requested tile, one per task. Rejects if one could not be fetched. */
   uploadAllTiles(): Promise<void>;
@@ -57,8 +60,10 @@ export function createTextureLoader(
   onTileFetched: () => void,
 ): TextureLoader {
   const textures: WebGLTexture[] = [];
-  const fetches: Promise<void>[] = [];
+  const pendingFetches: Promise<void>[] = [];
+  const failedFetches: { error: unknown; retry(): void }[] = [];
   const uploadQueue: (() => void)[] = [];
+  let retryTimeMs = 0;
   let isDisposed = false;
 
   function loadTexture(description: TextureDescription): ImageTexture {
@@ -75,19 +80,28 @@ export function createTextureLoader(
     }
 
     async function fetchTile(tile: TextureTile): Promise<void> {
-      const source = await loadTextureSource(tile.image);
-      if (!isDisposed) {
+      try {
+        const source = await loadTextureSource(tile.image);
+        if (isDisposed) return;
         uploadQueue.push(() => uploadTile(tile, source));
         onTileFetched();
+      } catch (error) {
+        failedFetches.push({ error, retry: () => pendingFetches.push(fetchTile(tile)) });
+        retryTimeMs = performance.now() + RETRY_DELAY_MS;
       }
     }
 
     textures.push(imageTexture.texture);
-    fetches.push(...description.tiles.map(fetchTile));
+    pendingFetches.push(...description.tiles.map(fetchTile));
     return imageTexture;
   }
 
+  function retryFailedFetches(): void {
+    failedFetches.splice(0).forEach(({ retry }) => retry());
+  }
+
   function uploadNextTile(): boolean {
+    if (failedFetches.length > 0 && performance.now() >= retryTimeMs) retryFailedFetches();
     const upload = uploadQueue.shift();
     upload?.();
     return upload !== undefined;
@@ -97,7 +111,9 @@ export function createTextureLoader(
     loadTexture,
     uploadNextTile,
     async uploadAllTiles() {
-      await Promise.all(fetches);
+      retryFailedFetches();
+      await Promise.all(pendingFetches);
+      if (failedFetches[0]) throw failedFetches[0].error;
       while (uploadNextTile()) await new Promise((resolve) => setTimeout(resolve));
     },
     dispose() {
