@@ -1,4 +1,4 @@
-import { expect, openApp, setPreviewState, test } from './support/app';
+import { expect, openApp, test } from './support/app';
 import { openExplore, openExploreCard, tapMarker, toggleLayer } from './support/explore';
 
 const LIVE_LAYERS = ['station', 'planes', 'deepSpace', 'sun'];
@@ -67,11 +67,12 @@ test.describe('the map', () => {
   });
 
   test('hides a live layer without data, says so, and recovers', async ({ page }) => {
-    await setPreviewState(page, { isOnline: false });
+    await page.route('**/live/planes*', (route) => route.abort());
     await turnLiveOnWithLayer(page, 'planes');
     await expect(page.getByTestId('layer-note-planes')).toContainText('no live data');
     await expect(page.getByTestId('marker-planes')).toHaveCount(0);
-    await setPreviewState(page, { isOnline: true });
+    await page.unrouteAll();
+    await page.getByTestId('layer-retry').click();
     await expect(page.getByTestId('marker-planes')).not.toHaveCount(0);
   });
 });

@@ -1,5 +1,6 @@
 import type { Observer } from '../observer';
 import type { SlicedTask } from '../slices';
+import type { Crossing } from '../twilight';
 import { HOUR_MS } from '../units';
 import { computeEclipsePhase, type EclipsePhase, type Occulter } from './eclipsePhase';
 import { findBoundaryTimeMs, findMinimumTimeMs } from './timeSearch';
@@ -83,4 +84,11 @@ export function* findLocalEclipse(
     return computePhase(Math.round(peakMs + progress * halfDurationMs));
   });
   return { occulter, contacts: [begin, ...innerContacts, end], bestPhase, sequence };
+}
+
+/** What cuts the eclipse short when its peak is below the horizon; null when the peak is seen. */
+export function getHorizonCrossing({ contacts, bestPhase }: LocalEclipse): Crossing | null {
+  const peak = contacts.find(({ name }) => name === 'peak')!;
+  if (isAboveHorizon(peak)) return null;
+  return bestPhase.timeMs < peak.timeMs ? 'setting' : 'rising';
 }

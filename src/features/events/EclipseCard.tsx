@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getHorizonCrossing } from '../../astronomy/events/localEclipse';
 import type { EclipseEvent } from '../../astronomy/events/skyEvent';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -25,6 +26,7 @@ export const EclipseCard = memo(function EclipseCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const dateline = useEventDateline(event.viewing.timeMs);
+  const crossing = getHorizonCrossing(event.local);
   const isSolar = event.kind === 'solarEclipse';
   return (
     <Card isLead style={styles.card}>
@@ -50,6 +52,7 @@ export const EclipseCard = memo(function EclipseCard({
           color={isSolar ? 'warning' : 'textSecondary'}
         />
         <AppText variant="caption" style={styles.adviceText}>
+          {crossing && `${t(`events.contact.${crossing}`)}. `}
           {t(isSolar ? 'events.safety.short' : 'events.safety.lunar')}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isAboveHorizon } from '../../astronomy/events/localEclipse';
+import { getHorizonCrossing, isAboveHorizon } from '../../astronomy/events/localEclipse';
 import type { EclipseEvent } from '../../astronomy/events/skyEvent';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -74,15 +74,14 @@ function ContactTimes({ event }: { event: EclipseEvent }): ReactElement {
   const language = useLanguage();
   const { timeZone, townName } = useSite();
   const { contacts, bestPhase } = event.local;
-  const peak = contacts.find(({ name }) => name === 'peak')!;
-  const horizonName = bestPhase.timeMs < peak.timeMs ? 'setting' : 'rising';
-  const stages = isAboveHorizon(peak)
-    ? contacts
-    : [...contacts, { ...bestPhase, name: horizonName } as const].sort(
+  const crossing = getHorizonCrossing(event.local);
+  const stages = crossing
+    ? [...contacts, { ...bestPhase, name: crossing }].sort(
         (first, second) => first.timeMs - second.timeMs,
-      );
+      )
+    : contacts;
   const centralPhase = t(
-    peak.occulterRadius > 1 ? 'events.centralPhase.total' : 'events.centralPhase.annular',
+    bestPhase.occulterRadius > 1 ? 'events.centralPhase.total' : 'events.centralPhase.annular',
   );
   const durationFigure = createCentralDurationFigure(event);
 

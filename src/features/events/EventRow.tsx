@@ -75,7 +75,7 @@ const useStyles = defineStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
   },
-  date: { width: 50, pointerEvents: 'none' },
+  date: { width: 54, pointerEvents: 'none' },
   timeline: { alignSelf: 'stretch', alignItems: 'center', gap: 2, pointerEvents: 'none' },
   thread: { flex: 1, width: 1, backgroundColor: colors.borderAccent },
   hidden: { opacity: 0 },

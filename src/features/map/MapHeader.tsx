@@ -17,7 +17,7 @@ import { applyOpacity, spacing, useTheme } from '../../theme';
 import { DEFAULT_ZOOM } from './mapCamera';
 import type { MapControls } from './useMapCamera';
 
-export const HEADER_HEIGHT = 70;
+export const HEADER_HEIGHT = 80;
 
 const SHADE_HEIGHT = 130;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createTimeFigure, ORBIT_METHOD } from '../../astronomy/figures/positionFigures';
 import { AppText } from '../../components/AppText';
@@ -11,7 +11,7 @@ import { Photo } from '../../components/Photo';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { DarkSiteCard } from '../dark-sky';
 import { EclipsePathCard } from '../events';
 import { AircraftDetails, LiveNote, useStationPasses } from '../live';
@@ -41,7 +41,9 @@ export function MarkerCard({
     case 'planes':
       return (
         <MarkerSummary overline={t('explore.card.plane')} title={marker.title}>
-          <AircraftDetails report={marker.report} />
+          <View style={styles.aircraft}>
+            <AircraftDetails report={marker.report} />
+          </View>
         </MarkerSummary>
       );
     case 'station':
@@ -105,4 +107,7 @@ function NextPass(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ sun: { width: 64, height: 64, borderRadius: radii.round } });
+const styles = StyleSheet.create({
+  aircraft: { margin: -spacing.md, marginTop: 0 },
+  sun: { width: 64, height: 64, borderRadius: radii.round },
+});

@@ -18,7 +18,7 @@ import { useLayerFocus } from './useLayerFocus';
 import { useMapCamera } from './useMapCamera';
 import type { MapSelection } from './useMapSelection';
 
-const CLUSTER_ZOOM_STEP = 1.5;
+const CLUSTER_ZOOM_STEP = 2.5;
 
 interface WorldMapProps {
   viewport: MapSize;
