@@ -1,6 +1,7 @@
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { waitUntilActive } from './services/appState';
 import type { Services } from './services/services';
 import { loadStoredState } from './state/storedState';
 import { NewerDatabaseError } from './storage/migrate';
@@ -18,6 +19,9 @@ export function useLaunch(services: Services): Launch {
 
   useEffect(() => {
     async function start(): Promise<void> {
+      // iOS mounts the app for a background task too. The screens would then ask for a position
+      // and create a GL context, for which the system terminates a background app.
+      await waitUntilActive(services.appState);
       try {
         const [storage] = await Promise.all([loadStoredState(services), loadFonts(fontFiles)]);
         setLaunch({ status: 'ready', storage });

@@ -10,6 +10,7 @@ export function createFakeOffscreenGl(): OffscreenGl {
       if (!gl) throw new Error('This browser has no WebGL2 context to spare.');
       return {
         gl: createStrictGlContext(gl).gl,
+        snapshotAlpha: 'premultiplied',
         async takeSnapshot({ framebuffer, width, height }, format) {
           canvas.width = width;
           canvas.height = height;

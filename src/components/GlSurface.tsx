@@ -1,6 +1,6 @@
 import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useServices } from '../state/servicesContext';
 
@@ -10,6 +10,16 @@ interface GlSurfaceProps {
   height: number;
   /** Builds every GL resource and returns their disposer. Runs again for each new context. */
   setUp: (gl: ExpoWebGLRenderingContext) => () => void;
+}
+
+/**
+ * expo-gl queues frames without limit and draws them all before it shows one, so a GPU slower than
+ * the display falls ever further behind. `flushEXP` waits for the previous frame. On iOS it could
+ * block for as long as the app is inactive.
+ */
+export function presentFrame(gl: ExpoWebGLRenderingContext): void {
+  if (Platform.OS === 'android') gl.flushEXP();
+  gl.endFrameEXP();
 }
 
 /** A GL view that follows expo-gl's rules on context lifetime. */

@@ -1,13 +1,15 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import landOutlines from '../../assets/map/land.json';
 import { LIGHT_TILES } from '../../assets/map/lights/tiles';
 import { findVisibleOffsets, type MapRegion, projectWorldPoint } from '../rendering/mapRegion';
 import { useTheme } from '../theme';
 import { mapColors } from '../theme/mapColors';
+
+import { MapSvg } from './MapSvg';
 
 /** World sizes in points above which the finer data is drawn. */
 const FINE_OUTLINE_WORLD_SIZE = 1300;
@@ -35,7 +37,7 @@ function Land({ region }: NightMapProps): ReactElement {
   const outlines = landOutlines[region.worldSize > FINE_OUTLINE_WORLD_SIZE ? 'fine' : 'coarse'];
   const scale = region.worldSize / landOutlines.unitsPerWorld;
   return (
-    <Svg width={region.width} height={region.height}>
+    <MapSvg size={region}>
       {outlines.flatMap(({ bounds, pathData }, index) =>
         findVisibleOffsets(region, bounds).map((offset) => {
           const { x, y } = projectWorldPoint(region, { x: offset, y: 0 });
@@ -53,7 +55,7 @@ function Land({ region }: NightMapProps): ReactElement {
           );
         }),
       )}
-    </Svg>
+    </MapSvg>
   );
 }
 

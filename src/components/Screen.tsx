@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
 
+import { FormScrollView } from './FormScrollView';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
@@ -38,16 +39,14 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="black"
+          <FormScrollView
             contentContainerStyle={[
               styles.content,
               { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { countCharacters } from '../text/graphemes';
 import { defineStyles, fontFamilies, radii, sizes, spacing, useTheme } from '../theme';
@@ -32,6 +32,8 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // iOS thins the highlight itself. Android paints it as given, behind text of a similar colour.
+  const selectionColor = Platform.OS === 'android' ? colors.borderAccent : colors.accent;
 
   return (
     <View style={styles.field}>
@@ -46,7 +48,8 @@ export function TextField({
           aria-label={label}
           keyboardAppearance="dark"
           cursorColor={colors.accent}
-          selectionColor={colors.accent}
+          selectionColor={selectionColor}
+          selectionHandleColor={colors.accent}
           placeholderTextColor={colors.textCaption}
           {...inputProps}
           onFocus={(event) => {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { SkyScreen } from '../screens/SkyScreen';
@@ -17,14 +18,18 @@ import { skyRoutes } from './routes/skyRoutes';
 import { TabBar } from './TabBar';
 
 const tabs = createBottomTabNavigator({
-  // Detaching the Sky tab would destroy its GL context on Android.
-  detachInactiveScreens: false,
+  // Both choices keep the sky's GL context. Android destroys it when its view is detached. An
+  // attached tab is hidden with `display: 'none'`, which on iOS deletes the native views.
+  detachInactiveScreens: Platform.OS === 'ios',
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screens: { Sky: SkyScreen, Explore: ExploreScreen, You: YouScreen },
 });
 
-// Every route is a card. A native modal would cover the toasts and the confirmation dialog.
+// Android detaches the screens under a card, and the sky would reload on each return. It keeps them
+// under a transparent modal. A modal on iOS would cover the toasts and the confirmation dialog.
+const PRESENTATION = Platform.OS === 'android' ? 'transparentModal' : 'card';
+
 export const rootStack = createNativeStackNavigator({
   layout: ({ children }) => (
     <>
@@ -32,7 +37,11 @@ export const rootStack = createNativeStackNavigator({
       <BackgroundEffects />
     </>
   ),
-  screenOptions: { headerShown: false },
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    presentation: PRESENTATION,
+    contentStyle: { backgroundColor: theme.colors.background },
+  }),
   screens: {
     Tabs: tabs,
     ...skyRoutes,

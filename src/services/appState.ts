@@ -4,3 +4,14 @@ export interface AppStateMonitor {
   /** Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;
 }
+
+export function waitUntilActive(appState: AppStateMonitor): Promise<void> {
+  return new Promise((resolve) => {
+    if (appState.isActive()) return resolve();
+    const unsubscribe = appState.subscribe(() => {
+      if (!appState.isActive()) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

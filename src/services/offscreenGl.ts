@@ -10,7 +10,9 @@ interface SnapshotSource {
 /** A GL context with no view and no default framebuffer. Use it only while the app is active. */
 export interface OffscreenContext {
   gl: WebGL2RenderingContext;
-  /** Saves premultiplied RGBA8 pixels, upright, and returns the URI of a file that the caller owns. */
+  /** How `takeSnapshot` reads a translucent pixel. */
+  snapshotAlpha: 'premultiplied' | 'straight';
+  /** Saves RGBA8 pixels, upright, and returns the URI of a file that the caller owns. */
   takeSnapshot(source: SnapshotSource, format: SnapshotFormat): Promise<string>;
   destroy(): Promise<void>;
 }

@@ -19,3 +19,9 @@ test('restores the original level after rapid toggles', async () => {
   await Promise.all([true, false, true, false].map(createBrightnessCap(brightness)));
   expect(await brightness.getLevel()).toBe(0.8);
 });
+
+test('sets no level when the present one is unknown', async () => {
+  const brightness = { getLevel: async () => null, setLevel: jest.fn() };
+  await createBrightnessCap(brightness)(true);
+  expect(brightness.setLevel).not.toHaveBeenCalled();
+});

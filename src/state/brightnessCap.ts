@@ -14,7 +14,7 @@ export function createBrightnessCap(brightness: Brightness): (isCapped: boolean)
     queue.add(async () => {
       if (isCapped) {
         const level = await brightness.getLevel();
-        if (level <= NIGHT_VISION_MAX_LEVEL) return;
+        if (level === null || level <= NIGHT_VISION_MAX_LEVEL) return;
         levelToRestore ??= level;
         await brightness.setLevel(NIGHT_VISION_MAX_LEVEL);
       } else if (levelToRestore !== null) {

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { GroundPosition } from '../../astronomy/geodesy';
 import type { CentralPath } from '../../catalog/globalEvents';
+import { MapSvg } from '../../components/MapSvg';
 import { NightMap } from '../../components/NightMap';
 import { createDaylightPaths, createLinePath } from '../../rendering/mapPaths';
 import type { MapRegion } from '../../rendering/mapRegion';
@@ -33,7 +33,7 @@ export const MapDrawing = memo(function MapDrawing(props: MapDrawingProps): Reac
   return (
     <>
       <NightMap region={frame} />
-      <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill} aria-hidden>
+      <MapSvg size={frame}>
         <Path d={daySide} fill={daylight} fillOpacity={0.27} />
         <G fill="none" strokeLinejoin="round" strokeLinecap="round">
           {TWILIGHT_WIDTHS.map((share) => (
@@ -76,7 +76,7 @@ export const MapDrawing = memo(function MapDrawing(props: MapDrawingProps): Reac
             />
           </G>
         )}
-      </Svg>
+      </MapSvg>
     </>
   );
 });

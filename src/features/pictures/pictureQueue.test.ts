@@ -135,3 +135,10 @@ test('renders an evicted picture again', async () => {
   await queue.loadPicture(request, signal);
   expect(request.draw).toHaveBeenCalledTimes(2);
 });
+
+test('takes no snapshot while the app is inactive after drawing', async () => {
+  const { queue, setActive } = setUpServices();
+  void queue.loadPicture(createRequest('moon', { draw: async () => setActive(false) }), signal);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(queue.findUri('moon')).toBeUndefined();
+});

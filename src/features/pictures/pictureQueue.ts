@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 
 import { createRenderTarget } from '../../rendering/gl/renderTarget';
-import type { AppStateMonitor } from '../../services/appState';
+import { waitUntilActive } from '../../services/appState';
 import { getFileUri } from '../../services/files';
 import type { OffscreenContext, SnapshotFormat } from '../../services/offscreenGl';
 import type { Services } from '../../services/services';
@@ -39,18 +39,6 @@ type PictureServices = Pick<
   'appState' | 'assetLoader' | 'files' | 'offscreenGl' | 'system'
 >;
 
-/** A blocking GL call stalls JavaScript for as long as iOS keeps the app inactive. */
-function waitUntilActive(appState: AppStateMonitor): Promise<void> {
-  return new Promise((resolve) => {
-    if (appState.isActive()) return resolve();
-    const unsubscribe = appState.subscribe(() => {
-      if (!appState.isActive()) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
-
 function throwIfAborted(signal: AbortSignal): void {
   // React Native's AbortSignal has no `throwIfAborted` method.
   if (signal.aborted) throw new Error('The picture request was aborted.');
@@ -78,19 +66,22 @@ export function createPictureQueue(services: PictureServices): PictureQueue {
   async function renderToFile(request: PictureRequest): Promise<void> {
     if (!session) {
       const context = await offscreenGl.createContext();
-      const renderers = createPictureRenderers(context.gl, assetLoader.loadTextureSource);
+      const renderers = createPictureRenderers(context, assetLoader.loadTextureSource);
       session = { context, renderers };
       await waitUntilActive(appState);
     }
     const { context, renderers } = session;
     const target = createRenderTarget(context.gl, request.widthPx, request.heightPx);
     await request.draw(renderers);
+    // While the app is inactive, iOS would save the framebuffer without the queued drawing.
+    await waitUntilActive(appState);
     const snapshotUri = await context.takeSnapshot(target, request.format);
     target.dispose();
     await files.cache.moveFrom(snapshotUri, getPath(request));
   }
 
   async function renderPicture(request: PictureRequest, signal: AbortSignal): Promise<string> {
+    // A blocking GL call stalls JavaScript for as long as iOS keeps the app inactive.
     await waitUntilActive(appState);
     throwIfAborted(signal);
     // An identical request may have been ahead in the queue.

@@ -5,6 +5,7 @@ import {
 } from '../../rendering/discs/discPictureRenderer';
 import type { LoadTextureSource } from '../../rendering/graphicsContext';
 import { createSkyRenderer, type SkyRenderer } from '../../rendering/skyRenderer';
+import type { OffscreenContext } from '../../services/offscreenGl';
 
 /** The renderers of one offscreen context, each created when a picture first needs it. */
 export interface PictureRenderers {
@@ -13,11 +14,13 @@ export interface PictureRenderers {
 }
 
 export function createPictureRenderers(
-  gl: WebGL2RenderingContext,
+  { gl, snapshotAlpha }: OffscreenContext,
   loadTextureSource: LoadTextureSource,
 ): PictureRenderers {
   return {
-    getDiscRenderer: createLazyGetter(() => createDiscPictureRenderer(gl, loadTextureSource)),
+    getDiscRenderer: createLazyGetter(() =>
+      createDiscPictureRenderer(gl, loadTextureSource, snapshotAlpha),
+    ),
     getSkyRenderer: createLazyGetter(() =>
       // The size is that of animated frames, which are never drawn here.
       createSkyRenderer({

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { GlassPanel } from '../../components/GlassPanel';
 import { showToast } from '../../components/ToastHost';
 import { useBackButton } from '../../components/useBackButton';
+import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { useLanguage } from '../../i18n';
 import { useServices } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
@@ -32,7 +33,7 @@ export function AlignmentPrompt({ controller, object }: AlignmentPromptProps): R
   const name = object.name[useLanguage()];
   const { clock, haptics } = useServices();
   const site = useSite();
-  useBackButton(true, cancelAlignment);
+  useBackButton(useIsScreenVisible(), cancelAlignment);
 
   function alignHeading(): void {
     const { direction } = computeObjectPosition(object, clock.getTimeMs(), site);

@@ -1,7 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { ReactElement } from 'react';
 
-import { GlSurface } from '../../components/GlSurface';
+import { GlSurface, presentFrame } from '../../components/GlSurface';
 import { createSkyRenderer } from '../../rendering/skyRenderer';
 import { useServices } from '../../state/servicesContext';
 
@@ -24,7 +24,7 @@ export function SkyCanvas({ controller, width, height }: SkyCanvasProps): ReactE
       loadTextureSource: assetLoader.loadTextureSource,
       onNeedsRedraw: controller.requestFrame,
     });
-    controller.setSurface({ renderer, present: () => gl.endFrameEXP() });
+    controller.setSurface({ renderer, present: () => presentFrame(gl) });
     return () => {
       controller.setSurface(null);
       renderer.dispose();

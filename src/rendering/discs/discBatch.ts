@@ -40,7 +40,7 @@ export interface DiscPlacement {
 /** Discs that one call draws, in the order in which they were added. */
 export interface DiscBatch {
   /** The shader's own uniforms; see discShader.ts. */
-  readonly uniforms: { solidity: number; glowsInAir: number };
+  readonly uniforms: { solidity: number; glowsInAir: number; outputsStraightAlpha: number };
   isTextureLoaded(id: BodyId): boolean;
   clear(): void;
   addBody(appearance: BodyAppearance, placement: DiscPlacement): void;
@@ -79,6 +79,7 @@ export function createDiscBatch({ gl, textureLoader }: LayerContext): DiscBatch 
   const uniforms = {
     solidity: 1,
     glowsInAir: 1,
+    outputsStraightAlpha: 0,
     moonMap: moonMap.texture,
     planetAtlas: planetAtlas.texture,
   };

@@ -39,10 +39,12 @@ function getReachRadii({ id, eclipsingMoon }: BodyAppearance): number {
 export function createDiscPictureRenderer(
   gl: WebGL2RenderingContext,
   loadTextureSource: LoadTextureSource,
+  outputAlpha: 'premultiplied' | 'straight',
 ): DiscPictureRenderer {
   const textureLoader = createTextureLoader(gl, loadTextureSource, () => undefined);
   const batch = createDiscBatch({ gl, textureLoader });
   batch.uniforms.glowsInAir = 0;
+  batch.uniforms.outputsStraightAlpha = Number(outputAlpha === 'straight');
 
   return {
     async drawPicture({ bodyId, timeMs, observer, size, pixelsPerPoint, isNightVision }) {

@@ -56,6 +56,8 @@ ${COMMON_GLSL}
 uniform float solidity;
 // 1 in the sky, 0 in a picture of the body alone.
 uniform float glowsInAir;
+// 1 divides the colour by alpha. That is valid only for one disc on a transparent background.
+uniform float outputsStraightAlpha;
 
 in vec2 discPoint;
 flat in int kind;
@@ -115,5 +117,6 @@ void main() {
   float noise = fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
   color.rgb += (noise - 0.5) * min(color.a, 1.0 / 255.0);
   fragmentColor = applyNightVision(min(color, 1.0) * tint);
+  if (outputsStraightAlpha > 0.0) fragmentColor.rgb /= max(fragmentColor.a, 1.0 / 255.0);
 }
 `;

@@ -38,7 +38,7 @@ out vec3 skyColor;
 // the first has no seam.
 out vec4 milkyWayAngles;
 out vec3 milkyWayGain;
-// From the Sun, in degrees at 1×. Zoom shrinks the glare on the sky, to leave the disc clear.
+// From the Sun, in degrees at zoom 1. Zoom shrinks the glare on the sky, to leave the disc clear.
 out vec3 sunOffset;
 
 void main() {

@@ -1,4 +1,5 @@
 import { GLView } from 'expo-gl';
+import { Platform } from 'react-native';
 
 import { type OffscreenGl, SNAPSHOT_JPEG_QUALITY } from '../offscreenGl';
 
@@ -8,6 +9,8 @@ export function createDeviceOffscreenGl(): OffscreenGl {
       const gl = await GLView.createContextAsync();
       return {
         gl,
+        // Android passes the pixels to `Bitmap.createBitmap`, which premultiplies them itself.
+        snapshotAlpha: Platform.OS === 'android' ? 'straight' : 'premultiplied',
         async takeSnapshot({ framebuffer, width, height }, format) {
           const snapshot = await GLView.takeSnapshotAsync(gl, {
             framebuffer,
