@@ -5,6 +5,7 @@ import {
   toggleLayer,
   waitForStillMap,
 } from '../support/explore';
+
 import type { Scene } from './scene';
 
 /** Dusk in Istanbul, when the terminator crosses the first view of the map. */

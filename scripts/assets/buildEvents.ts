@@ -6,6 +6,7 @@ import { SearchGlobalSolarEclipse, SearchLunarEclipse } from 'astronomy-engine';
 import { findNextShowerPeakMs } from '../../src/astronomy/meteors';
 import type { GlobalEclipse, GlobalShowerPeak } from '../../src/catalog/globalEvents';
 import { METEOR_SHOWERS } from '../../src/catalog/showers';
+
 import { computeCentralPath } from './events/centralPath';
 import { findPlanetEvents } from './events/planetEvents';
 import { collectSeries } from './events/series';

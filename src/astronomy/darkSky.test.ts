@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { estimateSkyDarkness } from '../catalog/nightLights';
+
 import { estimateVisibleStarCount, findNearestDarkArea, listDarkSitesByDistance } from './darkSky';
 import { SKY_DARKNESS_LEVELS } from './skyBrightness';
 import { runToCompletion } from './slices';

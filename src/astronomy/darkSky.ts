@@ -1,6 +1,7 @@
 import { DARK_SITES, type DarkSite } from '../catalog/darkSites';
 import { findDarkLandLongitudeDeg, GRID_CELL_SIZE_DEG } from '../catalog/nightLights';
 import { getStarTable } from '../catalog/stars';
+
 import {
   computeGroundCourse,
   type GroundCourse,

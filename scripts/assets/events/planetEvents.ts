@@ -14,6 +14,7 @@ import { runToCompletion } from '../../../src/astronomy/slices';
 import type { TimeInterval } from '../../../src/astronomy/twilight';
 import { DAY_MS } from '../../../src/astronomy/units';
 import type { GlobalPlanetEvent } from '../../../src/catalog/globalEvents';
+
 import { collectSeries } from './series';
 
 const OUTER_PLANETS: BodyId[] = ['mars', 'jupiter', 'saturn', 'uranus', 'neptune'];

@@ -1,6 +1,7 @@
 import { readReferenceTable } from '../../../test/referenceTables';
 import { GLOBAL_EVENTS } from '../../catalog/globalEvents';
 import { runToCompletion } from '../slices';
+
 import { computeEclipsePhase } from './eclipsePhase';
 import { classifyPhase, findLocalEclipse } from './localEclipse';
 

@@ -2,6 +2,7 @@ import type { Observer } from '../observer';
 import type { SlicedTask } from '../slices';
 import type { Crossing } from '../twilight';
 import { HOUR_MS } from '../units';
+
 import { computeEclipsePhase, type EclipsePhase, type Occulter } from './eclipsePhase';
 import { findBoundaryTimeMs, findMinimumTimeMs } from './timeSearch';
 

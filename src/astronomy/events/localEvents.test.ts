@@ -4,6 +4,7 @@ import { CENTRAL_PATHS, GLOBAL_EVENTS, getGlobalEvent } from '../../catalog/glob
 import { computeGroundCourse, findNearestPoint } from '../geodesy';
 import { runToCompletion } from '../slices';
 import { computeSunAltitudeDeg } from '../twilight';
+
 import { findLocalEvent, searchEvents } from './localEvents';
 
 const ISTANBUL = { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 0 };

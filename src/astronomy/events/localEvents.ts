@@ -4,6 +4,7 @@ import type { Observer } from '../observer';
 import { toApparentAltitudeDeg } from '../refraction';
 import type { SlicedTask } from '../slices';
 import { DAY_MS, HOUR_MS } from '../units';
+
 import { classifyPhase, findLocalEclipse } from './localEclipse';
 import { findPlanetEvent } from './planetEvent';
 import { findShowerEvent } from './showerEvent';

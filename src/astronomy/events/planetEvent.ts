@@ -10,6 +10,7 @@ import type { SlicedTask } from '../slices';
 import { listSampleTimes } from '../tonight/nightSample';
 import { CIVIL_TWILIGHT_DEG } from '../twilight';
 import { DAY_MS, MINUTE_MS } from '../units';
+
 import type { PlanetEvent } from './skyEvent';
 
 const SAMPLE_STEP_MS = 10 * MINUTE_MS;

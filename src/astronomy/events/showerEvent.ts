@@ -6,6 +6,7 @@ import type { SlicedTask } from '../slices';
 import { computeNightSample, listSampleTimes } from '../tonight/nightSample';
 import { NAUTICAL_TWILIGHT_DEG } from '../twilight';
 import { DAY_MS, HOUR_MS } from '../units';
+
 import type { EventConditions, ShowerEvent } from './skyEvent';
 
 /** Most radiants are highest after midnight, so a peak belongs to the night with the nearest 02:00. */

@@ -6,6 +6,7 @@ import type {
 import type { HorizontalCoordinates } from '../directions';
 import type { Observer } from '../observer';
 import type { SkyDarkness } from '../skyBrightness';
+
 import type { EclipseKind, LocalEclipse } from './localEclipse';
 
 export interface EventConditions {

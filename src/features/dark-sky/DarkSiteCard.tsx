@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import type { DarkSiteCourse } from '../../astronomy/darkSky';
 import { estimateSkyDarkness } from '../../catalog/nightLights';
 import { MarkerSummary } from '../../components/MarkerSummary';
-
 import { radii } from '../../theme';
 
 import { CourseFigure } from './CourseFigure';

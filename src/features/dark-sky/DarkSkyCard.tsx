@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PictureCard } from '../../components/PictureCard';
 import { CoverButton } from '../../components/CoverButton';
 import { FigureCaption } from '../../components/FigureCaption';
+import { PictureCard } from '../../components/PictureCard';
 import { useLanguage } from '../../i18n';
 import { describeAzimuth } from '../../text/describeDirection';
 
-import { createCourseFigure } from './darkSkyFigures';
 import { StarField } from './StarField';
+import { createCourseFigure } from './darkSkyFigures';
 import { useNearestDarkArea } from './useNearestDarkArea';
 
 /** The way into the dark-sky finder, led by Orion as a dark sky shows it. */

@@ -9,8 +9,8 @@ import { FigureValue } from '../../components/FigureValue';
 import { Section } from '../../components/Section';
 import { spacing } from '../../theme';
 
-import { createStarCountFigure, createStarGainFigure } from './darkSkyFigures';
 import { StarField } from './StarField';
+import { createStarCountFigure, createStarGainFigure } from './darkSkyFigures';
 
 interface StarComparisonProps {
   here: SkyDarkness;

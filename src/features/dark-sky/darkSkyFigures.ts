@@ -4,11 +4,10 @@ import {
   estimateVisibleStarCount,
 } from '../../astronomy/darkSky';
 import { SCHAEFER_1990 } from '../../astronomy/figures/sources';
-import { HIPPARCOS } from '../../catalog/facts/factSources';
-
 import type { SkyDarkness } from '../../astronomy/skyBrightness';
 import type { TimeInterval } from '../../astronomy/twilight';
 import { MINUTE_MS } from '../../astronomy/units';
+import { HIPPARCOS } from '../../catalog/facts/factSources';
 import type { Figure, Method, Source } from '../../catalog/figure';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 

@@ -11,9 +11,9 @@ import { Icon } from '../../components/Icon';
 import { useLanguage } from '../../i18n';
 import { spacing } from '../../theme';
 
-import { describeEventTitle } from './describeEvent';
 import { EclipseSequence } from './EclipseSequence';
 import { EventButton } from './EventButton';
+import { describeEventTitle } from './describeEvent';
 import { createCoverageFigure } from './eventFigures';
 import { useEventDateline } from './useEventDateline';
 

@@ -18,12 +18,12 @@ import { applyOpacity, defineStyles, spacing } from '../../theme';
 
 import { CentralPathSection } from './CentralPathSection';
 import { EclipseSequence } from './EclipseSequence';
+import { FigureRow } from './FigureRow';
 import {
   createCentralDurationFigure,
   createContactFigure,
   createCoverageFigure,
 } from './eventFigures';
-import { FigureRow } from './FigureRow';
 
 export function EclipseDetails({ event }: { event: EclipseEvent }): ReactElement {
   const { t } = useTranslation();

@@ -9,9 +9,9 @@ import { FigureValue } from '../../components/FigureValue';
 import { MarkerSummary } from '../../components/MarkerSummary';
 import { useSite } from '../../state/siteStore';
 
+import { EventPicture } from './EventPicture';
 import { describeGlobalEclipse } from './describeEvent';
 import { createCoverageFigure } from './eventFigures';
-import { EventPicture } from './EventPicture';
 import { useEventDateline } from './useEventDateline';
 import { useSkyEvent } from './useSkyEvents';
 

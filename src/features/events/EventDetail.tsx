@@ -13,10 +13,10 @@ import { useSite } from '../../state/siteStore';
 import { lookAtObject, setTimeTravel } from '../../state/skyStore';
 
 import { CentralPathSection } from './CentralPathSection';
-import { describeEventTitle, describeGlobalEclipse } from './describeEvent';
 import { EclipseDetails } from './EclipseDetails';
 import { PlanetDetails } from './PlanetDetails';
 import { ShowerDetails } from './ShowerDetails';
+import { describeEventTitle, describeGlobalEclipse } from './describeEvent';
 import { useEventDateline } from './useEventDateline';
 import { useSkyEvent } from './useSkyEvents';
 

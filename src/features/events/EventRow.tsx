@@ -10,10 +10,10 @@ import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
 import { defineStyles, spacing } from '../../theme';
 
-import { describeEventTitle } from './describeEvent';
 import { EventButton } from './EventButton';
 import { EventPicture } from './EventPicture';
 import { EventSummary } from './EventSummary';
+import { describeEventTitle } from './describeEvent';
 
 const PICTURE_SIZE = 40;
 

@@ -13,8 +13,8 @@ import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
-import { describeEventTitle } from './describeEvent';
 import { EventPicture } from './EventPicture';
+import { describeEventTitle } from './describeEvent';
 import { useSkyEvents } from './useSkyEvents';
 
 const PREVIEW_COUNT = 3;

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PlanetEvent } from '../../astronomy/events/skyEvent';
+import { getSkyObject } from '../../catalog/objects';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Row';
 import { useLanguage } from '../../i18n';
-import { getSkyObject } from '../../catalog/objects';
 import { useSite } from '../../state/siteStore';
 
+import { FigureRow } from './FigureRow';
+import { ViewingCard } from './ViewingCard';
 import {
   createPlanetDistanceFigure,
   createPlanetMagnitudeFigure,
   createSeparationFigure,
 } from './eventFigures';
-import { FigureRow } from './FigureRow';
-import { ViewingCard } from './ViewingCard';
 
 const MAX_EASY_MAGNITUDE = 4;
 

@@ -16,9 +16,9 @@ import { formatDate, padTwoDigits } from '../../text/formatDateTime';
 import { defineStyles, spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
 
-import { createRateFigure } from './eventFigures';
 import { FigureRow } from './FigureRow';
 import { ViewingCard } from './ViewingCard';
+import { createRateFigure } from './eventFigures';
 
 const CHART_HEIGHT = 72;
 

@@ -1,4 +1,5 @@
 import { formatQuantity } from '../../text/formatQuantity';
+
 import { createCoverageFigure } from './eventFigures';
 
 function formatCoverage(obscuration) {

@@ -1,13 +1,13 @@
 import type { EclipseEvent, PlanetEvent, ShowerEvent } from '../../astronomy/events/skyEvent';
 import { createMagnitudeFigure } from '../../astronomy/figures/brightnessFigures';
 import { createDistanceFigure } from '../../astronomy/figures/distanceFigures';
+import { GEOMETRY_METHOD } from '../../astronomy/figures/positionFigures';
+import { KRISCIUNAS_1991, SCHAEFER_1990 } from '../../astronomy/figures/sources';
 import { computeObjectPosition } from '../../astronomy/objectPosition';
 import type { Observer } from '../../astronomy/observer';
-import { getSkyObject } from '../../catalog/objects';
-import { KRISCIUNAS_1991, SCHAEFER_1990 } from '../../astronomy/figures/sources';
 import { IMO_CALENDAR } from '../../catalog/facts/factSources';
-import { GEOMETRY_METHOD } from '../../astronomy/figures/positionFigures';
 import type { Figure, Method } from '../../catalog/figure';
+import { getSkyObject } from '../../catalog/objects';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 
 const ECLIPSE_METHOD: Method = {

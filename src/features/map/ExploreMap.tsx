@@ -19,9 +19,9 @@ import { HEADER_HEIGHT } from './MapHeader';
 import { MapPanel } from './MapPanel';
 import { MarkerCard } from './MarkerCard';
 import { SheetToggle, TOGGLE_HEIGHT } from './SheetToggle';
+import { WorldMap } from './WorldMap';
 import { useMapContent } from './useMapContent';
 import { useMapSelection } from './useMapSelection';
-import { WorldMap } from './WorldMap';
 
 const SNAP_INDEXES = { collapsed: 0, peeking: 1, expanded: 2 };
 const MAX_PEEK_HEIGHT = 240;

@@ -13,9 +13,9 @@ import { MapDrawing } from './MapDrawing';
 import { MapHeader } from './MapHeader';
 import { MarkerButton } from './MarkerButton';
 import { layOutMarkers, type PlacedMarker } from './markerLayout';
-import type { MapContent } from './useMapContent';
 import { useLayerFocus } from './useLayerFocus';
 import { useMapCamera } from './useMapCamera';
+import type { MapContent } from './useMapContent';
 import type { MapSelection } from './useMapSelection';
 
 const CLUSTER_ZOOM_STEP = 2.5;

@@ -1,6 +1,6 @@
 import type { AircraftReport } from '../../astronomy/aircraft/aircraftReport';
-import type { GroundPosition } from '../../astronomy/geodesy';
 import type { DarkSiteCourse } from '../../astronomy/darkSky';
+import type { GroundPosition } from '../../astronomy/geodesy';
 import type { GlobalEclipse } from '../../catalog/globalEvents';
 
 export const MAP_LAYERS = ['darkSites', 'events', 'station', 'planes', 'deepSpace', 'sun'] as const;
