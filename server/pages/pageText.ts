@@ -105,7 +105,7 @@ const tr: typeof en = {
     notFound: (query) => `“${query}” bulunamadı. En yakın büyük şehri dene.`,
     others: 'Yoksa şunlardan biri mi?',
   },
-  computed: 'hesaplandı',
+  computed: 'hesaplanmış',
   high: (altitude) => `${altitude} yüksekte`,
   sky: {
     overline: (sender) => `${sender ?? 'Biri'} sana bir gökyüzü gönderdi`,

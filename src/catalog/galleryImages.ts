@@ -78,7 +78,7 @@ const DESCRIPTIONS = {
     objectId: 'dso-NGC3370',
     title: createTitle('NGC 3370'),
     caption: {
-      en: 'A star exploded in this spiral in 1994. Hubble measured how far away it was, which helped to show how fast the universe expands.',
+      en: 'In 1994 a star was seen to explode in this spiral. Hubble measured the distance, which helped to show how fast the universe expands.',
       tr: '1994’te bu sarmalda bir yıldızın patladığı görüldü. Hubble’ın ölçtüğü uzaklığı, evrenin genişleme hızını bulmaya yardım etti.',
     },
     author: 'NASA, the Hubble Heritage Team and A. Riess (STScI)',
@@ -110,7 +110,7 @@ const DESCRIPTIONS = {
     title: createTitle('NGC 3293'),
     caption: {
       en: 'Hot blue stars, born together, in front of glowing hydrogen. One has aged faster than its siblings and is already a red supergiant.',
-      tr: 'Işıyan hidrojenin önünde, birlikte doğmuş sıcak mavi yıldızlar. Biri kardeşlerinden hızlı yaşlanmış ve şimdiden kırmızı süperdev olmuş.',
+      tr: 'Işıyan hidrojenin önünde, birlikte doğmuş sıcak mavi yıldızlar. Biri kardeşlerinden hızlı yaşlanmış ve şimdiden kırmızı üstdev olmuş.',
     },
     author: 'ESO/G. Beccari',
   },

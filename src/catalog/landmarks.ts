@@ -65,8 +65,8 @@ export const LANDMARKS: readonly Landmark[] = [
   {
     name: { en: 'Orion Nebula', tr: 'Avcı Bulutsusu' },
     caption: {
-      en: 'The nearest place where heavy stars are being born, just beside Orion’s belt.',
-      tr: 'Ağır yıldızların doğduğu en yakın yer; Avcı’nın kemerinin hemen yanında.',
+      en: 'The nearest place where heavy stars are being born, just beside Orion’s Belt.',
+      tr: 'Ağır yıldızların doğduğu en yakın yer; Avcı’nın Kemeri’nin hemen yanında.',
     },
     rightAscensionDeg: 83.82,
     declinationDeg: -5.39,
@@ -126,7 +126,7 @@ export const LANDMARKS: readonly Landmark[] = [
     name: { en: 'Alpha Centauri', tr: 'Alfa Centauri' },
     caption: {
       en: 'The nearest star system to the Sun. On the scale of this picture, it is next door.',
-      tr: 'Güneş’e en yakın yıldız sistemi. Bu resmin ölçeğinde kapı komşumuz.',
+      tr: 'Güneş’e en yakın yıldız sistemi. Bu fotoğrafın ölçeğinde kapı komşumuz.',
     },
     rightAscensionDeg: 219.9,
     declinationDeg: -60.83,

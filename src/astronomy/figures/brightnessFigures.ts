@@ -13,7 +13,7 @@ const BODY_MAGNITUDE_METHOD: Method = {
     en: 'Worked out from its distances to the Sun and to you, and from how much of its lit side faces you.',
     tr: 'Güneş’e ve sana olan uzaklığından ve aydınlık yüzünün ne kadarının sana dönük olduğundan hesaplanır.',
   },
-  certainty: { en: 'Within 0.3 magnitudes', tr: '0,3 kadir içinde' },
+  certainty: { en: 'Within 0.3 magnitudes', tr: 'Hata payı 0,3 kadir' },
   caveat: {
     en: 'The air dims it further when it is low.',
     tr: 'Ufka yakınken hava onu biraz daha soldurur.',
@@ -27,7 +27,7 @@ const STAR_MAGNITUDE_METHOD: Method = {
     en: 'Measured in visible light, and listed in the catalogue of the Hipparcos satellite.',
     tr: 'Görünür ışıkta ölçülmüş ve Hipparcos uydusunun kataloğuna işlenmiştir.',
   },
-  certainty: { en: 'Within 0.1 for a steady star', tr: 'Değişmeyen bir yıldız için 0,1 içinde' },
+  certainty: { en: 'Within 0.1 for a steady star', tr: 'Değişmeyen yıldızda hata payı 0,1' },
   caveat: {
     en: 'Some stars brighten and fade around this value.',
     tr: 'Bazı yıldızlar bu değerin çevresinde parlayıp söner.',
@@ -41,7 +41,7 @@ const DEEP_SKY_MAGNITUDE_METHOD: Method = {
     en: 'All of its light, added up as if it came from one point.',
     tr: 'Bütün ışığı, tek bir noktadan geliyormuş gibi toplanır.',
   },
-  certainty: { en: 'Within about one magnitude', tr: 'Yaklaşık bir kadir içinde' },
+  certainty: { en: 'Within about one magnitude', tr: 'Hata payı yaklaşık bir kadir' },
   caveat: {
     en: 'Its light is spread out, so it looks fainter than a star of the same magnitude.',
     tr: 'Işığı geniş bir alana yayıldığı için aynı kadirdeki bir yıldızdan daha sönük görünür.',
@@ -55,7 +55,7 @@ export const SATELLITE_MAGNITUDE_METHOD: Method = {
     en: 'A typical brightness, scaled by its distance and by the angle at which the Sun lights it.',
     tr: 'Tipik bir parlaklık, uzaklığına ve Güneş’in onu aydınlattığı açıya göre ölçeklenir.',
   },
-  certainty: { en: 'Within a magnitude or two', tr: 'Bir iki kadir içinde' },
+  certainty: { en: 'Within a magnitude or two', tr: 'Hata payı bir iki kadir' },
   caveat: {
     en: 'Its panels can glint or turn edge-on.',
     tr: 'Panelleri parlayabilir ya da yan dönebilir.',

@@ -15,7 +15,10 @@ const APPARENT_SIZE_METHOD: Method = {
     tr: 'Fotoğraflardaki en uzun açıklığı. Karşılaştırmak gerekirse dolunay yarım derece genişliğindedir.',
   },
   certainty: { en: 'It has no sharp edge', tr: 'Keskin bir kenarı yok' },
-  caveat: { en: 'The eye sees only its brighter middle.', tr: 'Göz yalnızca daha parlak olan ortasını görür.' },
+  caveat: {
+    en: 'The eye sees only its brighter middle.',
+    tr: 'Göz yalnızca daha parlak olan ortasını görür.',
+  },
   sources: [DEEP_SKY_CATALOGS],
 };
 
@@ -24,7 +27,10 @@ export function createRingTiltFigure(timeMs: number): Figure {
     unit: 'degrees',
     value: Math.abs(computeSaturnRings(timeMs).tiltDeg),
     fractionDigits: 1,
-    caption: { en: 'the tilt of Saturn’s rings toward you', tr: 'Satürn’ün halkalarının sana doğru eğimi' },
+    caption: {
+      en: 'the tilt of Saturn’s rings toward you',
+      tr: 'Satürn’ün halkalarının sana doğru eğimi',
+    },
     method: GEOMETRY_METHOD,
     objectId: 'saturn',
   };
@@ -35,7 +41,10 @@ export function createLightTimeFigure(distance: Figure): Figure {
   return {
     unit: 'seconds',
     value: distance.value / SPEED_OF_LIGHT_KM_PER_S,
-    caption: { en: 'for light to travel from there to you', tr: 'ışığın oradan sana ulaşma süresi' },
+    caption: {
+      en: 'for light to travel from there to you',
+      tr: 'ışığın oradan sana ulaşma süresi',
+    },
     method: distance.method,
     inputs: [{ unit: 'kilometers', value: distance.value, caption: distance.caption }],
     objectId: distance.objectId,
@@ -55,12 +64,19 @@ export function createApparentSizeFigure(object: DeepSkyObject): Figure {
 }
 
 /** A peak counts as the next one until a day after it. */
-export function createShowerPeakFigure(shower: MeteorShower, timeMs: number, timeZone: string): Figure {
+export function createShowerPeakFigure(
+  shower: MeteorShower,
+  timeMs: number,
+  timeZone: string,
+): Figure {
   return {
     unit: 'date',
     value: findNextShowerPeakMs(shower, timeMs - DAY_MS),
     timeZone,
-    caption: { en: 'when the shower is expected to peak', tr: 'yağmurun doruğa ulaşması beklenen gün' },
+    caption: {
+      en: 'when the shower is expected to peak',
+      tr: 'yağmurun zirveye ulaşması beklenen gün',
+    },
     method: SHOWER_METHOD,
     objectId: shower.id,
   };
@@ -72,7 +88,7 @@ export function createPeakRateFigure(shower: MeteorShower): Figure {
     value: shower.peakZhr,
     caption: {
       en: 'meteors an hour at the peak, with the radiant overhead in a fully dark sky',
-      tr: 'dorukta, saçılma noktası tepedeyken tam karanlık bir gökte saatte göktaşı',
+      tr: 'zirvede, saçılma noktası tepede ve gök tam karanlıkken saatlik göktaşı sayısı',
     },
     method: SHOWER_METHOD,
     objectId: shower.id,

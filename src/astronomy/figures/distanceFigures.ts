@@ -14,7 +14,7 @@ const BODY_DISTANCE_METHOD: Method = {
     en: 'Worked out from its orbit and Earth’s, for this moment and the spot where you stand.',
     tr: 'Yörüngelerden, tam bu an ve durduğun yer için hesaplanır.',
   },
-  certainty: { en: 'Within 0.2%', tr: '%0,2 içinde' },
+  certainty: { en: 'Within 0.2%', tr: 'Hata payı %0,2' },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -24,7 +24,7 @@ const SPACECRAFT_DISTANCE_METHOD: Method = {
     en: 'It is coasting, so its position at the start of 2027 is carried on in a straight line.',
     tr: 'Motorsuz süzüldüğü için 2027 başındaki konumu düz bir çizgi boyunca ilerletilir.',
   },
-  certainty: { en: 'Within 0.5% until 2035', tr: '2035’e kadar %0,5 içinde' },
+  certainty: { en: 'Within 0.5% until 2035', tr: '2035’e kadar hata payı %0,5' },
   caveat: {
     en: 'The Sun’s pull still slows it very slightly.',
     tr: 'Güneş’in çekimi onu hâlâ çok az yavaşlatıyor.',
@@ -38,7 +38,7 @@ const PARALLAX_METHOD: Method = {
     en: 'As Earth circles the Sun, the star shifts a little against those behind it. The smaller the shift, the farther the star.',
     tr: 'Dünya Güneş’in çevresinde dolanırken yıldız, arkasındakilere göre biraz kayar. Kayma ne kadar küçükse yıldız o kadar uzaktır.',
   },
-  certainty: { en: 'Within 20%, often far better', tr: '%20 içinde, çoğu zaman çok daha iyi' },
+  certainty: { en: 'Within 20%, often far better', tr: 'Hata payı %20, çoğu kez çok daha az' },
   sources: [HIPPARCOS],
 };
 
@@ -79,7 +79,7 @@ const GALACTIC_CENTER_METHOD: Method = {
     en: 'Stars orbit the black hole. Their true speed, compared with their motion across the sky, gives the distance.',
     tr: 'Yıldızlar kara deliğin çevresinde dolanır. Gerçek hızları gökyüzündeki hareketleriyle karşılaştırılınca uzaklık bulunur.',
   },
-  certainty: { en: 'Within 1%', tr: '%1 içinde' },
+  certainty: { en: 'Within 1%', tr: 'Hata payı %1' },
   sources: [GRAVITY_2022],
 };
 

@@ -13,6 +13,6 @@ export function createEarthDistanceFigure(object: SkyObject, timeMs: number): Fi
   if (!figure || object.kind !== 'moon') return figure;
   return {
     ...figure,
-    method: { ...figure.method, certainty: { en: 'Within 2%', tr: '%2 içinde' } },
+    method: { ...figure.method, certainty: { en: 'Within 2%', tr: 'Hata payı %2' } },
   };
 }

@@ -11,7 +11,7 @@ const POSITION_METHOD: Method = {
     en: 'Worked out from its place in space, the turning of the Earth and where you stand, allowing for the way air bends light.',
     tr: 'Uzaydaki yerinden, Dünya’nın dönüşünden ve durduğun yerden hesaplanır; havanın ışığı kırması da hesaba katılır.',
   },
-  certainty: { en: 'Within a tenth of a degree', tr: 'Derecenin onda biri içinde' },
+  certainty: { en: 'Within a tenth of a degree', tr: 'Hata payı onda bir derece' },
   caveat: {
     en: 'A fist at arm’s length covers about 10°. Your phone’s compass can be several degrees off.',
     tr: 'Kolunu uzattığında yumruğun yaklaşık 10° kaplar. Telefonunun pusulası birkaç derece şaşabilir.',
@@ -26,8 +26,11 @@ export const ORBIT_METHOD: Method = {
     en: 'Its latest published orbit is carried forward on your phone.',
     tr: 'Yayımlanan son yörüngesi telefonunda ileriye doğru hesaplanır.',
   },
-  certainty: { en: 'Within a minute along its path', tr: 'Yolu boyunca bir dakika içinde' },
-  caveat: { en: 'An engine burn can change the orbit.', tr: 'Bir motor ateşlemesi yörüngeyi değiştirebilir.' },
+  certainty: { en: 'Within a minute along its path', tr: 'Yolu boyunca hata payı bir dakika' },
+  caveat: {
+    en: 'An engine burn can change the orbit.',
+    tr: 'Bir motor ateşlemesi yörüngeyi değiştirebilir.',
+  },
   sources: [ORBITAL_ELEMENTS],
 };
 
@@ -37,8 +40,11 @@ export const HORIZON_TIME_METHOD: Method = {
     en: 'The moment its upper edge meets a flat horizon, allowing for the way air bends light.',
     tr: 'Üst kenarının düz bir ufka değdiği an; havanın ışığı kırması da hesaba katılır.',
   },
-  certainty: { en: 'Within a few minutes', tr: 'Birkaç dakika içinde' },
-  caveat: { en: 'Hills and buildings can hide it for longer.', tr: 'Tepeler ve binalar onu daha uzun süre gizleyebilir.' },
+  certainty: { en: 'Within a few minutes', tr: 'Hata payı birkaç dakika' },
+  caveat: {
+    en: 'Hills and buildings can hide it for longer.',
+    tr: 'Tepeler ve binalar onu daha uzun süre gizleyebilir.',
+  },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -48,7 +54,7 @@ export const TWILIGHT_TIME_METHOD: Method = {
     en: 'Dusk and dawn are when the Sun is 6° below the horizon. At 18° below, the last of its glow is gone.',
     tr: 'Akşam ve şafak, Güneş’in ufkun 6° altında olduğu anlardır. 18° altına indiğinde son aydınlığı da kaybolur.',
   },
-  certainty: { en: 'Within a minute', tr: 'Bir dakika içinde' },
+  certainty: { en: 'Within a minute', tr: 'Hata payı bir dakika' },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -72,17 +78,38 @@ export function createPositionFigure(
   return {
     unit: 'degrees',
     value: Math.abs(altitudeDeg),
-    caption: altitudeDeg < 0 ? { en: 'below the horizon', tr: 'ufkun altında' } : { en: 'above the horizon', tr: 'ufkun üzerinde' },
+    caption:
+      altitudeDeg < 0
+        ? { en: 'below the horizon', tr: 'ufkun altında' }
+        : { en: 'above the horizon', tr: 'ufkun üzerinde' },
     method,
     inputs: [
-      { unit: 'degrees', value: azimuthDeg, fractionDigits: 1, caption: { en: 'azimuth, clockwise from true north', tr: 'azimut, gerçek kuzeyden saat yönünde' } },
-      { unit: 'degrees', value: altitudeDeg, fractionDigits: 1, caption: { en: 'altitude, from the horizon', tr: 'ufuktan yükseklik' } },
+      {
+        unit: 'degrees',
+        value: azimuthDeg,
+        fractionDigits: 1,
+        caption: {
+          en: 'azimuth, clockwise from true north',
+          tr: 'azimut, gerçek kuzeyden saat yönünde',
+        },
+      },
+      {
+        unit: 'degrees',
+        value: altitudeDeg,
+        fractionDigits: 1,
+        caption: { en: 'altitude, from the horizon', tr: 'ufuktan yükseklik' },
+      },
     ],
     objectId,
   };
 }
 
-export function createTimeFigure(timeMs: number, timeZone: string, caption: LocalizedText, method: Method): Figure {
+export function createTimeFigure(
+  timeMs: number,
+  timeZone: string,
+  caption: LocalizedText,
+  method: Method,
+): Figure {
   return { unit: 'time', value: timeMs, timeZone, caption, method };
 }
 

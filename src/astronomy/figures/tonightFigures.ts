@@ -6,7 +6,13 @@ import { computeShootingStarChance } from '../meteors';
 import type { MeteorHour } from '../tonight/meteorOutlook';
 import type { Sight } from '../tonight/sights';
 
-import { createPositionFigure, createTimeFigure, HORIZON_TIME_METHOD, ORBIT_METHOD, TWILIGHT_TIME_METHOD } from './positionFigures';
+import {
+  createPositionFigure,
+  createTimeFigure,
+  HORIZON_TIME_METHOD,
+  ORBIT_METHOD,
+  TWILIGHT_TIME_METHOD,
+} from './positionFigures';
 import { KRISCIUNAS_1991, PATAT_2006, SCHAEFER_1990 } from './sources';
 
 /** No chance is shown as certain. */
@@ -35,7 +41,7 @@ const LIMITING_MAGNITUDE_METHOD: Method = {
     en: 'The glow of town lights, twilight and the Moon is added up, and compared with what an average eye can pick out.',
     tr: 'Şehir ışıklarının, alacakaranlığın ve Ay’ın aydınlığı toplanır, ortalama bir gözün seçebildiğiyle karşılaştırılır.',
   },
-  certainty: { en: 'Within about one magnitude', tr: 'Yaklaşık bir kadir içinde' },
+  certainty: { en: 'Within about one magnitude', tr: 'Hata payı yaklaşık bir kadir' },
   caveat: {
     en: 'Haze, nearby lamps and your own eyes all matter.',
     tr: 'Pus, yakındaki lambalar ve gözlerin sonucu etkiler.',
@@ -89,11 +95,11 @@ export function createChanceFigure(hour: MeteorHour): Figure {
       chance > MAX_SHOWN_CHANCE
         ? {
             en: 'or better: the chance of a shooting star in 15 minutes',
-            tr: 've üzeri: 15 dakikada bir kayan yıldız görme olasılığı',
+            tr: 've üzeri: 15 dakika içinde kayan yıldız görme olasılığı',
           }
         : {
             en: 'chance of a shooting star in 15 minutes',
-            tr: '15 dakikada bir kayan yıldız görme olasılığı',
+            tr: '15 dakika içinde kayan yıldız görme olasılığı',
           },
     method: CHANCE_METHOD,
     inputs: [
@@ -101,7 +107,7 @@ export function createChanceFigure(hour: MeteorHour): Figure {
       {
         unit: 'count',
         value: hourlyRate,
-        caption: { en: 'meteors an hour in your sky', tr: 'senin göğünde saatte göktaşı' },
+        caption: { en: 'meteors an hour in your sky', tr: 'senin göğünde saatlik göktaşı sayısı' },
       },
       {
         unit: 'fraction',
@@ -122,7 +128,10 @@ export function createLimitingMagnitudeFigure(limitingMagnitude: number): Figure
   };
 }
 
-export function createSightPositionFigure({ kind, objectId }: Sight, point: HorizontalCoordinates): Figure {
+export function createSightPositionFigure(
+  { kind, objectId }: Sight,
+  point: HorizontalCoordinates,
+): Figure {
   return createPositionFigure(objectId, point, kind === 'station' ? ORBIT_METHOD : undefined);
 }
 
@@ -160,17 +169,31 @@ const MOON_CROSSING_CAPTIONS = {
   moonset: { en: 'when the Moon sets', tr: 'Ay’ın battığı an' },
 };
 
-export function createMoonCrossingFigure(crossing: 'moonrise' | 'moonset', timeMs: number, timeZone: string): Figure {
-  return { ...createTimeFigure(timeMs, timeZone, MOON_CROSSING_CAPTIONS[crossing], HORIZON_TIME_METHOD), objectId: 'moon' };
+export function createMoonCrossingFigure(
+  crossing: 'moonrise' | 'moonset',
+  timeMs: number,
+  timeZone: string,
+): Figure {
+  return {
+    ...createTimeFigure(timeMs, timeZone, MOON_CROSSING_CAPTIONS[crossing], HORIZON_TIME_METHOD),
+    objectId: 'moon',
+  };
 }
 
 const TWILIGHT_CAPTIONS = {
   dusk: { en: 'when the first stars come out', tr: 'ilk yıldızların belirdiği an' },
-  fullDarkness: { en: 'when the last of the twilight is gone', tr: 'alacakaranlığın tümüyle bittiği an' },
+  fullDarkness: {
+    en: 'when the last of the twilight is gone',
+    tr: 'alacakaranlığın tümüyle bittiği an',
+  },
   dawn: { en: 'when the last stars fade', tr: 'son yıldızların silindiği an' },
 };
 
-export function createTwilightFigure(event: keyof typeof TWILIGHT_CAPTIONS, timeMs: number, timeZone: string): Figure {
+export function createTwilightFigure(
+  event: keyof typeof TWILIGHT_CAPTIONS,
+  timeMs: number,
+  timeZone: string,
+): Figure {
   return createTimeFigure(timeMs, timeZone, TWILIGHT_CAPTIONS[event], TWILIGHT_TIME_METHOD);
 }
 
@@ -181,6 +204,6 @@ export function createNextDuskFigure(timeMs: number, timeZone: string): Figure {
     value: timeMs,
     timeZone,
     caption: TWILIGHT_CAPTIONS.dusk,
-    method: { ...TWILIGHT_TIME_METHOD, certainty: { en: 'Within a day', tr: 'Bir gün içinde' } },
+    method: { ...TWILIGHT_TIME_METHOD, certainty: { en: 'Within a day', tr: 'Hata payı bir gün' } },
   };
 }

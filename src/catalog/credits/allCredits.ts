@@ -5,6 +5,7 @@ import { FONT_CREDITS } from './fonts';
 import { JOURNEY_CREDITS } from './journeys';
 import { LIVE_CREDITS } from './live';
 import { MAP_CREDITS } from './map';
+import { MODEL_CREDITS } from './models';
 import { SKY_CREDITS } from './sky';
 
 export const ALL_CREDITS: readonly Credit[] = [
@@ -14,5 +15,6 @@ export const ALL_CREDITS: readonly Credit[] = [
   ...JOURNEY_CREDITS,
   ...LIVE_CREDITS,
   ...MAP_CREDITS,
+  ...MODEL_CREDITS,
   ...SKY_CREDITS,
 ];

@@ -31,6 +31,13 @@ export const CATALOG_CREDITS: readonly Credit[] = [
   },
   {
     kind: 'data',
+    subject: { en: 'Country names', tr: 'Ülke adları' },
+    author: 'Unicode CLDR',
+    license: 'Unicode-3.0',
+    url: 'https://cldr.unicode.org',
+  },
+  {
+    kind: 'data',
     subject: { en: 'Meteor showers', tr: 'Göktaşı yağmurları' },
     author:
       'International Meteor Organization; Global Meteor Network; NASA Meteoroid Environment Office',

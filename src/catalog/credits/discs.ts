@@ -39,7 +39,7 @@ export const DISC_CREDITS: readonly Credit[] = [
   createImageCredit('Veil Nebula', 'Peçe Bulutsusu', 'Jose Mtanous', PUBLIC_DOMAIN),
   createImageCredit('California Nebula', 'Kaliforniya Bulutsusu', 'Zhao Jingna', 'CC BY 3.0'),
   createImageCredit('NGC 6231', 'NGC 6231', 'Wang Lingyi', PUBLIC_DOMAIN),
-  createImageCredit('Centaurus A and NGC 6752', 'Centaurus A ve NGC 6752', 'ESO', 'CC BY 4.0'),
+  createImageCredit('Centaurus A and NGC 6752', 'Erboğa A ve NGC 6752', 'ESO', 'CC BY 4.0'),
   createImageCredit('NGC 3532', 'NGC 3532', 'ESO/G. Beccari', 'CC BY 4.0'),
   createImageCredit('Jewel Box', 'Mücevher Kutusu', 'ESO/Y. Beletsky', 'CC BY 4.0'),
   createImageCredit(

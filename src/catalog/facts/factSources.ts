@@ -33,7 +33,7 @@ export const RIDPATH_STAR_TALES: Source = {
     en: 'The history and myths of the constellations',
     tr: 'Takımyıldızların tarihi ve söylenceleri',
   },
-  url: 'http://www.ianridpath.com/startales/contents.html',
+  url: 'https://www.ianridpath.com/startales/contents.html',
 };
 
 export const SEDS_MESSIER: Source = {
@@ -66,7 +66,7 @@ export const AAVSO: Source = {
 export const FAA_LIGHTS: Source = {
   title: 'US Federal Aviation Regulations, 14 CFR 25.1385',
   contribution: { en: 'The lights that aircraft carry', tr: 'Uçakların taşıdığı ışıklar' },
-  url: 'https://www.ecfr.gov/current/title-14/section-25.1385',
+  url: 'https://www.ecfr.gov/current/title-14/part-25/section-25.1385',
 };
 
 export const HIPPARCOS: Source = {

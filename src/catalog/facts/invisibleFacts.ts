@@ -12,7 +12,7 @@ export const MISSION_FACTS: FactTable = {
     launch: ['Despite its name, it left Earth 16 days before Voyager 1.', 'Adına karşın Dünya’dan Voyager 1’den 16 gün önce ayrıldı.'],
   },
   'new-horizons': {
-    pluto: ['In 2015 New Horizons flew past Pluto and found a vast, heart-shaped plain of ice.', 'New Horizons 2015’te Plüton’un yanından geçti ve kalp biçimli dev bir buz ovası buldu.'],
+    pluto: ['In 2015 New Horizons flew past Pluto and found a vast, bright heart of ice.', 'New Horizons 2015’te Plüton’un yanından geçti ve yüzeyinde buzdan dev bir kalp buldu.'],
     ashes: ['It carries some of the ashes of Clyde Tombaugh, who discovered Pluto.', 'Plüton’u keşfeden Clyde Tombaugh’nun küllerinden bir parça taşıyor.'],
   },
   'hubble-deep-field': {

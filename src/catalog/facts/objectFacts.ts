@@ -45,7 +45,7 @@ const LIVE_OBJECT_FACTS: Record<LiveObject['kind'], Fact> = {
     id: 'aircraft.lights',
     text: {
       en: 'At night a plane shows a red light on its left wing and a green one on its right.',
-      tr: 'Uçaklar geceleri sol kanadında kırmızı, sağ kanadında yeşil ışık yakar.',
+      tr: 'Bir uçak geceleri sol kanadında kırmızı, sağ kanadında yeşil ışık yakar.',
     },
     source: FAA_LIGHTS,
   },

@@ -3,7 +3,7 @@ import type { FactTable } from './fact';
 // prettier-ignore
 export const SOLAR_SYSTEM_FACTS: FactTable = {
   sun: {
-    light: ['Sunlight is about eight minutes old when it reaches you.', 'Güneş ışığı sana ulaştığında yaklaşık sekiz dakikadır yoldadır.'],
+    light: ['Sunlight is about eight minutes old when it reaches you.', 'Güneş’in ışığı sana yaklaşık sekiz dakikada ulaşır.'],
     mass: ['The Sun holds 99.8% of all the mass in the solar system.', 'Güneş Sistemi’ndeki kütlenin %99,8’i Güneş’tedir.'],
     size: ['About 1.3 million Earths would fit inside the Sun.', 'Güneş’in içine yaklaşık 1,3 milyon Dünya sığar.'],
   },
@@ -37,7 +37,7 @@ export const SOLAR_SYSTEM_FACTS: FactTable = {
     titan: ['On its moon Titan, methane falls as rain and gathers in lakes.', 'Uydusu Titan’da metan yağmur olup yağar ve göllerde birikir.'],
   },
   uranus: {
-    tilt: ['Uranus rolls around the Sun on its side. Each pole gets 42 years of daylight, then 42 of night.', 'Uranüs yan yatmış hâlde dolanır. Her kutbu 42 yıl gündüzü, ardından 42 yıl geceyi yaşar.'],
+    tilt: ['Uranus rolls around the Sun on its side. Each pole gets about 42 years of daylight, then 42 of night.', 'Uranüs yan yatmış hâlde dolanır. Her kutbunda yaklaşık 42 yıl gündüz, ardından 42 yıl gece olur.'],
     discovery: ['Uranus was the first planet found with a telescope, by William Herschel in 1781.', 'Uranüs teleskopla keşfedilen ilk gezegendir; onu 1781’de William Herschel buldu.'],
   },
   neptune: {

@@ -32,7 +32,7 @@ export const STAR_FACTS: FactTable = {
   },
   'hip-37279': {
     name: ['Procyon means “before the dog”: in northern lands it rises just ahead of the Dog Star, Sirius.', 'Procyon “köpekten önce” demektir: kuzey enlemlerinde Köpek Yıldızı Sirius’tan hemen önce doğar.'],
-    companion: ['A white dwarf, the core of a dead star, circles it about every 41 years.', 'Ölü bir yıldızın çekirdeği olan bir beyaz cüce, çevresinde yaklaşık 41 yılda dolanır.'],
+    companion: ['A white dwarf, the core of a dead star, circles it about every 41 years.', 'Ölü bir yıldızın çekirdeği olan beyaz cüce eşi, çevresindeki turunu yaklaşık 41 yılda tamamlar.'],
   },
   'hip-7588': {
     shape: ['Achernar spins so fast that it is at least a third wider at the equator than from pole to pole.', 'Achernar öyle hızlı döner ki ekvator çapı, kutup çapından en az üçte bir büyüktür.'],
@@ -68,7 +68,7 @@ export const STAR_FACTS: FactTable = {
   },
   'hip-71681': { pair: ['Toliman and its brighter partner in Alpha Centauri circle each other every 80 years.', 'Toliman ile Alfa Centauri’deki parlak eşi, birbirinin çevresinde 80 yılda dolanır.'] },
   'hip-49669': { name: ['Regulus, “the little king”, lies so near the Moon’s path that the Moon sometimes covers it.', '“Küçük kral” Regulus, Ay’ın yoluna öyle yakındır ki Ay zaman zaman onu örter.'] },
-  'hip-33579': { ultraviolet: ['In extreme ultraviolet light, Adhara is the brightest star of the night sky.', 'Uç morötesi ışıkta gece göğünün en parlak yıldızı Adhara’dır.'] },
+  'hip-33579': { ultraviolet: ['In extreme ultraviolet light, Adhara is the brightest star of the night sky.', 'Aşırı morötesi ışıkta gece göğünün en parlak yıldızı Adhara’dır.'] },
   'hip-36850': { six: ['Castor looks like one star, but it is six: three pairs bound together.', 'Castor tek yıldız gibi görünür, oysa birbirine bağlı üç çiftten, yani altı yıldızdan oluşur.'] },
   'hip-61084': { red: ['Gacrux is the one red star among the four that draw the Southern Cross.', 'Gacrux, Güneyhaçı’nı çizen dört yıldız içinde kırmızı olan tek yıldızdır.'] },
   'hip-85927': { sting: ['Shaula marks the sting at the tip of the Scorpion’s tail.', 'Shaula, Akrep’in kuyruğunun ucundaki iğneyi gösterir.'] },
@@ -96,7 +96,7 @@ export const STAR_FACTS: FactTable = {
     pole: ['The whole sky seems to turn around Polaris, because Earth’s axis points almost straight at it.', 'Dünya’nın ekseni neredeyse tam onu gösterdiği için bütün gök Kutup Yıldızı’nın çevresinde döner gibidir.'],
     latitude: ['Its height above the horizon is your latitude north, to within about a degree.', 'Ufuktan yüksekliği, yaklaşık bir derece farkla bulunduğun kuzey enlemini verir.'],
   },
-  'hip-30324': { name: ['Mirzam is called “the announcer”, because it rises just before Sirius.', 'Mirzam, Sirius’tan hemen önce doğduğu için “haberci” diye anılır.'] },
+  'hip-30324': { name: ['Arab stargazers gave the name Mirzam to a star that leads a brighter one: here, Sirius.', 'Araplar, parlak bir yıldızın önünden giden yıldıza Mirzam derdi. Bu yıldız da Sirius’un önünden gider.'] },
   'hip-46390': { name: ['Alphard means “the solitary one”: no other bright star lies near it.', 'Alphard “yalnız olan” demektir: yakınında başka parlak yıldız yoktur.'] },
   'hip-9884': { equinox: ['Over two thousand years ago, the Sun stood near Hamal as northern spring began.', 'İki bin yılı aşkın süre önce, kuzeyde bahar başlarken Güneş Hamal’ın yakınında olurdu.'] },
   'hip-65378': { alcor: ['Sharp eyes can see a second star, Alcor, right beside Mizar.', 'Keskin gözler Mizar’ın hemen yanında ikinci bir yıldızı, Alcor’u seçebilir.'] },

@@ -6,7 +6,7 @@ const AURORA_METHOD: Method = {
     en: 'Your distance from the magnetic pole, set against how far the aurora spreads at each level of geomagnetic activity.',
     tr: 'Manyetik kutba uzaklığın, kutup ışıklarının her jeomanyetik etkinlik düzeyinde ne kadar yayıldığıyla karşılaştırılır.',
   },
-  certainty: { en: 'Within two or three steps of Kp', tr: 'İki üç Kp basamağı içinde' },
+  certainty: { en: 'Within two or three steps of Kp', tr: 'Hata payı iki üç Kp basamağı' },
   caveat: {
     en: 'The Earth is treated as a simple bar magnet.',
     tr: 'Dünya basit bir çubuk mıknatıs gibi ele alınır.',

@@ -30,7 +30,7 @@ const LIGHT_TRAVEL_METHOD: Method = {
   certainty: { en: 'As exact as your phone’s clock', tr: 'Telefonunun saati kadar kesin' },
   caveat: {
     en: 'The trip is symbolic. Nothing was transmitted.',
-    tr: 'Yolculuk simgeseldir. Gerçekte hiçbir şey yayınlanmadı.',
+    tr: 'Yolculuk simgeseldir. Gerçekte hiçbir sinyal gönderilmedi.',
   },
   sources: [
     {

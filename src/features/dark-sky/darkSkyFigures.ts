@@ -73,7 +73,7 @@ const STAR_COUNT_METHOD: Method = {
   provenance: 'estimated',
   description: {
     en: 'The catalogue’s stars that are above the horizon and bright enough to show against that sky, on an average clear night with no Moon.',
-    tr: 'Ortalama, açık ve Ay’sız bir gecede ufkun üzerinde olan ve o gökyüzünde seçilecek kadar parlak katalog yıldızları.',
+    tr: 'Ortalama, açık ve aysız bir gecede ufkun üzerinde olan ve o gökyüzünde seçilecek kadar parlak katalog yıldızları.',
   },
   certainty: { en: 'Within a factor of two', tr: 'Yarısı ile iki katı arasında' },
   caveat: NIGHT_LIGHTS_CAVEAT,
@@ -86,7 +86,7 @@ const MOONLESS_METHOD: Method = {
     en: 'The time during which the Sun is more than 12° below the horizon and the Moon is not up.',
     tr: 'Güneş’in ufkun 12°’den fazla altında olduğu ve Ay’ın gökyüzünde olmadığı süre.',
   },
-  certainty: { en: 'Within a few minutes', tr: 'Birkaç dakika içinde' },
+  certainty: { en: 'Within a few minutes', tr: 'Hata payı birkaç dakika' },
   sources: [ASTRONOMY_ENGINE],
 };
 
@@ -142,7 +142,7 @@ export function createMoonlessFigure({ startMs, endMs }: TimeInterval): Figure {
   return {
     unit: 'seconds',
     value: Math.round((endMs - startMs) / MINUTE_MS) * 60,
-    caption: { en: 'of darkness with no Moon', tr: 'Ay’sız karanlık' },
+    caption: { en: 'of darkness with no Moon', tr: 'aysız karanlık' },
     method: MOONLESS_METHOD,
     objectId: 'moon',
   };

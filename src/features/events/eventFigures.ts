@@ -13,10 +13,10 @@ import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 const ECLIPSE_METHOD: Method = {
   provenance: 'computed',
   description: {
-    en: 'Your phone follows the discs of the Sun, the Moon and the Earth’s shadow, second by second, as seen from where you are.',
+    en: 'Your phone follows the discs of the Sun, the Moon and Earth’s shadow, second by second, as seen from where you are.',
     tr: 'Telefonun Güneş’in, Ay’ın ve Dünya’nın gölgesinin disklerini, bulunduğun yerden göründükleri gibi saniye saniye izler.',
   },
-  certainty: { en: 'Within a minute and one percent', tr: 'Bir dakika ve yüzde bir içinde' },
+  certainty: { en: 'Within a minute and one per cent', tr: 'Hata payı bir dakika ve %1' },
   caveat: {
     en: 'Near the edge of the Moon’s shadow, a few kilometres decide between total and partial.',
     tr: 'Ay gölgesinin kenarına yakın yerlerde tam ile parçalı arasındaki farkı birkaç kilometre belirler.',
@@ -40,7 +40,7 @@ const SHOWER_RATE_METHOD: Method = {
 
 const COVERAGE_CAPTIONS = {
   moon: { en: 'of the Sun’s disc is covered', tr: 'Güneş diskinin örtülen bölümü' },
-  umbra: { en: 'of the Moon is in the Earth’s shadow', tr: 'Ay’ın Dünya’nın gölgesindeki bölümü' },
+  umbra: { en: 'of the Moon is in Earth’s shadow', tr: 'Ay’ın Dünya’nın gölgesindeki bölümü' },
   penumbra: { en: 'of the Moon is in the faint outer shadow', tr: 'Ay’ın yarı gölgedeki bölümü' },
 };
 
@@ -89,11 +89,11 @@ export function createRateFigure(event: ShowerEvent, sky: 'own' | 'dark'): Figur
       sky === 'own'
         ? {
             en: 'meteors an hour at best, under your sky',
-            tr: 'senin göğünde saatte en çok göktaşı',
+            tr: 'senin göğünde en yüksek saatlik göktaşı sayısı',
           }
         : {
             en: 'meteors an hour at best, at a dark site',
-            tr: 'karanlık bir yerde saatte en çok göktaşı',
+            tr: 'karanlık bir yerde en yüksek saatlik göktaşı sayısı',
           },
     method: SHOWER_RATE_METHOD,
     objectId: event.showerId,

@@ -8,7 +8,7 @@ const SEPARATION_METHOD: Method = {
     en: 'The angle between its computed position and where your phone points, with the compass turned from magnetic to true north.',
     tr: 'Hesaplanan konumu ile telefonunun baktığı yön arasındaki açı. Pusula, manyetik kuzeyden gerçek kuzeye çevrilir.',
   },
-  certainty: { en: 'Within about 5°', tr: 'Yaklaşık 5° içinde' },
+  certainty: { en: 'Within about 5°', tr: 'Hata payı yaklaşık 5°' },
   caveat: {
     en: 'Metal and magnets nearby pull the compass further off.',
     tr: 'Yakındaki metaller ve mıknatıslar pusulayı daha çok saptırır.',

@@ -70,7 +70,7 @@ export function AircraftDetails({ report }: { report: AircraftReport }): ReactEl
                 fractionDigits: 0,
                 caption: {
                   en: 'from you, in a straight line',
-                  tr: 'senden uzakta, düz bir çizgide',
+                  tr: 'senden doğrusal uzaklık',
                 },
                 method: DEAD_RECKONING_METHOD,
                 objectId,

@@ -63,7 +63,7 @@ export function SatelliteDetails({ noradId }: { noradId: number }): ReactElement
                 value: view.rangeKm,
                 caption: {
                   en: 'from you, in a straight line',
-                  tr: 'senden uzakta, düz bir çizgide',
+                  tr: 'senden doğrusal uzaklık',
                 },
                 ...shared,
               },

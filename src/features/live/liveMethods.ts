@@ -76,7 +76,7 @@ export const BROADCAST_METHOD: Method = {
     en: 'Measured on board and broadcast by the plane itself.',
     tr: 'Uçakta ölçülür ve uçağın kendisi yayınlar.',
   },
-  certainty: { en: 'Within a few per cent', tr: 'Yüzde birkaç içinde' },
+  certainty: { en: 'Within a few per cent', tr: 'Hata payı yüzde birkaç' },
   sources: [AIRCRAFT_RECEIVERS],
 };
 
@@ -88,7 +88,7 @@ export const DEAD_RECKONING_METHOD: Method = {
   },
   certainty: {
     en: 'Within a kilometre on a straight course',
-    tr: 'Düz uçuşta bir kilometre içinde',
+    tr: 'Düz uçuşta hata payı bir kilometre',
   },
   caveat: {
     en: 'A turn shows only with the next broadcast.',
@@ -127,7 +127,7 @@ export const SIGNAL_TIME_METHOD: Method = {
     en: 'The reported distance, divided by the speed of light.',
     tr: 'Bildirilen uzaklığın ışık hızına bölümü.',
   },
-  certainty: { en: 'Within half a per cent', tr: 'Yüzde yarım içinde' },
+  certainty: { en: 'Within half a per cent', tr: 'Hata payı %0,5' },
   sources: [DSN_NOW],
 };
 
@@ -147,7 +147,7 @@ export const KP_METHOD: Method = {
     en: 'Magnetometers around the world record how much Earth’s field swings in three hours, on a scale from 0 to 9.',
     tr: 'Dünyanın dört yanındaki manyetometreler, alanın üç saatteki oynamasını 0 ile 9 arasında bir ölçekle kaydeder.',
   },
-  certainty: { en: 'Within one step of the scale', tr: 'Ölçeğin bir basamağı içinde' },
+  certainty: { en: 'Within one step of the scale', tr: 'Hata payı bir basamak' },
   sources: [SPACE_WEATHER_CENTER],
 };
 
@@ -157,7 +157,7 @@ export const EXOPLANET_METHOD: Method = {
     en: 'A planet tugs at its star or dims it in a steady rhythm, which gives the length of its year.',
     tr: 'Gezegen, yıldızını düzenli bir ritimle çeker ya da karartır; bu ritim yılının uzunluğunu verir.',
   },
-  certainty: { en: 'Usually within a few per cent', tr: 'Çoğunlukla yüzde birkaç içinde' },
+  certainty: { en: 'Usually within a few per cent', tr: 'Hata payı çoğunlukla yüzde birkaç' },
   sources: [EXOPLANET_ARCHIVE],
 };
 

@@ -25,7 +25,7 @@ const RATE_METHOD: Method = {
     {
       title: 'International Meteor Organization',
       contribution: { en: 'The method of counting by eye', tr: 'Çıplak gözle sayım yöntemi' },
-      url: 'https://imo.net/observations/methods/visual-observation/major/report',
+      url: 'https://www.imo.net/observations/methods/visual-observation/major/',
     },
   ],
 };
@@ -57,7 +57,7 @@ export function createRateFigure(log: MeteorLog): Figure | null {
       toHourlyRate(Math.max(0, meteorCount - countError)),
       toHourlyRate(meteorCount + countError),
     ],
-    caption: { en: 'meteors an hour, as you saw them', tr: 'göktaşı: bir saatte gördüğün' },
+    caption: { en: 'meteors an hour, as you saw them', tr: 'gördüğün saatlik göktaşı sayısı' },
     method: RATE_METHOD,
     inputs: [
       {

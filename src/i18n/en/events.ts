@@ -46,7 +46,7 @@ export const events = {
   coveredInTown: 'From {{town}}: {{value}} of the Sun covered',
   coverage: {
     moon: 'of the Sun is covered',
-    umbra: 'of the Moon is in the Earth’s shadow',
+    umbra: 'of the Moon is in Earth’s shadow',
     penumbra: 'of the Moon is in the faint outer shadow',
   },
   safety: {
@@ -99,7 +99,7 @@ export const events = {
   },
   about: {
     opposition:
-      'At opposition the Earth passes between the planet and the Sun. It is near its closest and brightest, and stays a fine sight for weeks either side.',
+      'At opposition Earth passes between the planet and the Sun. It is near its closest and brightest, and stays a fine sight for weeks either side.',
     elongation:
       'At greatest elongation the planet stands as far from the Sun’s glare as it gets this time round. Find a clear, low horizon.',
     conjunction:
@@ -107,9 +107,9 @@ export const events = {
     shower:
       'The meteors stream away from this point but appear all over the sky. Lie back and give your eyes twenty minutes in the dark.',
     lunarEclipse:
-      'The Moon passes through the Earth’s shadow. Where it is deep inside, it glows red with the light of every sunrise and sunset on Earth. It is safe to watch with your eyes alone.',
+      'The Moon passes through Earth’s shadow. Where it is deep inside, it glows red with the light of every sunrise and sunset on Earth. It is safe to watch with your eyes alone.',
     penumbral:
-      'The Moon only crosses the faint outer part of the Earth’s shadow. Look for a soft shading along one edge around the greatest eclipse.',
+      'The Moon only crosses the faint outer part of Earth’s shadow. Look for a soft shading along one edge around the greatest eclipse.',
   },
   details: 'See details',
   showInSky: 'Show in the sky',

@@ -10,7 +10,7 @@ export const sky = {
     moon: '{{phase}}, {{value}} lit',
     enlarged: '{{caption}} · enlarged',
     satellite: 'Satellite',
-    aircraft: 'Aircraft',
+    aircraft: 'Plane',
   },
   zoom: { in: 'Zoom in', out: 'Zoom out' },
   menu: {

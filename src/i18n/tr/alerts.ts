@@ -38,6 +38,6 @@ export const alerts: typeof english = {
   },
   nova: {
     title: 'Alev Yıldızı patladı',
-    body: 'T Coronae Borealis birkaç gece çıplak gözle görülebilir. Yol tarifi için dokun.',
+    body: 'T Coronae Borealis birkaç gece çıplak gözle görülebilir. Yerini bulmak için dokun.',
   },
 };

@@ -32,9 +32,9 @@ export const darkSky: typeof english = {
     noGain: 'Oranın göğü seninkinden daha karanlık değil.',
   },
   nights: {
-    title: 'Sıradaki Ay’sız geceler',
-    duration: '{{value}} Ay’sız karanlık',
-    chartCaption: 'Her çubuk bir gece. Çubuk ne kadar uzunsa gecenin o kadar büyük bölümü Ay’sız.',
+    title: 'Sıradaki aysız geceler',
+    duration: '{{value}} aysız karanlık',
+    chartCaption: 'Her çubuk bir gece. Çubuk ne kadar uzunsa gecenin o kadar büyük bölümü aysız.',
     none: {
       overline: 'Karanlık gece yok',
       message:

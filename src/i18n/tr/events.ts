@@ -79,7 +79,7 @@ export const events: typeof english = {
       'Gece boyunca saat saat göktaşları. Çubukların soluk bölümü ay ışığında kaybolur.',
     ownSky: 'Senin göğünde',
     darkSite: 'Karanlık bir yerde',
-    perHour: 'Saatte en çok göktaşı',
+    perHour: 'En yüksek saatlik sayı',
     moonLit: '{{value}} aydınlık',
     moon: {
       none: 'Ay engel olmuyor',

@@ -30,7 +30,7 @@ export const explore: typeof english = {
   card: {
     plane: 'Yakınında, havada',
     nextPass: 'Göğünde ilk geçişi: {{date}}, {{time}}',
-    openDeepSpace: 'Hattaki bütün araçları gör',
+    openDeepSpace: 'Bağlantıdaki tüm araçları gör',
     openSun: 'Güneş’i yakından gör',
   },
   note: {

@@ -5,7 +5,7 @@ export const gallery: typeof english = {
   overline: '{{imageCount}} görüntü · {{telescopeCount}} teleskop',
   imageCount: '{{imageCount}} görüntü',
   position: '{{position}} / {{imageCount}}',
-  creditNote: 'Görüntüler: NASA, ESA, ESO, NRAO. Tam künye her resmin altında.',
+  creditNote: 'Görüntüler: NASA, ESA, ESO, NRAO. Tam künye her görüntünün altında.',
   publicDomain: 'Kamu malı',
   findInSky: 'Gökyüzünde bul',
   previous: 'Önceki görüntü',

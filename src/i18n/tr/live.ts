@@ -17,12 +17,12 @@ export const live: typeof english = {
     deepSpace: 'Dünya’nın kiminle konuştuğunu görmek için canlı veri gerekir.',
     sun: 'Güneş’in bugünkü görüntüsü için canlı veri gerekir.',
     weather: 'Bulut tahmini için canlı veri gerekir.',
-    alerts: 'İstasyon, kutup ışığı ve nova uyarıları için canlı veri gerekir.',
+    alerts: 'İstasyon, kutup ışıkları ve nova uyarıları için canlı veri gerekir.',
     badge: 'Canlı veri gerekir',
   },
   loading: {
     station: 'İstasyonun yolu hesaplanıyor…',
-    deepSpace: 'Antenler dinleniyor…',
+    deepSpace: 'Antenlere bağlanılıyor…',
     sun: 'En yeni görüntü alınıyor…',
   },
   unavailable: {
@@ -67,7 +67,7 @@ export const live: typeof english = {
   },
   satellite: {
     height: 'Yükseklik',
-    range: 'Senden',
+    range: 'Uzaklık',
     speed: 'Hız',
     sunlit: 'Şu an güneş ışığında',
     inShadow: 'Şu an Dünya’nın gölgesinde',
@@ -77,7 +77,7 @@ export const live: typeof english = {
   aircraft: {
     stop: 'Bırak',
     height: 'İrtifa',
-    range: 'Senden',
+    range: 'Uzaklık',
     speed: 'Hız',
     model: 'Uçak tipi {{model}}',
     routeLoading: 'Rota aranıyor…',
@@ -102,11 +102,11 @@ export const live: typeof english = {
   deepSpace: {
     overline: 'Dünya kiminle konuşuyor',
     title: 'Derin uzay bağlantısı',
-    count_one: 'Hatta {{count}} araç var',
-    count_other: 'Hatta {{count}} araç var',
+    count_one: '{{count}} araçla bağlantı var',
+    count_other: '{{count}} araçla bağlantı var',
     intro: 'Dünya döndükçe üç istasyon nöbeti birbirine devreder.',
     quiet: 'Antenler sessiz',
-    idle: 'Hatta araç yok',
+    idle: 'Şu an bağlantı yok',
     regions: { goldstone: 'Kaliforniya', madrid: 'İspanya', canberra: 'Avustralya' },
     both: 'Gönderiyor ve dinliyor',
     sending: 'Araca gönderiyor',

@@ -21,7 +21,7 @@ export const location: typeof english = {
   },
   failure: {
     denied: 'Starthread için konum kapalı. Ayarlar’dan izin ver ya da bir şehir seç.',
-    unavailable: 'Konumun bulunamadı. Konumun açık olduğuna bak ya da bir şehir seç.',
+    unavailable: 'Konumun bulunamadı. Konum ayarını kontrol et ya da bir şehir seç.',
   },
   searchLabel: 'Şehir ara',
   results: 'Şehirler',

@@ -66,12 +66,12 @@ export const meteors: typeof english = {
     invalid: '1 ile 7,5 arasında bir sayı gir; örneğin 5,5.',
     guide:
       'Gözlerini 20 dakika karanlığa alıştır. Sonra izlediğin bölgede zar zor seçebildiğin en sönük yıldızı bul ve kadirini gir. Gökyüzü değişirse ortalamayı yaz.',
-    referenceTitle: 'Görebildiğin en fazla',
+    referenceTitle: 'Görebildiğin en sönükler',
     references: {
       bright: { title: 'Yalnızca parlak yıldızlar', detail: 'Kutup Yıldızı ya da Avcı’nın Kemeri' },
       medium: {
         title: 'Belirgin şekiller',
-        detail: 'Büyük Kepçe’nin yedi yıldızı ya da Güney Haçı’nın beşinci yıldızı',
+        detail: 'Büyük Kepçe’nin yedi yıldızı ya da Güneyhaçı’nın beşinci yıldızı',
       },
       faint: {
         title: 'Sönük şekiller',
@@ -114,7 +114,7 @@ export const meteors: typeof english = {
     overline: 'Bilim için',
     introduction:
       'Uluslararası Meteor Örgütü (IMO), her yağmuru seninki gibi sayımları birleştirerek ölçer. Dosyaları Starthread hazırlar, sen yüklersin.',
-    viewStep: '1 · Görüşünü anlat',
+    viewStep: '1 · Baktığın yeri anlat',
     altitude: 'Ne kadar yükseğe baktın?',
     overhead: 'Tepeye',
     azimuth: 'Hangi yöne?',

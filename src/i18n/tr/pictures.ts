@@ -2,6 +2,6 @@ import type { pictures as english } from '../en/pictures';
 
 export const pictures: typeof english = {
   skyChart: 'Tüm gökyüzünün haritası, kuzey yukarıda',
-  skyPicture: 'Gökyüzünün resmi',
-  failed: 'Resim çizilemedi.',
+  skyPicture: 'Gökyüzü görseli',
+  failed: 'Görsel oluşturulamadı.',
 };

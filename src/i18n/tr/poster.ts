@@ -38,6 +38,6 @@ export const poster: typeof english = {
   },
   empty: {
     overline: 'Henüz poster yok',
-    message: 'Gökyüzünde bir cisme, sonra “Bu göğü sakla” düğmesine dokun.',
+    message: 'Gökyüzünde bir cisme, sonra “Göğü sakla” düğmesine dokun.',
   },
 };

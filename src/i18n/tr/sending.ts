@@ -16,7 +16,7 @@ export const sending: typeof english = {
       'Poster, şehri, tarihi ve yukarıdaki her şey yüklenir. Bağlantıya sahip olan herkes bunları 30 gün boyunca görebilir. Konumun hiçbir zaman gönderilmez.',
     send: 'Gönder',
     saveDraft: 'Taslağı kaydet',
-    checkFields: 'Yukarıda işaretli alanlara bak.',
+    checkFields: 'Yukarıdaki işaretli alanları kontrol et.',
   },
   problems: {
     missing: 'Bir ad yaz.',
@@ -49,7 +49,7 @@ export const sending: typeof english = {
     },
     sent: { overline: 'Gönderildi', message: 'Bağlantısı {{date}} tarihine kadar açık.' },
     refused: { overline: 'Gönderilemedi', message: 'Sunucu bunu kabul etmedi.' },
-    posterMissing: { overline: 'Gönderilemedi', message: 'Resmi artık bu telefonda yok.' },
+    posterMissing: { overline: 'Gönderilemedi', message: 'Görseli artık bu telefonda yok.' },
     tooLate: { overline: 'Gönderilemedi', message: 'Gönderilemeden saati geçti.' },
     expired: {
       overline: 'Süresi doldu',

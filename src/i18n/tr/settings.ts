@@ -33,7 +33,7 @@ export const settings: typeof english = {
   backup: {
     title: 'Yedekle ve geri yükle',
     introduction:
-      'Hatıraların hesapsız, bu telefonda durur. Tek bir dosya hepsini yeni telefonuna taşır.',
+      'Hatıraların bu telefonda durur; hesap gerekmez. Tek dosya hepsini yeni telefonuna taşır.',
     contents: 'Bu telefonda',
     kinds: {
       nights: 'Saklanan geceler',

@@ -45,7 +45,7 @@ export const sky: typeof english = {
   },
   align: {
     overline: 'Pusulayı hizala',
-    instruction: '{{name}} gerçek gökyüzünde neredeyse telefonunu tam oraya doğrult.',
+    instruction: 'Gerçek gökyüzünde bul ve telefonunu tam ona doğrult: {{name}}',
     confirm: 'Buraya hizala',
     done: '{{name}} ile hizalandı. ⋯ menüsünden geri alabilirsin.',
     tooHigh: 'Hizalamak için tepeye çok yakın. Daha alçakta bir şey seç.',

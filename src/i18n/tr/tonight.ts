@@ -20,7 +20,7 @@ export const tonight: typeof english = {
   seePass: 'Geçişi gör',
   also: 'Bu gece ayrıca',
   later: 'Gecenin ilerleyen saatlerinde',
-  limitingMagnitude: 'Bu gece {{value}} kadire kadar yıldızları görebilirsin',
+  limitingMagnitude: 'Bu gece {{value}} kadire kadar olan yıldızlar görünür',
   window: {
     ahead: 'En iyisi {{start}}–{{end}}',
     open: 'En iyisi şimdi, bitiş {{end}}',
@@ -42,9 +42,9 @@ export const tonight: typeof english = {
   },
   meteors: {
     title: 'Kayan yıldızlar',
-    subtitle: '15 dakikada bir tane görme olasılığı, {{sky}}',
+    subtitle: '15 dakika içinde görme olasılığı, {{sky}}',
     sky: { city: 'şehir göğü', suburb: 'banliyö göğü', rural: 'kırsal gök', dark: 'karanlık gök' },
-    tooBright: 'Gecenin kalanında alacakaranlık onları göremeyeceğin kadar aydınlık.',
+    tooBright: 'Gecenin kalanında gök, onları göremeyeceğin kadar aydınlık.',
     bar: '{{time}}: tahmini {{chance}} olasılık',
     barWithCloud: '{{time}}: tahmini {{chance}} olasılık, {{cloud}} bulut',
     showers: 'Bu gece etkin: {{names}}',
