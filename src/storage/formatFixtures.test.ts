@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { createMemoryDatabase, openMemoryStorage } from '../../test/memoryDatabase';
 import { createMemoryFiles } from '../../test/memoryFiles';
 import { readAllRecords } from '../../test/sampleRecords';
+
 import { restoreBackup } from './backup/restoreBackup';
 import { listNights } from './savedNightRepository';
 import { openStorage } from './storage';

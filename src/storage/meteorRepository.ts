@@ -1,8 +1,8 @@
 import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import { type MeteorBreak, meteorBreaks } from './schema/meteorBreaks';
-import { type Meteor, meteors } from './schema/meteors';
 import { type MeteorSession, meteorSessions } from './schema/meteorSessions';
+import { type Meteor, meteors } from './schema/meteors';
 import type { Queries, Storage } from './storage';
 
 /** A session with its breaks and meteors, both oldest first. */

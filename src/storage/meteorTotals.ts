@@ -1,8 +1,8 @@
 import { count, eq, max } from 'drizzle-orm';
 
 import { getNightDate } from './nightDate';
-import { meteors } from './schema/meteors';
 import { meteorSessions } from './schema/meteorSessions';
+import { meteors } from './schema/meteors';
 import type { Storage } from './storage';
 
 export interface MeteorTotal {

@@ -1,4 +1,5 @@
 import type { DatabaseConnection } from '../services/database';
+
 import migrations from './migrations/statements.json';
 
 /** The count of migrations applied, which SQLite keeps in `user_version`. */

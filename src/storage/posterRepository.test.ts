@@ -1,6 +1,7 @@
 import { openMemoryStorage } from '../../test/memoryDatabase';
 import { createMemoryFiles } from '../../test/memoryFiles';
 import { createSampleRow, storeSampleRecords } from '../../test/sampleRecords';
+
 import { addPoster, deletePoster, findPoster } from './posterRepository';
 import { deleteNight } from './savedNightRepository';
 import { posters } from './schema/posters';

@@ -1,6 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
 import type { FileStore } from '../services/files';
+
 import { posters, type Poster } from './schema/posters';
 import { sharedSkies } from './schema/sharedSkies';
 import type { Storage } from './storage';

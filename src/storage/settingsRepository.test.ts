@@ -1,4 +1,5 @@
 import { openMemoryStorage } from '../../test/memoryDatabase';
+
 import { readSettings, writeSettings } from './settingsRepository';
 
 test('a new database has no stored settings', async () => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Site } from '../astronomy/observer';
 import { LANGUAGES } from '../text/language';
+
 import { settings } from './schema/settings';
 import type { Storage } from './storage';
 

@@ -1,4 +1,5 @@
 import { openMemoryStorage } from '../../test/memoryDatabase';
+
 import {
   addSighting,
   deleteSighting,

@@ -13,13 +13,13 @@ import {
 } from 'drizzle-orm';
 
 import { getNightDate, getNightYear } from './nightDate';
-import { sightings, type Sighting } from './schema/sightings';
 import {
   type SightedObject,
   sightedObjects,
   type SightingNight,
   sightingNights,
 } from './schema/sightingSummaries';
+import { sightings, type Sighting } from './schema/sightings';
 import type { Queries, Storage } from './storage';
 
 function matchYear(nightDate: Column, year: number): SQL {

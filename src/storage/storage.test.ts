@@ -1,6 +1,7 @@
 import { createMemoryDatabase, openMemoryStorage } from '../../test/memoryDatabase';
 import { createMemoryFiles } from '../../test/memoryFiles';
 import { createSampleRow, storeSampleRecords } from '../../test/sampleRecords';
+
 import { NewerDatabaseError, SCHEMA_VERSION } from './migrate';
 import { countNights, deleteNight, saveNight } from './savedNightRepository';
 import { posters } from './schema/posters';

@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import PQueue from 'p-queue';
 
 import type { DatabaseConnection, SqlValue } from '../services/database';
+
 import { findChangedTableNames } from './changedTables';
 import { migrateDatabase } from './migrate';
 

@@ -5,8 +5,8 @@ import { andromedaMessages } from './schema/andromedaMessages';
 import { firedAlerts } from './schema/firedAlerts';
 import { liveCache } from './schema/liveCache';
 import { meteorBreaks } from './schema/meteorBreaks';
-import { meteors } from './schema/meteors';
 import { meteorSessions } from './schema/meteorSessions';
+import { meteors } from './schema/meteors';
 import { pendingWithdrawals } from './schema/pendingWithdrawals';
 import { people } from './schema/people';
 import { posters } from './schema/posters';
@@ -14,8 +14,8 @@ import { savedNights } from './schema/savedNights';
 import { settings } from './schema/settings';
 import { sharedMoments } from './schema/sharedMoments';
 import { sharedSkies } from './schema/sharedSkies';
-import { sightings } from './schema/sightings';
 import { sightedObjects, sightingNights } from './schema/sightingSummaries';
+import { sightings } from './schema/sightings';
 
 /** The tables of the user's own records, which a backup holds. A table follows those it references. */
 export const RECORD_TABLES: readonly SQLiteTable[] = [

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { PictureCard } from '../../components/PictureCard';
 import { CoverButton } from '../../components/CoverButton';
+import { PictureCard } from '../../components/PictureCard';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 import { ObjectPhoto } from '../pictures';
 
-import { ANDROMEDA_ID } from './messageProgress';
 import { TravelledDistance } from './TravelledDistance';
+import { ANDROMEDA_ID } from './messageProgress';
 import { useAndromedaMessages } from './useAndromedaMessages';
 
 export function AndromedaCard(): ReactElement {

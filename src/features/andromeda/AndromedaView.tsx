@@ -22,9 +22,9 @@ import { formatDate } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
 import { AndromedaPhoto } from './AndromedaPhoto';
-import { ANDROMEDA_ID } from './messageProgress';
 import { MilestoneTimeline } from './MilestoneTimeline';
 import { TravelledDistance } from './TravelledDistance';
+import { ANDROMEDA_ID } from './messageProgress';
 import { useAndromedaMessages } from './useAndromedaMessages';
 
 export function AndromedaView(): ReactElement {

@@ -10,8 +10,9 @@ import { applyOpacity, useTheme } from '../../theme';
 import { keepsakeColors } from '../../theme/keepsakeColors';
 import { SkyChart, SkyPicture } from '../pictures';
 
-import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
 import { AppMention, StoryFrame } from './StoryFrame';
+import { StoryText } from './StoryText';
+import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
 import {
   layOutFact,
   selectTitleSize,
@@ -20,7 +21,6 @@ import {
   STORY_WIDTH,
   type StoryProps,
 } from './storyLayout';
-import { StoryText } from './StoryText';
 
 const CHART_SIZE = 322;
 const OBJECT_CENTER_Y = 240;

@@ -8,8 +8,8 @@ import { useServices } from '../../state/servicesContext';
 import { useTheme } from '../../theme';
 import { keepsakeColors } from '../../theme/keepsakeColors';
 
-import { STORY_HEIGHT, STORY_WIDTH } from './storyLayout';
 import { StoryText } from './StoryText';
+import { STORY_HEIGHT, STORY_WIDTH } from './storyLayout';
 
 interface StoryFrameProps {
   scale: number;

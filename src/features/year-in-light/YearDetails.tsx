@@ -18,9 +18,9 @@ import { spacing, useTheme } from '../../theme';
 import { keepsakeColors } from '../../theme/keepsakeColors';
 import { ObjectPhoto, ObjectPicture } from '../pictures';
 
+import { YearWheel } from './YearWheel';
 import { describeLightAge, describeYear, listYearStatistics } from './describeYear';
 import type { YearSummary } from './yearSummary';
-import { YearWheel } from './YearWheel';
 
 const MAX_WHEEL_SIZE = 420;
 

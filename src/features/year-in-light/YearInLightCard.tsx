@@ -11,9 +11,9 @@ import { useStoredQuery } from '../../state/useStoredQuery';
 import type { Storage } from '../../storage/storage';
 import { spacing } from '../../theme';
 
+import { YearWheel } from './YearWheel';
 import { useCurrentYear } from './useCurrentYear';
 import { type ObservedNight, readObservedNights, YEAR_TABLES } from './yearSummary';
-import { YearWheel } from './YearWheel';
 
 const NO_NIGHTS: ObservedNight[] = [];
 

@@ -13,9 +13,9 @@ import type { Storage } from '../../storage/storage';
 import { spacing } from '../../theme';
 import { useStoryCapture } from '../poster';
 
-import { useCurrentYear } from './useCurrentYear';
 import { YearDetails } from './YearDetails';
 import { YearStory } from './YearStory';
+import { useCurrentYear } from './useCurrentYear';
 import { readYearSummary, YEAR_TABLES, type YearSummary } from './yearSummary';
 
 export function YearInLightView(): ReactElement {

@@ -6,9 +6,9 @@ import { ProvenanceMark } from '../../components/ProvenanceMark';
 import { useLanguage } from '../../i18n';
 import { AppMention, StoryFrame, type StoryProps, StoryText } from '../poster';
 
+import { YearWheel } from './YearWheel';
 import { describeLightAge, listYearStatistics } from './describeYear';
 import type { YearSummary } from './yearSummary';
-import { YearWheel } from './YearWheel';
 
 /** Year in Light as a picture to share. It names no place. */
 export function YearStory({

@@ -1,8 +1,8 @@
 import { openMemoryStorage } from '../../../test/memoryDatabase';
 import { createSampleRow } from '../../../test/sampleRecords';
 import { HOUR_MS } from '../../astronomy/units';
-import { meteors } from '../../storage/schema/meteors';
 import { meteorSessions } from '../../storage/schema/meteorSessions';
+import { meteors } from '../../storage/schema/meteors';
 import { addSighting } from '../../storage/sightingRepository';
 
 import { describeLightAge, describeYear } from './describeYear';

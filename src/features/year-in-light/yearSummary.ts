@@ -6,10 +6,10 @@ import { getSkyObject } from '../../catalog/objects';
 import type { SkyObject } from '../../catalog/skyObject';
 import { listMeteorTotals, type MeteorTotal } from '../../storage/meteorTotals';
 import { getNightYear } from '../../storage/nightDate';
-import { meteors } from '../../storage/schema/meteors';
 import { meteorSessions } from '../../storage/schema/meteorSessions';
-import { type Sighting, sightings } from '../../storage/schema/sightings';
+import { meteors } from '../../storage/schema/meteors';
 import type { SightedObject, SightingNight } from '../../storage/schema/sightingSummaries';
+import { type Sighting, sightings } from '../../storage/schema/sightings';
 import {
   findEarliestSightingDate,
   findFirstSighting,

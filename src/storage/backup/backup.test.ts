@@ -17,6 +17,7 @@ import { sharedMoments } from '../schema/sharedMoments';
 import { sharedSkies } from '../schema/sharedSkies';
 import { readSettings, writeSettings } from '../settingsRepository';
 import { listSightedObjects } from '../sightingRepository';
+
 import { BACKUP_VERSION, InvalidBackupError } from './backupFormat';
 import { restoreBackup } from './restoreBackup';
 import { writeBackup } from './writeBackup';

@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { RECORD_TABLES } from '../tables';
+
 import {
   BACKUP_VERSION,
   entrySchema,

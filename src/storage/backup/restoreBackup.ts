@@ -6,6 +6,7 @@ import { settings } from '../schema/settings';
 import { summarizeAllSightings } from '../sightingRepository';
 import type { Queries, Storage } from '../storage';
 import { RECORD_TABLES } from '../tables';
+
 import type { Row } from './backupFormat';
 import { createLineReader } from './lineReader';
 import { readBackup, type RowsByTableName } from './readBackup';

@@ -2,6 +2,7 @@ import { getTableColumns, type Column, type Table } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { isKnownTimeZone } from '../../astronomy/timeZones';
+
 import { imagePathSchema, type Row } from './backupFormat';
 
 const MAX_DATE_MS = 8.64e15;

@@ -6,6 +6,7 @@ import { settings } from '../schema/settings';
 import type { Settings } from '../settingsRepository';
 import type { Queries, Storage } from '../storage';
 import { RECORD_TABLES } from '../tables';
+
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,

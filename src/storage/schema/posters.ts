@@ -1,6 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LANGUAGES } from '../../text/language';
+
 import { savedNights } from './savedNights';
 
 /** A poster holds no coordinates: its sky is computed from the centre of its town. */

@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LANGUAGES } from '../../text/language';
+
 import { deliveryColumns } from './columns';
 import { people } from './people';
 
