@@ -43,6 +43,9 @@ function findArgumentProblem(
   if (method === 'texSubImage2D' && args.at(-1) === null) {
     return 'null pixels overflow the heap';
   }
+  if (method.startsWith('uniform') && args.at(-1) instanceof Float64Array) {
+    return 'a Float64Array is rejected';
+  }
   if (method === 'readPixels' && (args[4] !== gl.RGBA || args[5] !== gl.UNSIGNED_BYTE)) {
     return 'format must be RGBA and type UNSIGNED_BYTE';
   }

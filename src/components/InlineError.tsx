@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 
@@ -7,6 +7,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function InlineError({ message }: { message: string }): ReactElement {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View style={styles.row} role="alert" aria-live="polite">
       <Icon name="alert-circle-outline" size={18} color="error" />

@@ -41,6 +41,8 @@ export function MarkerButton({
             : [marker.title, marker.subtitle ?? layerName].join(', ')
         }
         onPress={onPress}
+        // The label lies outside the target, where the least movement would cancel a press.
+        pressRetentionOffset={MAX_LABEL_WIDTH + LABEL_OFFSET}
         style={styles.target}
         testID={`${isCluster ? 'cluster' : 'marker'}-${marker.layer}`}
       >
