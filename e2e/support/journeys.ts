@@ -35,7 +35,7 @@ export async function zoomByDoubleTap(page: Page, imageId: string) {
   await expect(async () => {
     await page.mouse.dblclick(180, 280, { delay: 20 });
     await expect.poll(() => getImageWidth(page, imageId), { timeout: 3000 }).toBeGreaterThan(1100);
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function getImageWidth(page: Page, imageId: string) {

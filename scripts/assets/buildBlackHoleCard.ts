@@ -7,9 +7,9 @@ import { findChromium } from '../../e2e/support/chromium';
 
 import { resolveOutputFile } from './sourcePackages';
 
-const DISTANCE = 42;
+const DISTANCE = 50;
 /** In points. It leaves the hole at the upper right, clear of the card's title. */
-const CARD_REGION = { x: 0, y: 306, width: 285, height: 150 };
+const CARD_REGION = { x: 0, y: 296, width: 272, height: 150 };
 
 async function buildBlackHoleCard(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromium() });

@@ -1,10 +1,12 @@
 // Writes the tiles of the 360° photograph, which keeps its stars, and the picture of its card.
 import sharp from 'sharp';
 
+import { clamp } from '../../src/astronomy/units';
 import { smoothstep } from '../../src/rendering/smoothstep';
 
 import {
   createImage,
+  createLumaImage,
   decodeRgb,
   encodeRgb,
   type FloatImage,
@@ -17,35 +19,33 @@ import { PHOTOGRAPHED_PLANETS } from './sky/starRemoval';
 import { resolveOutputFile } from './sourcePackages';
 
 /** The source copy is darker than the published photograph. */
-const GAMMA = 1.4;
-const RIM_SAMPLE_COUNT = 360;
+const GAMMA = 1.25;
+const GAIN = 1.9;
+const SATURATION = 1.35;
 const CARD_REGION = { left: 1760, top: 720, width: 620, height: 620 };
 
-/** Fills each planet with the median of its rim, since it is no longer where it was photographed. */
+/** Covers each planet, which has long since moved, with the field of faint stars beside it. */
 function removePlanets(image: FloatImage): FloatImage {
-  const patches = PHOTOGRAPHED_PLANETS.map((planet) => {
-    const rim = Float32Array.from({ length: RIM_SAMPLE_COUNT }, (_, index) => {
-      const angleRad = (2 * Math.PI * index) / RIM_SAMPLE_COUNT;
-      const x = Math.round(planet.x + planet.radiusX * Math.cos(angleRad));
-      return getPixel(image, x, Math.round(planet.y + planet.radiusY * Math.sin(angleRad)));
-    });
-    return { ...planet, fill: rim.sort()[RIM_SAMPLE_COUNT / 2]! };
-  });
   return createImage(image, (index, x, y) =>
-    patches.reduce((value, patch) => {
-      const radius = Math.hypot((x - patch.x) / patch.radiusX, (y - patch.y) / patch.radiusY);
-      return mix(value, patch.fill, smoothstep(1, 0.6, radius));
+    PHOTOGRAPHED_PLANETS.reduce((value, planet) => {
+      const radius = Math.hypot((x - planet.x) / planet.radiusX, (y - planet.y) / planet.radiusY);
+      if (radius >= 1) return value;
+      return mix(value, getPixel(image, x + 2 * planet.radiusX, y), smoothstep(1, 0.75, radius));
     }, image.values[index]!),
   );
 }
 
 async function buildGalaxy(): Promise<void> {
   const source = await decodeRgb(sharp(PANORAMA_SOURCE_FILE));
+  const channels = mapRgb((channel) => removePlanets(source[channel]));
+  const luma = createLumaImage(channels);
   const photograph = encodeRgb(
-    mapRgb((channel) => {
-      const image = removePlanets(source[channel]);
-      return createImage(image, (index) => image.values[index]! ** (1 / GAMMA));
-    }),
+    mapRgb((channel) =>
+      createImage(luma, (index) => {
+        const value = mix(luma.values[index]!, channels[channel].values[index]!, SATURATION);
+        return 1 - (1 - clamp(value, 0, 1) ** (1 / GAMMA)) ** GAIN;
+      }),
+    ),
   );
   await writePanoramaTiles(photograph, 'journeys/galaxy', 88);
 

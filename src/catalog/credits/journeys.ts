@@ -6,8 +6,8 @@ export const JOURNEY_CREDITS: readonly Credit[] = [
   {
     kind: 'image',
     subject: {
-      en: 'The 360° galaxy (brightened, two planets removed)',
-      tr: '360° gökada (aydınlatıldı, iki gezegen çıkarıldı)',
+      en: 'The 360° galaxy (colours adjusted, two planets painted out)',
+      tr: '360° gökada (renkleri ayarlandı, iki gezegen silindi)',
     },
     author: 'ESO/S. Brunier',
     license: 'CC BY 3.0',

@@ -6,10 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import blackHoleSound from '../../../assets/sounds/blackHole.wav';
 import { createBlackHoleRenderer } from '../../rendering/journeys/blackHoleRenderer';
 
-import { createFallController } from './fallController';
 import { FallControls } from './FallControls';
 import { JourneyCanvas } from './JourneyCanvas';
 import { JourneyFrame } from './JourneyFrame';
+import { createFallController } from './fallController';
 
 /** Every pixel traces a ray, and the picture has no text that needs more. */
 const MAX_PIXELS_PER_POINT = 2;

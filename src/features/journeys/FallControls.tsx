@@ -16,8 +16,8 @@ import { useQuantityFormatter } from '../../state/useQuantityFormatter';
 import { formatNumber } from '../../text/formatNumber';
 import { defineStyles, radii, sizes, spacing, useTheme } from '../../theme';
 
-import { computeDistance, type FallController } from './fallController';
 import { JourneyAction } from './JourneyAction';
+import { computeDistance, type FallController } from './fallController';
 
 const SLIDER_STEP_COUNT = 200;
 const ACTION_ICONS = { pause: 'pause', play: 'play', replay: 'refresh' } as const;

@@ -12,8 +12,7 @@ import type { GalaxyScene } from '../../rendering/journeys/galaxyRenderer';
 
 import { createJourneyLoop, type JourneyLoop } from './journeyLoop';
 
-/** At the initial zoom a texel of the photograph is about one pixel of a phone. */
-const ZOOM = { min: 0.55, initial: 0.9, max: 2.5 };
+const ZOOM = { min: 0.55, initial: 1.1, max: 2.5 };
 const FIELD_OF_VIEW_DEG = 60;
 /** A landmark within this angle of the view's axis is the centred one. */
 const CENTERED_ANGLE_DEG = 13;

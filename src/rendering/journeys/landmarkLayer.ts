@@ -16,8 +16,9 @@ import type { JourneyContext, JourneyLayer, JourneyScene } from './journeyRender
 const LABEL_TEXT: TextStyle = { font: 'interSemiBold', size: 13, tracking: 0.2 };
 const LABEL_GAP = 13;
 const SHADOW_OPACITY = 0.8;
-/** Labels fade out between these distances from the top of the view, under the header. */
-const HEADER_FADE = { start: 150, end: 110 };
+/** Labels fade out within these distances of the top and the foot, where the controls are. */
+const COVERED_HEIGHT = { top: 110, bottom: 215 };
+const EDGE_FADE_HEIGHT = 40;
 
 export interface LandmarkScene extends JourneyScene {
   language: Language;
@@ -86,8 +87,12 @@ export function createLandmarkLayer(context: JourneyContext): JourneyLayer<Landm
         isFading ||= label.opacity !== targetOpacity;
 
         const isCentered = index === scene.centeredIndex;
-        const headerOpacity = smoothstep(HEADER_FADE.end, HEADER_FADE.start, label.point[1]);
-        const opacity = label.opacity * headerOpacity * uniforms.panoramaOpacity;
+        const clearance = Math.min(
+          label.point[1] - COVERED_HEIGHT.top,
+          projection.height - COVERED_HEIGHT.bottom - getTextY(label),
+        );
+        const opacity =
+          label.opacity * smoothstep(0, EDGE_FADE_HEIGHT, clearance) * uniforms.panoramaOpacity;
         sprites.setColor(
           isCentered ? SKY_COLORS.gold : SKY_COLORS.white,
           opacity * (isCentered ? 1 : 0.5),
