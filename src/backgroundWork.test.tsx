@@ -155,6 +155,28 @@ describe('the widget timeline', () => {
   });
 });
 
+describe('a second refresh of the widgets', () => {
+  async function countTimelines(changePhone) {
+    const phone = await createBackgroundPhone({ manualTownId: ISTANBUL_ID });
+    await refreshInBackground(phone.services);
+    changePhone(phone);
+    await refreshInBackground(phone.services);
+    return phone.services.widgets.showTimeline.mock.calls.length;
+  }
+
+  test('is skipped within the hour', async () => {
+    expect(await countTimelines(({ clock }) => (clock.timeMs += 59 * MINUTE_MS))).toBe(1);
+  });
+
+  test('runs after an hour', async () => {
+    expect(await countTimelines(({ clock }) => (clock.timeMs += HOUR_MS))).toBe(2);
+  });
+
+  test('runs at once when the live setting changes', async () => {
+    expect(await countTimelines(() => updateSettings({ liveOn: true }))).toBe(2);
+  });
+});
+
 test('before a place is known, the widget asks to open the app', async () => {
   const phone = await createBackgroundPhone({ lastSite: null });
   expect((await loadWidgetContent(phone.services)).title).toBe('Look up');

@@ -28,6 +28,24 @@ test('returns to the event loop once the slice budget is spent', async () => {
   expect(events).toEqual(['step', 'step', 'timer', 'step', 'step']);
 });
 
+test.each([
+  { frameMs: 13, expectedStepCount: 2 },
+  { frameMs: 80, expectedStepCount: 10 },
+  { frameMs: 1000, expectedStepCount: 20 },
+])(
+  'runs $expectedStepCount steps in the slice after a frame of $frameMs ms',
+  async ({ frameMs, expectedStepCount }) => {
+    const onStep = jest.fn();
+    let firstSliceStepCount;
+    const result = runInSlices(countSteps(100, onStep));
+    setTimeout(() => (firstSliceStepCount = onStep.mock.calls.length), 0);
+    jest.setSystemTime(Date.now() + frameMs);
+    await jest.runAllTimersAsync();
+    await result;
+    expect(firstSliceStepCount).toBe(expectedStepCount);
+  },
+);
+
 test('resolves to null after an abort', async () => {
   const controller = new AbortController();
   const result = runInSlices(

@@ -1,12 +1,17 @@
+import { clamp } from './units';
+
 /** A long computation that yields, with no value, after every step of at most 4 ms on Hermes. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
 
 /** No step starts after this much of a slice has elapsed, which keeps a slice under 8 ms. */
 const SLICE_BUDGET_MS = 3;
+/** Behind slow frames a slice grows to this share of the wait, so that a task still ends soon. */
+const WAIT_FRACTION = 1 / 4;
+const MAX_SLICE_BUDGET_MS = 40;
 
 /** Runs the steps of one slice. */
-export function runSlice<Result>(task: SlicedTask<Result>): IteratorResult<void, Result> {
-  const deadlineMs = Date.now() + SLICE_BUDGET_MS;
+export function runSlice<Result>(task: SlicedTask<Result>, budgetMs = SLICE_BUDGET_MS): IteratorResult<void, Result> {
+  const deadlineMs = Date.now() + budgetMs;
   let step = task.next();
   while (!step.done && Date.now() < deadlineMs) step = task.next();
   return step;
@@ -18,9 +23,11 @@ export async function runInSlices<Result>(
   signal?: AbortSignal,
 ): Promise<Result | null> {
   for (;;) {
+    const waitStartMs = Date.now();
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal?.aborted) return null;
-    const step = runSlice(task);
+    const waitMs = Date.now() - waitStartMs;
+    const step = runSlice(task, clamp(waitMs * WAIT_FRACTION, SLICE_BUDGET_MS, MAX_SLICE_BUDGET_MS));
     if (step.done) return step.value;
   }
 }

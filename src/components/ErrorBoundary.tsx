@@ -2,6 +2,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSkyStore } from '../state/skyStore';
 import { spacing } from '../theme';
 
 import { ScreenBackground } from './ScreenBackground';
@@ -15,9 +16,15 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
     return { hasError: true };
   }
 
+  private retry = (): void => {
+    // A selection or moment that caused the error would cause it again.
+    useSkyStore.setState(useSkyStore.getInitialState());
+    this.setState({ hasError: false });
+  };
+
   override render(): ReactNode {
     return this.state.hasError ? (
-      <CrashNotice onRetry={() => this.setState({ hasError: false })} />
+      <CrashNotice onRetry={this.retry} />
     ) : (
       this.props.children
     );

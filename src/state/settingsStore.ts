@@ -17,6 +17,7 @@ export const DEFAULT_SETTINGS: Settings = {
   planetHostsLayer: true,
   manualTownId: null,
   lastSite: null,
+  lastWidgetUpdate: null,
 };
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);

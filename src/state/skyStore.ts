@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
 import type { Site } from '../astronomy/observer';
+import { isSpacecraftShown } from '../astronomy/spacecraft';
+import { getSkyObject } from '../catalog/objects';
 
 /** A sky other than the user's own, now. */
 export interface TimeTravel {
@@ -13,12 +15,14 @@ export interface TimeTravel {
 
 /** A one-off instruction to the sky view, which clears it once carried out. */
 export type ViewCommand =
-  { kind: 'lookAt'; objectId: string; zoom?: number } | { kind: 'alignOn'; objectId: string };
+  { kind: 'lookAt'; objectId: string; zoom: number } | { kind: 'alignOn'; objectId: string };
 
 interface SkyState {
   /** The object whose sheet is open. */
   selectedObjectId: string | null;
   guideTargetId: string | null;
+  /** Kept here because the guide's card unmounts whenever a sheet or panel replaces it. */
+  isGuideTargetFound: boolean;
   /** The object or constellation that the centre ring names. */
   centeredObjectId: string | null;
   timeTravel: TimeTravel | null;
@@ -30,6 +34,7 @@ interface SkyState {
 export const useSkyStore = create<SkyState>(() => ({
   selectedObjectId: null,
   guideTargetId: null,
+  isGuideTargetFound: false,
   centeredObjectId: null,
   timeTravel: null,
   viewCommand: null,
@@ -41,21 +46,36 @@ export function selectObject(objectId: string | null): void {
 }
 
 export function startGuidance(objectId: string): void {
-  useSkyStore.setState({ guideTargetId: objectId, selectedObjectId: null });
+  useSkyStore.setState({ guideTargetId: objectId, isGuideTargetFound: false, selectedObjectId: null });
 }
 
 export function stopGuidance(): void {
   useSkyStore.setState({ guideTargetId: null });
 }
 
-/** Shows the sky of another moment, or with null the present one. */
-export function setTimeTravel(timeTravel: TimeTravel | null): void {
-  useSkyStore.setState({ timeTravel });
+function isObjectAbsent(objectId: string | null, timeTravel: TimeTravel | null): boolean {
+  if (objectId === null || timeTravel === null) return false;
+  const object = getSkyObject(objectId);
+  return object?.kind === 'spacecraft' && !isSpacecraftShown(object, timeTravel.timeMs);
 }
 
-/** Turns the view to an object, taking over from the sensors. */
-export function lookAtObject(objectId: string, zoom?: number): void {
-  useSkyStore.setState({ viewCommand: { kind: 'lookAt', objectId, zoom } });
+/** Shows the sky of another moment, or with null the present one. */
+export function setTimeTravel(timeTravel: TimeTravel | null): void {
+  useSkyStore.setState(({ selectedObjectId, guideTargetId }) => ({
+    timeTravel,
+    selectedObjectId: isObjectAbsent(selectedObjectId, timeTravel) ? null : selectedObjectId,
+    guideTargetId: isObjectAbsent(guideTargetId, timeTravel) ? null : guideTargetId,
+    isGuideTargetFound: false,
+  }));
+}
+
+/** Turns the view to an object, taking over from the sensors, the selection and the guide. */
+export function lookAtObject(objectId: string, zoom = 1): void {
+  useSkyStore.setState({
+    viewCommand: { kind: 'lookAt', objectId, zoom },
+    selectedObjectId: null,
+    guideTargetId: null,
+  });
 }
 
 /** Corrects the compass, given that the phone now points at the real object. */

@@ -55,13 +55,14 @@ export function Directions({
   const language = useLanguage();
   const styles = useStyles();
   const turn = progress?.turn ?? 'steady';
-  const title = position.isUp
+  const instruction = progress
     ? t('guide.turnToward', {
         turn: t(`guide.turn.${turn}`),
         name: language === 'en' ? getSentenceName(target) : target.name[language],
         context: turn === 'steady' ? 'steady' : undefined,
       })
-    : t('guide.belowHorizon', { name: target.name[language] });
+    : target.name[language];
+  const title = position.isUp ? instruction : t('guide.belowHorizon', { name: target.name[language] });
 
   return (
     <View style={styles.row}>

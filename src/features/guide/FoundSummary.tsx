@@ -21,12 +21,14 @@ interface FoundSummaryProps {
   position: ObjectPosition;
   timeMs: number;
   site: Site;
+  isNow: boolean;
 }
 
-export function FoundSummary({ target, position, timeMs, site }: FoundSummaryProps): ReactElement {
+export function FoundSummary({ target, position, timeMs, site, isNow }: FoundSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const photonFigure = createPhotonFigure(target, position);
+  // No photon arrives from the sky of another moment.
+  const photonFigure = isNow ? createPhotonFigure(target, position) : null;
 
   return (
     <View style={styles.summary} testID="guide-found">

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
@@ -9,38 +9,50 @@ import {
   isMovingObject,
   type SkyTarget,
 } from '../../astronomy/objectPosition';
+import { AppText } from '../../components/AppText';
 import { GlassPanel } from '../../components/GlassPanel';
 import { InlineError } from '../../components/InlineError';
 import { useBackButton } from '../../components/useBackButton';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { useObject } from '../../state/findObject';
-import { stopGuidance } from '../../state/skyStore';
+import { stopGuidance, useSkyStore } from '../../state/skyStore';
 import { useSkyMoment } from '../../state/useSkyMoment';
 import { radii, spacing } from '../../theme';
 
 import { Directions } from './Directions';
 import { FoundSummary } from './FoundSummary';
+import { StopButton } from './StopButton';
 import { useGuidePings } from './useGuidePings';
 import { useGuideProgress } from './useGuideProgress';
 import { useSightingRecorder } from './useSightingRecorder';
 
 /** The card under the sky during guidance: directions, and then what was found. */
-export function GuideCard({ targetId }: { targetId: string }): ReactElement | null {
+export function GuideCard({ targetId }: { targetId: string }): ReactElement {
   const target = useObject(targetId);
-  // A plane can land, and live data can be switched off.
-  useEffect(() => {
-    if (!target) stopGuidance();
-  }, [target]);
-  return target ? <TargetCard key={targetId} target={target} /> : null;
+  useBackButton(useIsScreenVisible(), stopGuidance);
+  return target ? <TargetCard key={targetId} target={target} /> : <PendingTargetCard />;
+}
+
+/** A satellite or plane whose layer was off is loaded only once it is the target. */
+function PendingTargetCard(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GlassPanel style={[styles.card, styles.pendingCard]} testID="guide-pending">
+      <AppText variant="rowTitle" style={styles.pendingText}>
+        {t('guide.locating')}
+      </AppText>
+      <StopButton />
+    </GlassPanel>
+  );
 }
 
 function TargetCard({ target }: { target: SkyTarget }): ReactElement {
   const { t } = useTranslation();
   const isVisible = useIsScreenVisible();
-  const { timeMs, site } = useSkyMoment(isMovingObject(target) ? 1000 : undefined);
+  const { timeMs, site, isNow } = useSkyMoment(isMovingObject(target) ? 1000 : undefined);
   const progress = useGuideProgress(target.id, isVisible);
   const recordSighting = useSightingRecorder();
-  const [isFound, setIsFound] = useState(false);
+  const isFound = useSkyStore((sky) => sky.isGuideTargetFound);
 
   const { position, isNearSun } = useMemo(() => {
     const frame = computeSkyFrame(timeMs, site);
@@ -61,12 +73,11 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
   }, [turn, t]);
 
   useGuidePings(isVisible && !isFound && position.isUp ? (progress?.angleDeg ?? null) : null);
-  useBackButton(isVisible, stopGuidance);
 
   return (
     <GlassPanel style={styles.card} testID="guide-card">
       {isFound ? (
-        <FoundSummary target={target} position={position} timeMs={timeMs} site={site} />
+        <FoundSummary target={target} position={position} timeMs={timeMs} site={site} isNow={isNow} />
       ) : (
         <Directions
           target={target}
@@ -83,4 +94,6 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm + 2, borderRadius: radii.sheet },
+  pendingCard: { flexDirection: 'row', alignItems: 'center' },
+  pendingText: { flex: 1, paddingLeft: spacing.sm },
 });

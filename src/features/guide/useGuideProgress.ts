@@ -48,6 +48,7 @@ export function useGuideProgress(targetId: string, isActive: boolean): GuideProg
     return () => {
       unsubscribe();
       clearInterval(timer);
+      setProgress(null);
     };
   }, [targetId, isActive]);
 

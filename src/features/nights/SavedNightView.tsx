@@ -13,7 +13,7 @@ import { useOpenSky } from '../../components/useOpenSky';
 import { useRecordDeletion } from '../../components/useRecordDeletion';
 import { useLanguage } from '../../i18n';
 import { useStorage } from '../../state/servicesContext';
-import { lookAtObject, selectObject, setTimeTravel, stopGuidance } from '../../state/skyStore';
+import { lookAtObject, setTimeTravel } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { deleteNight } from '../../storage/savedNightRepository';
 import type { SavedNight } from '../../storage/schema/savedNights';
@@ -51,8 +51,6 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
   const time = formatTime(timeMs, timeZone);
 
   function lookAround(): void {
-    selectObject(null);
-    stopGuidance();
     setTimeTravel({ timeMs, site: night, title });
     lookAtObject((sky.planet ?? sky.star).object.id);
     openSky();

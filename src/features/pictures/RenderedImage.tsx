@@ -53,6 +53,7 @@ function PaletteImage(props: RenderedImageProps): ReactNode {
       // The file is already a cache entry.
       cachePolicy="memory"
       accessible={false}
+      accessibilityLabel=""
       onLoad={() => setLoadedUri(shownUri)}
       onError={reportUnreadable}
     />

@@ -7,7 +7,7 @@ import { useBottomInset } from '../../components/useBottomInset';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { RING_NAME_HEIGHT } from '../../rendering/centerRing';
 import { useObject } from '../../state/findObject';
-import { useSkyStore } from '../../state/skyStore';
+import { setTimeTravel, useSkyStore } from '../../state/skyStore';
 import { sizes, spacing } from '../../theme';
 import { GuideCard, GuideThread } from '../guide';
 import { LiveSkyLayers } from '../live';
@@ -57,9 +57,12 @@ export function SkyChrome({
   const [controlsHeight, setControlsHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [tonightHeight, setTonightHeight] = useState(0);
-  useBackButton(useIsScreenVisible() && openPanel !== null, closePanel);
-
+  const isVisible = useIsScreenVisible();
   const bottomCard = selectBottomCard();
+  useBackButton(isVisible && openPanel !== null, closePanel);
+  // Each card handles the button itself. Only another moment's sky is shown without a card.
+  useBackButton(isVisible && openPanel === null && bottomCard === null, () => setTimeTravel(null));
+
   const controlsBottom =
     bottomCard === 'objectSheet'
       ? sheetHeight

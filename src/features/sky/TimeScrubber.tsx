@@ -44,6 +44,9 @@ export function TimeScrubber({
     thumbX.set(((timeMs - startMs) / (endMs - startMs)) * width);
   }, [thumbX, timeMs, startMs, endMs, width]);
 
+  // The panel can close while a finger is still down.
+  useEffect(() => () => useSkyViewStore.setState({ scrubTimeMs: null }), []);
+
   const gesture = useMemo(() => {
     // The closing noon belongs to the next night's range.
     const findTime = (x: number) =>

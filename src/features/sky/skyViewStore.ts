@@ -29,8 +29,9 @@ export const useSkyViewStore = create<SkyViewState>(() => ({
   openPanel: null,
 }));
 
+/** Also cancels the alignment prompt, which would hide the time panel and the guide. */
 export function openPanel(panel: SkyViewState['openPanel']): void {
-  useSkyViewStore.setState({ openPanel: panel });
+  useSkyViewStore.setState({ openPanel: panel, aligningObjectId: null });
 }
 
 export function closePanel(): void {

@@ -5,7 +5,7 @@ import { useServices } from '../../state/servicesContext';
 import { useSkyStore } from '../../state/skyStore';
 
 import type { SkyController } from './skyController';
-import { useSkyViewStore } from './skyViewStore';
+import { closePanel, useSkyViewStore } from './skyViewStore';
 
 /** Hands the view back to the sensors, if the phone has them. */
 export function followSensors(): void {
@@ -39,6 +39,11 @@ export function usePointingMode(
 
   useEffect(() => controller.holdObject(heldObjectId), [controller, heldObjectId]);
 
+  // The view may have been dragged while night vision suspended the camera.
+  useEffect(() => {
+    if (isOverCamera) followSensors();
+  }, [isOverCamera]);
+
   useEffect(() => {
     if (isFollowingSensors && hasSensors && heldObjectId === null) {
       controller.holdObject(null);
@@ -51,10 +56,11 @@ export function usePointingMode(
 
   useEffect(() => {
     if (viewCommand?.kind === 'lookAt') {
+      closePanel();
       useSkyViewStore.setState({ isCameraOn: false });
       useSkyStore.setState({ viewCommand: null, isFollowingSensors: false });
       controller.holdObject(viewCommand.objectId);
-      if (viewCommand.zoom !== undefined) controller.setZoom(viewCommand.zoom, 'eased');
+      controller.setZoom(viewCommand.zoom, 'eased');
     } else if (viewCommand?.kind === 'alignOn') {
       useSkyViewStore.setState({ aligningObjectId: viewCommand.objectId });
       useSkyStore.setState({
@@ -73,8 +79,12 @@ export function usePointingMode(
         const didReturnToNow = sky.timeTravel === null && previous.timeTravel !== null;
         const didStartGuidance =
           sky.guideTargetId !== null && sky.guideTargetId !== previous.guideTargetId;
-        if (didStartGuidance) controller.setZoom(1, 'eased');
-        if (didReturnToNow || didStartGuidance) followSensors();
+        if (didStartGuidance) closePanel();
+        if (!didReturnToNow && !didStartGuidance) return;
+        followSensors();
+        if (sky.selectedObjectId !== null) return;
+        controller.holdObject(null);
+        controller.setZoom(1, 'eased');
       }),
     [controller],
   );

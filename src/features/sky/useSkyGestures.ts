@@ -4,7 +4,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { selectObject, useSkyStore } from '../../state/skyStore';
 
 import type { SkyController } from './skyController';
-import { closePanel } from './skyViewStore';
+import { closePanel, useSkyViewStore } from './skyViewStore';
 
 const FIELD_OF_VIEW_DEG = 60;
 
@@ -49,7 +49,7 @@ export function useSkyGestures(
       .runOnJS(true)
       .maxDistance(10)
       .onEnd(({ x, y }) => {
-        closePanel();
+        if (useSkyViewStore.getState().openPanel !== null) closePanel();
         selectObject(controller.findTappedObject(x, y));
       });
 

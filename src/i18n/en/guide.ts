@@ -14,6 +14,7 @@ export const guide = {
   doesNotRise: 'It does not rise here today',
   outOfSight: 'The thread shows where it is now',
   sunWarning: 'The Sun is close to it. Never look at the Sun, least of all through a lens.',
+  locating: 'Working out where it is…',
   stop: 'Stop guiding',
   found: 'Found',
   photons: 'of its photons reached your eye this second',

@@ -16,6 +16,7 @@ export const guide: typeof english = {
   doesNotRise: 'Bugün burada doğmuyor',
   outOfSight: 'İplik şu anki yerini gösteriyor',
   sunWarning: 'Güneş ona çok yakın. Güneş’e asla bakma, hele mercekle hiç.',
+  locating: 'Nerede olduğu hesaplanıyor…',
   stop: 'Yönlendirmeyi bitir',
   found: 'Buldun',
   photons: 'fotonu şu bir saniyede gözüne ulaştı',

@@ -10,6 +10,7 @@ import type { SkyContents } from '../tracking/skyContents';
 import { isFigure } from '../tracking/trackedObject';
 
 import { addCompass } from './compass';
+import { createGalileanMoonLabels } from './galileanMoonLabels';
 import { createLabelLayout, type LabelLayout } from './labelLayout';
 import type { Label } from './labelPlacement';
 import { addLabelRing, addMarkers } from './markers';
@@ -96,6 +97,7 @@ export function createAnnotations(contents: SkyContents): Annotations {
   const labelLayout = createLabelLayout();
   const areas = createOccupiedAreas();
   const addPlanetHostMarks = createPlanetHostMarks();
+  const addGalileanMoonLabels = createGalileanMoonLabels(contents);
 
   return {
     sprites,
@@ -118,7 +120,8 @@ export function createAnnotations(contents: SkyContents): Annotations {
       for (let index = 0; index < labelLayout.labelCount; index++) {
         addLabel(sprites, labelLayout.labels[index]!, contents, frame);
       }
-      return isRingNameFading || areLabelsFading;
+      const areMoonLabelsFading = addGalileanMoonLabels(sprites, frame, areas);
+      return isRingNameFading || areLabelsFading || areMoonLabelsFading;
     },
   };
 }

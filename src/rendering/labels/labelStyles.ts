@@ -8,6 +8,7 @@ import { createTextRun, type TextRun, type TextStyle } from './textRun';
 
 const BODY_TEXT: TextStyle = { font: 'interSemiBold', size: 13, tracking: 0.1 };
 const OBJECT_TEXT: TextStyle = { font: 'interMedium', size: 11, tracking: 0.25 };
+export const GALILEAN_MOON_TEXT: TextStyle = { font: 'interMedium', size: 10, tracking: 0.25 };
 const FIGURE_TEXT: TextStyle = { font: 'cinzel', size: 12, tracking: 2 };
 
 export function createLabelRun(source: SkyTarget, language: Language): TextRun {

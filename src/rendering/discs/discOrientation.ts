@@ -1,0 +1,67 @@
+import { vec2, vec3 } from 'gl-matrix';
+
+import {
+  type BodyAppearance,
+  computeBodyAppearance,
+  type GalileanMoon,
+} from '../../astronomy/appearance';
+import type { BodyId } from '../../astronomy/bodies';
+import type { Observer } from '../../astronomy/observer';
+import { isPointInView, projectDirection } from '../projection';
+import type { RenderFrame, SkyBody } from '../skyLayer';
+import type { SkyScene } from '../skyScene';
+
+/** The fastest change, the Moon crossing the Sun, is a thousandth of a radius in this time. */
+const APPEARANCE_TTL_MS = 2000;
+/** The step along the sky with which the direction of a disc's y axis on screen is found. */
+const ROLL_STEP_RAD = 0.002;
+const CALLISTO_ORBIT_RADII = 27;
+
+interface CachedAppearance {
+  timeMs: number;
+  observer: Observer;
+  appearance: BodyAppearance;
+}
+
+const steppedDirection = vec3.create();
+const centerPoint = vec2.create();
+const steppedPoint = vec2.create();
+
+/** Returns a function that computes a body's appearance only when the cached one is out of date. */
+export function createAppearanceCache(): (id: BodyId, scene: SkyScene) => BodyAppearance {
+  const cache = new Map<BodyId, CachedAppearance>();
+  return (id, { timeMs, observer }) => {
+    let cached = cache.get(id);
+    if (cached?.observer !== observer || Math.abs(timeMs - cached.timeMs) > APPEARANCE_TTL_MS) {
+      cached = { timeMs, observer, appearance: computeBodyAppearance(id, timeMs, observer) };
+      cache.set(id, cached);
+    }
+    return cached.appearance;
+  };
+}
+
+/** The clockwise angle from the top of the view to the disc frame's y axis. */
+export function computeRollRad(body: SkyBody, appearance: BodyAppearance, frame: RenderFrame): number {
+  vec3.transformMat3(steppedDirection, appearance.upAxisJ2000, frame.skyFrame.j2000ToEnu);
+  vec3.scaleAndAdd(steppedDirection, body.direction, steppedDirection, ROLL_STEP_RAD);
+  projectDirection(centerPoint, frame.projection, body.direction);
+  projectDirection(steppedPoint, frame.projection, steppedDirection);
+  return Math.atan2(steppedPoint[0] - centerPoint[0], centerPoint[1] - steppedPoint[1]);
+}
+
+export function isJupiterSystemInView({ screenPoint, drawnRadius }: SkyBody, frame: RenderFrame): boolean {
+  const margin = CALLISTO_ORBIT_RADII * drawnRadius;
+  return isPointInView(frame.projection, screenPoint[0], screenPoint[1], margin);
+}
+
+/** Writes where a moon is drawn, in points, given where and how large Jupiter is drawn. */
+export function writeGalileanMoonPoint(
+  out: { x: number; y: number },
+  { position }: GalileanMoon,
+  jupiter: { x: number; y: number; radius: number; rollRad: number },
+): void {
+  const sine = Math.sin(jupiter.rollRad) * jupiter.radius;
+  const cosine = Math.cos(jupiter.rollRad) * jupiter.radius;
+  out.x = jupiter.x + position[0] * cosine + position[1] * sine;
+  out.y = jupiter.y + position[0] * sine - position[1] * cosine;
+}
