@@ -15,6 +15,23 @@ test('finding the target tells how many of its photons arrived', async ({ page }
   await expect(page.getByTestId('guide-photons')).toContainText('1.4 million');
 });
 
+test('a target stays found while a panel replaces its card', async ({ page }) => {
+  await openApp(page, pointAt('hip-32349'));
+  await guideTo(page, 'Sirius');
+  await page.getByTestId('guide-found').waitFor();
+  await page.getByTestId('place-chip').click();
+  await setPreviewState(page, { azimuthDeg: 0 });
+  await page.getByTestId('time-panel-done').click();
+  await expect(page.getByTestId('guide-found')).toBeVisible();
+});
+
+test('starting the guide closes the time panel', async ({ page }) => {
+  await openApp(page);
+  await page.getByTestId('place-chip').click();
+  await guideTo(page, 'Jupiter');
+  await expect(page.getByTestId('time-panel')).toBeHidden();
+});
+
 test('a target below the horizon shows when it rises', async ({ page }) => {
   await openApp(page);
   await guideTo(page, 'Antares');

@@ -32,6 +32,8 @@ const settingsSchema = z.object({
   planetHostsLayer: z.boolean(),
   manualTownId: z.int().nullable(),
   lastSite: siteSchema.nullable(),
+  /** When the widgets' timeline was last built, and a key of the inputs that it was built from. */
+  lastWidgetUpdate: z.object({ timeMs: z.number(), inputKey: z.string() }).nullable(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -29,8 +29,13 @@ import { useSightingRecorder } from './useSightingRecorder';
 /** The card under the sky during guidance: directions, and then what was found. */
 export function GuideCard({ targetId }: { targetId: string }): ReactElement {
   const target = useObject(targetId);
+  const fixedTimeMs = useSkyStore((sky) => sky.timeTravel?.timeMs);
   useBackButton(useIsScreenVisible(), stopGuidance);
-  return target ? <TargetCard key={targetId} target={target} /> : <PendingTargetCard />;
+  return target ? (
+    <TargetCard key={`${targetId} ${fixedTimeMs}`} target={target} />
+  ) : (
+    <PendingTargetCard />
+  );
 }
 
 /** A satellite or plane whose layer was off is loaded only once it is the target. */
@@ -60,12 +65,14 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
     return { position, isNearSun: isNearSunByDay(position.direction, frame) };
   }, [target, timeMs, site]);
 
-  if (!isFound && position.isUp && progress?.isOnTarget) setIsFound(true);
-
-  const handleFound = useEffectEvent(() => recordSighting(target, position));
+  const isNewlyFound = !isFound && position.isUp && progress?.isOnTarget === true;
+  const handleFound = useEffectEvent(() => {
+    useSkyStore.setState({ isGuideTargetFound: true });
+    recordSighting(target, position);
+  });
   useEffect(() => {
-    if (isFound) handleFound();
-  }, [isFound]);
+    if (isNewlyFound) handleFound();
+  }, [isNewlyFound]);
 
   const turn = isFound ? undefined : progress?.turn;
   useEffect(() => {
@@ -77,7 +84,13 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
   return (
     <GlassPanel style={styles.card} testID="guide-card">
       {isFound ? (
-        <FoundSummary target={target} position={position} timeMs={timeMs} site={site} isNow={isNow} />
+        <FoundSummary
+          target={target}
+          position={position}
+          timeMs={timeMs}
+          site={site}
+          isNow={isNow}
+        />
       ) : (
         <Directions
           target={target}

@@ -7,6 +7,7 @@ import { createInstancedQuads } from '../gl/geometry';
 import { createShaderProgram, type UniformValues } from '../gl/shaderProgram';
 import type { LayerContext } from '../skyLayer';
 
+import { writeGalileanMoonPoint } from './discOrientation';
 import {
   DISC_ATTRIBUTE_SIZES,
   DISC_FRAGMENT_GLSL,
@@ -117,12 +118,9 @@ export function createDiscBatch({ gl, textureLoader }: LayerContext): DiscBatch 
     addBody(appearance, placement) {
       appendInstance(writeDetail(detail, appearance), appearance, placement);
     },
-    addGalileanMoon({ id, position }, jupiter, placement) {
-      const { radius, color } = GALILEAN_MOON_STYLES[id];
-      const sine = Math.sin(placement.rollRad) * placement.radius;
-      const cosine = Math.cos(placement.rollRad) * placement.radius;
-      moonPlacement.x = placement.x + position[0] * cosine + position[1] * sine;
-      moonPlacement.y = placement.y + position[0] * sine - position[1] * cosine;
+    addGalileanMoon(moon, jupiter, placement) {
+      const { radius, color } = GALILEAN_MOON_STYLES[moon.id];
+      writeGalileanMoonPoint(moonPlacement, moon, placement);
       moonPlacement.radius = radius * placement.radius + GALILEAN_MOON_RADIUS_OFFSET;
       moonPlacement.reach = moonPlacement.radius * GALILEAN_MOON_QUAD_RADIUS;
       moonPlacement.opacity = placement.opacity;

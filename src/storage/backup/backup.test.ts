@@ -148,6 +148,12 @@ test('restoring does not switch live data on', async () => {
   expect(await readSettings((await copyToEmptyPhone(source)).storage)).toEqual({ sounds: true });
 });
 
+test('restoring does not move the phone to the other phone’s chosen town', async () => {
+  const source = await createEmptyPhone();
+  await writeSettings(source.storage, { manualTownId: 745044 });
+  expect(await readSettings((await copyToEmptyPhone(source)).storage)).toEqual({});
+});
+
 describe('a refused file changes nothing', () => {
   async function expectRefusal(content, reason) {
     const target = await createEmptyPhone();

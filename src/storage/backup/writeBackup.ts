@@ -18,8 +18,13 @@ import { INITIAL_CHECKSUM, updateChecksum } from './checksum';
 
 const PAGE_ROW_COUNT = 500;
 
-/** Consent to live requests and the last position belong to one phone. */
-export const DEVICE_SETTING_KEYS: (keyof Settings)[] = ['liveOn', 'lastSite'];
+/** Consent to live requests, the location and the widgets' state belong to one phone. */
+export const DEVICE_SETTING_KEYS: (keyof Settings)[] = [
+  'liveOn',
+  'manualTownId',
+  'lastSite',
+  'lastWidgetUpdate',
+];
 
 function readPage(queries: Queries, table: SQLiteTable, offset: number): PromiseLike<Row[]> {
   return queries
