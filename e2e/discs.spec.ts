@@ -1,12 +1,10 @@
 import { expect, test } from '@playwright/test';
 
-import { ISTANBUL } from '../test/observers';
+import { ISTANBUL, LUXOR, SYDNEY } from '../test/observers';
 
 import { openHarness } from './harness/openHarness';
 
-const SYDNEY = { latitudeDeg: -33.87, longitudeDeg: 151.21, elevationM: 0 };
 const SINGAPORE = { latitudeDeg: 1.35, longitudeDeg: 103.82, elevationM: 0 };
-const LUXOR = { latitudeDeg: 25.663, longitudeDeg: 32.637, elevationM: 0 };
 
 let call;
 

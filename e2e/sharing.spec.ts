@@ -1,13 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 
+import { MINUTE_MS } from '../src/astronomy/units';
 import { MOMENT_PAYLOAD } from '../test/sharingSamples';
 
 import { SERVER_URL } from './support/addresses';
 import { advanceClock, expect, loadApp, openApp, setPreviewState, test } from './support/app';
 import { addPerson, captureSharedLink, fillSendSky, openSendSky } from './support/sharing';
 
-const MINUTE_MS = 60_000;
 const LISBON = { lat: 38.72, lon: -9.13 };
 const MESSAGE = 'Look up <b>tonight</b> & think of us';
 

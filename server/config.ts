@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-const httpUrl = z.url({ protocol: /^https?$/ });
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const positiveInteger = z.coerce.number().int().positive();
 const commaSeparatedList = z
   .string()
@@ -12,18 +12,18 @@ const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: httpUrl.regex(/^https?:\/\/[^/?#]+\/?$/, 'Expected an origin without a path'),
+  PUBLIC_URL: httpUrlSchema.regex(/^https?:\/\/[^/?#]+\/?$/, 'Expected an origin without a path'),
   TRUST_PROXY: commaSeparatedList
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([]),
-  UPSTREAM_CONTACT: z.union([z.email(), httpUrl], 'Expected an email address or a URL'),
+  UPSTREAM_CONTACT: z.union([z.email(), httpUrlSchema], 'Expected an email address or a URL'),
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(240),
   DAILY_UPLOAD_QUOTA: positiveInteger.default(50),
   STORAGE_CAP_MB: positiveInteger.default(10_000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   REPORT_EMAIL: z.email().optional(),
-  APP_STORE_URL: httpUrl.optional(),
-  PLAY_STORE_URL: httpUrl.optional(),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
   IOS_APP_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'Expected TEAMID.bundle.identifier')
@@ -71,7 +71,7 @@ export type ServerConfig = z.output<typeof configSchema>;
 
 export type Environment = Record<string, string | undefined>;
 
-export class ConfigError extends Error {}
+class ConfigError extends Error {}
 
 /** Validates `environment` against `schema`, treating empty variables as unset. */
 export function parseEnvironment<Schema extends z.ZodType>(

@@ -2,8 +2,11 @@ import { toHorizontal } from '../src/astronomy/directions';
 import { createOrientation, writeUprightOrientation } from '../src/orientation/viewOrientation';
 import { STILL_FADE_STEP } from '../src/rendering/fade';
 import { createSkyModel } from '../src/rendering/skyModel';
+import { createDefaultScene } from '../src/rendering/skyScene';
 import { LIVE_SKY_STYLE } from '../src/rendering/skyStyle';
 import { createObjectLocation } from '../src/rendering/tracking/trackedObject';
+
+import { ISTANBUL } from './observers';
 
 export const PHONE_SIZE = { width: 390, height: 844, pixelsPerPoint: 1 };
 
@@ -14,22 +17,10 @@ export function createScene({
   altitudeDeg = 50,
   ...overrides
 } = {}) {
+  const orientation = writeUprightOrientation(createOrientation(), azimuthDeg, altitudeDeg);
   return {
-    timeMs: Date.parse(time),
-    observer: { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 0 },
-    orientation: writeUprightOrientation(createOrientation(), azimuthDeg, altitudeDeg),
-    zoom: 1,
+    ...createDefaultScene(Date.parse(time), { ...ISTANBUL, elevationM: 0 }, orientation),
     centerY: 390,
-    isOverCamera: false,
-    isNightVision: false,
-    language: 'en',
-    showsInvisibleLayer: false,
-    centeredObjectId: null,
-    selectedObjectId: null,
-    guideTargetId: null,
-    reservedRects: [],
-    movingObjects: [],
-    planetHostIds: [],
     ...overrides,
   };
 }

@@ -1,7 +1,6 @@
 import type { DeepSpaceLink, Kp, PlanetHost, Weather } from '../../src/api/liveSchemas';
+import { KP_INTERVAL_MS } from '../../src/api/liveSchemas';
 import { HOUR_MS } from '../../src/astronomy/units';
-
-const KP_INTERVAL_MS = 3 * HOUR_MS;
 
 /** Clear for a few hours, and then a band of cloud passes every day and a half. */
 export function createSampleWeather(nowMs: number): Weather {

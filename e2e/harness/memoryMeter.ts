@@ -8,7 +8,7 @@ export function createMemoryMeter() {
   let queuedBytes = 0;
   let peakBytes = 0;
 
-  function observe(gl, method: string, listener) {
+  function observeCalls(gl, method: string, listener) {
     const original = gl[method];
     gl[method] = (...args) => {
       listener(...args);
@@ -21,15 +21,15 @@ export function createMemoryMeter() {
   return {
     getPeakBytes: () => peakBytes,
     observeContext(gl) {
-      observe(gl, 'texStorage2D', (target, levelCount, format, width, height) => {
+      observeCalls(gl, 'texStorage2D', (target, levelCount, format, width, height) => {
         heldBytes += 4 * width * height;
       });
       // The source stays alive beside its copy until it is collected.
-      observe(gl, 'texSubImage2D', (...args) => {
+      observeCalls(gl, 'texSubImage2D', (...args) => {
         const source = args.at(-1);
         queuedBytes += 2 * (source.data ?? source).byteLength;
       });
-      observe(gl, 'readPixels', (x, y, width, height, format, type, { buffer }) => {
+      observeCalls(gl, 'readPixels', (x, y, width, height, format, type, { buffer }) => {
         if (!readBuffers.has(buffer)) heldBytes += buffer.byteLength;
         readBuffers.add(buffer);
         queuedBytes += 4 * width * height;

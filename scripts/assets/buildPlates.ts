@@ -4,6 +4,8 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { vec3 } from 'gl-matrix';
 import sharp from 'sharp';
 
+import { clamp } from '../../src/astronomy/units';
+
 import { PHOTO_SOURCES, PLATE_SOURCES, type PlateSource } from './plateSources';
 import { generateImage, readRaster, sampleRaster, writeTiles } from './rasterSampling';
 import { resolveOutputFile, resolveSourceFile } from './sourcePackages';
@@ -69,7 +71,7 @@ async function fadePlate(plate: Buffer, { sizePx, gain }: PlateSource): Promise<
   const raster = await readRaster(sharp(plate).resize(sizePx, sizePx));
   return generateImage(sizePx, sizePx, (u, v) => {
     const radius = Math.cbrt(Math.abs(2 * u - 1) ** 3 + Math.abs(2 * v - 1) ** 3);
-    const fade = Math.min(Math.max((0.98 - radius) / 0.36, 0), 1);
+    const fade = clamp((0.98 - radius) / 0.36, 0, 1);
     const weight = gain * fade * fade * (3 - 2 * fade);
     return sampleRaster(raster, u, v).map((channel) => (channel - BLACK_LEVEL) * weight);
   })

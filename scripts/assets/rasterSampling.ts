@@ -1,5 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { clamp } from '../../src/astronomy/units';
+
 import { resolveOutputFile } from './sourcePackages';
 
 export interface Raster {
@@ -17,8 +19,8 @@ export async function readRaster(image: Sharp): Promise<Raster> {
 /** The bilinear sample at (`u`, `v`), each from 0 to 1 from the top left, clamped to the edges. */
 export function sampleRaster(raster: Raster, u: number, v: number): number[] {
   const { data, width, height, channels } = raster;
-  const x = Math.min(Math.max(u * width - 0.5, 0), width - 1);
-  const y = Math.min(Math.max(v * height - 0.5, 0), height - 1);
+  const x = clamp(u * width - 0.5, 0, width - 1);
+  const y = clamp(v * height - 0.5, 0, height - 1);
   const left = Math.min(Math.floor(x), width - 2);
   const top = Math.min(Math.floor(y), height - 2);
   return Array.from({ length: channels }, (_, channel) => {

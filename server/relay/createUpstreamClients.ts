@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { version } from '../../package.json';
-import { type Environment, parseEnvironment, type ServerConfig } from '../config';
+import { type Environment, httpUrlSchema, parseEnvironment, type ServerConfig } from '../config';
 
 import { createFlightClient, createPlanesClient } from './sources/aircraft';
 import { createCraftNamesClient, createDeepSpaceNetworkClient } from './sources/deepSpaceNetwork';
@@ -15,18 +15,16 @@ import { createWeatherClient } from './sources/weather';
 import type { UpstreamClients } from './upstreamClient';
 import { createUpstreamHttp } from './upstreamHttp';
 
-const httpUrl = z.url({ protocol: /^https?$/ });
-
 const upstreamSettingsSchema = z.object({
-  WEATHER_BASE_URL: httpUrl.default('https://api.met.no'),
-  AIRCRAFT_BASE_URL: httpUrl.default('https://api.adsb.lol'),
-  ROUTES_BASE_URL: httpUrl.default('https://vrs-standing-data.adsb.lol'),
-  SATELLITES_BASE_URL: httpUrl.default('https://celestrak.org'),
-  SPACE_WEATHER_BASE_URL: httpUrl.default('https://services.swpc.noaa.gov'),
-  DEEP_SPACE_NETWORK_BASE_URL: httpUrl.default('https://eyes.nasa.gov'),
-  SUN_BASE_URL: httpUrl.default('https://api.helioviewer.org'),
-  NOVA_BASE_URL: httpUrl.default('https://vsx.aavso.org'),
-  PLANET_HOSTS_BASE_URL: httpUrl.default('https://exoplanetarchive.ipac.caltech.edu'),
+  WEATHER_BASE_URL: httpUrlSchema.default('https://api.met.no'),
+  AIRCRAFT_BASE_URL: httpUrlSchema.default('https://api.adsb.lol'),
+  ROUTES_BASE_URL: httpUrlSchema.default('https://vrs-standing-data.adsb.lol'),
+  SATELLITES_BASE_URL: httpUrlSchema.default('https://celestrak.org'),
+  SPACE_WEATHER_BASE_URL: httpUrlSchema.default('https://services.swpc.noaa.gov'),
+  DEEP_SPACE_NETWORK_BASE_URL: httpUrlSchema.default('https://eyes.nasa.gov'),
+  SUN_BASE_URL: httpUrlSchema.default('https://api.helioviewer.org'),
+  NOVA_BASE_URL: httpUrlSchema.default('https://vsx.aavso.org'),
+  PLANET_HOSTS_BASE_URL: httpUrlSchema.default('https://exoplanetarchive.ipac.caltech.edu'),
   NOVA_STATE_OVERRIDE: z.enum(['quiet', 'erupting']).optional(),
 });
 

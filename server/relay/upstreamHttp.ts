@@ -1,6 +1,7 @@
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
+import { MAXIMUM_YEAR } from '../../src/astronomy/supportedYears';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/astronomy/units';
 
 import { UpstreamError } from './upstreamClient';
@@ -52,8 +53,14 @@ export function createRowsSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[
   );
 }
 
+/** An upstream instant. One far out of range could not be written as a reply's ISO time. */
+export const epochMsSchema = z
+  .number()
+  .positive()
+  .max(Date.UTC(MAXIMUM_YEAR + 1, 0));
+
 /** A UTC time without a zone suffix, which `Date.parse` would read as local time, in epoch ms. */
 export const zonelessUtcSchema = z
   .string()
   .transform((text) => Date.parse(text.replace(' ', 'T').replace(/Z?$/, 'Z')))
-  .pipe(z.number());
+  .pipe(epochMsSchema);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AircraftReport } from '../astronomy/aircraft/aircraftReport';
 import type { OrbitalElements } from '../astronomy/satellites/orbitalElements';
+import { HOUR_MS } from '../astronomy/units';
 
 /** The envelope of every JSON reply under `/live`. */
 export interface LiveReply<Data> {
@@ -79,12 +80,15 @@ const orbitalElementsSchema: z.ZodType<OrbitalElements> = z.object({
 export const satellitesSchema = z.object({ satellites: z.array(orbitalElementsSchema) });
 export type Satellites = z.infer<typeof satellitesSchema>;
 
+export const MAX_KP = 9;
+export const KP_INTERVAL_MS = 3 * HOUR_MS;
+
 export const kpSchema = z.object({
   /** Three-hour intervals in time order. Only `observed` values are measurements. */
   intervals: z.array(
     z.object({
       startMs: z.number(),
-      kp: z.number().min(0).max(9),
+      kp: z.number().min(0).max(MAX_KP),
       kind: z.enum(['observed', 'estimated', 'predicted']),
     }),
   ),

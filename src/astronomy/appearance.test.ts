@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { vec3 } from 'gl-matrix';
 
+import { LUXOR } from '../../test/observers';
+
 import { computeBodyAppearance } from './appearance';
 import { BODY_IDS } from './bodies';
 import { HOUR_MS, MINUTE_MS } from './units';
 
-const LUXOR = { latitudeDeg: 25.663, longitudeDeg: 32.637, elevationM: 0 };
 const START_MS = Date.parse('2027-01-15T00:00Z');
 
 function findJovianMoon(id, timeMs) {

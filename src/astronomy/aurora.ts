@@ -1,5 +1,5 @@
 import type { GroundPosition } from './geodesy';
-import { RADIANS_PER_DEGREE } from './units';
+import { clamp, RADIANS_PER_DEGREE } from './units';
 
 /** The north pole of the IGRF-14 centred dipole. */
 const DIPOLE_POLE = { latitudeRad: 80.8 * RADIANS_PER_DEGREE, longitudeDeg: -72.8 };
@@ -14,7 +14,7 @@ function computeGeomagneticLatitudeDeg({ latitudeDeg, longitudeDeg }: GroundPosi
   const sine =
     Math.sin(latitudeRad) * Math.sin(DIPOLE_POLE.latitudeRad) +
     Math.cos(latitudeRad) * Math.cos(DIPOLE_POLE.latitudeRad) * Math.cos(longitudeRad);
-  return Math.asin(Math.min(1, Math.max(-1, sine))) / RADIANS_PER_DEGREE;
+  return Math.asin(clamp(sine, -1, 1)) / RADIANS_PER_DEGREE;
 }
 
 /**

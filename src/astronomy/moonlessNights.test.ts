@@ -1,12 +1,10 @@
+import { ISTANBUL, SOUTH_POLE, TROMSO } from '../../test/observers';
+
 import { computeBodyState } from './bodies';
 import { getAltitudeDeg } from './directions';
 import { computeSkyFrame } from './frames';
 import { forecastNights, selectMoonlessRun } from './moonlessNights';
 import { runToCompletion } from './slices';
-
-const ISTANBUL = { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 0 };
-const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96, elevationM: 0 };
-const SOUTH_POLE = { latitudeDeg: -90, longitudeDeg: 180, elevationM: 0 };
 
 const forecast = (now, observer) => runToCompletion(forecastNights(Date.parse(now), observer));
 const getDate = ({ noonMs }) => new Date(noonMs).toISOString().slice(0, 10);

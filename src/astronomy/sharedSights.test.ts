@@ -1,8 +1,9 @@
+import { ISTANBUL } from '../../test/observers';
+
 import { findSharedSights, findSharedTime } from './sharedSights';
 import { runToCompletion } from './slices';
 import { computeSunAltitudeDeg } from './twilight';
 
-const ISTANBUL = { latitudeDeg: 41.01, longitudeDeg: 28.95, elevationM: 0 };
 const LISBON = { latitudeDeg: 38.72, longitudeDeg: -9.13, elevationM: 0 };
 const CHICAGO = { latitudeDeg: 41.85, longitudeDeg: -87.65, elevationM: 0 };
 const ANTIPODE_OF_ISTANBUL = { latitudeDeg: -41.01, longitudeDeg: -151.05, elevationM: 0 };

@@ -9,6 +9,7 @@ import { findSunCrossing, findTonight, NAUTICAL_TWILIGHT_DEG, type TimeInterval 
 import { HOUR_MS, MINUTE_MS } from './units';
 
 const SAMPLE_STEP_MS = 30 * MINUTE_MS;
+/** The part of a night in which a sight is offered first; most people are asleep after it. */
 export const EVENING_DURATION_MS = 6 * HOUR_MS;
 const MIN_ALTITUDE_DEG = 5;
 

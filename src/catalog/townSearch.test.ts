@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { searchTowns } from './townSearch';
 
 describe('searchTowns', () => {
@@ -45,6 +47,17 @@ describe('searchTowns', () => {
 
   it('accepts one typo', () => {
     expect(searchTowns('istnabul')[0].name).toBe('İstanbul');
+  });
+
+  it('returns distinct towns for any text', () => {
+    const queries = fc.oneof(fc.string(), fc.string({ unit: 'binary', maxLength: 300 }));
+    fc.assert(
+      fc.property(queries, (query) => {
+        const ids = searchTowns(query, 'Europe/Istanbul').map(({ id }) => id);
+        expect(new Set(ids).size).toBe(ids.length);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
   });
 
   it('returns at most 50 results', () => {

@@ -95,3 +95,12 @@ export function findNearestTown(latitudeDeg: number, longitudeDeg: number): Town
 export function describeTownRegion(town: Town, language: Language): string {
   return [town.region, town.countryName[language]].filter(Boolean).join(', ');
 }
+
+/** The bundled town of a site, also when a catalogue update has dropped the one that it names. */
+export function getSiteTown(site: {
+  townId: number;
+  latitudeDeg: number;
+  longitudeDeg: number;
+}): Town {
+  return getTown(site.townId) ?? findNearestTown(site.latitudeDeg, site.longitudeDeg);
+}

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { getGlobalEvent } from '../catalog/globalEvents';
 
 import { createActionForUrl } from './incomingUrls';
@@ -47,4 +49,28 @@ test.each([
 test.each(['123', 'abc'])('the event link %s opens an event that exists', (text) => {
   const { params } = createActionForUrl(`starthread://event/${text}`).payload;
   expect(() => getGlobalEvent(params.eventTimeMs)).not.toThrow();
+});
+
+test('any URL opens a linkable screen or nothing', () => {
+  const prefixes = fc.constantFrom('', 'starthread://', 'https://sky.example.com/');
+  const segments = fc.oneof(
+    fc.constantFrom('m', 'moment', 'event', 'guide', 'sun', 'Tabs', 'Settings', '__proto__', ''),
+    fc.string({ unit: 'binary' }),
+    fc.double().map(String),
+  );
+  const expected = [
+    'MomentInvitation',
+    'Moment',
+    'Passes',
+    'Sun',
+    'EventDetail',
+    'Tabs',
+    undefined,
+  ];
+  fc.assert(
+    fc.property(prefixes, fc.array(segments, { maxLength: 3 }), (prefix, path) => {
+      expect(expected).toContain(createActionForUrl(prefix + path.join('/'))?.payload.name);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
 });

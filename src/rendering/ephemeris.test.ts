@@ -1,5 +1,6 @@
 import { vec3 } from 'gl-matrix';
 
+import { ISTANBUL, SYDNEY } from '../../test/observers';
 import { computeBodyState } from '../astronomy/bodies';
 import { computeSeparationDeg } from '../astronomy/directions';
 import { computeSkyFrame } from '../astronomy/frames';
@@ -8,8 +9,6 @@ import { HOUR_MS, YEAR_MS } from '../astronomy/units';
 import { createEphemeris, updateEphemeris } from './ephemeris';
 
 const START_MS = Date.UTC(2027, 0, 15, 19);
-const ISTANBUL = { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 0 };
-const SYDNEY = { latitudeDeg: -33.87, longitudeDeg: 151.21, elevationM: 0 };
 
 function measureWorstErrorArcsec(ephemeris, timeMs, observer) {
   const skyFrame = computeSkyFrame(timeMs, observer);

@@ -1,4 +1,5 @@
-const NOMINAL_FRAME_MS = 1000 / 60;
+/** The first frame after a rest advances as if it followed at 60 Hz. */
+export const NOMINAL_FRAME_MS = 1000 / 60;
 
 export interface FrameLoop {
   /** Schedules one frame, unless one is already due or the loop is paused. */

@@ -18,14 +18,14 @@ function createPhoneProjection(pose) {
   return projection;
 }
 
-function project(projection, azimuthDeg, altitudeDeg) {
+function projectHorizontal(projection, azimuthDeg, altitudeDeg) {
   const point = vec2.create();
   const isInFront = projectDirection(point, projection, toDirection({ azimuthDeg, altitudeDeg }));
   return { x: point[0], y: point[1], isInFront };
 }
 
 test('puts the pointing axis at the centre of the uncovered sky', () => {
-  const { x, y } = project(
+  const { x, y } = projectHorizontal(
     createPhoneProjection({ azimuthDeg: 70, altitudeDeg: 25, centerY: 256 }),
     70,
     25,
@@ -34,11 +34,11 @@ test('puts the pointing axis at the centre of the uncovered sky', () => {
 });
 
 test.each([1, 4, 16])('shows 60° / %d across the short side', (zoom) => {
-  expect(project(createPhoneProjection({ zoom }), 30 / zoom, 0).x).toBeCloseTo(390, 1);
+  expect(projectHorizontal(createPhoneProjection({ zoom }), 30 / zoom, 0).x).toBeCloseTo(390, 1);
 });
 
 test('draws higher altitudes nearer the top', () => {
-  expect(project(createPhoneProjection({}), 0, 10).y).toBeLessThan(390);
+  expect(projectHorizontal(createPhoneProjection({}), 0, 10).y).toBeLessThan(390);
 });
 
 test('fits the horizon to the width at the all-sky zoom', () => {
@@ -47,22 +47,22 @@ test('fits the horizon to the width at the all-sky zoom', () => {
     altitudeDeg: 90,
     zoom: ALL_SKY_ZOOM,
   });
-  expect(project(projection, 90, 0).x).toBeCloseTo(0, 1);
+  expect(projectHorizontal(projection, 90, 0).x).toBeCloseTo(0, 1);
 });
 
 test('spans the 67° of a 26 mm lens along the long side over the camera', () => {
   const projection = createPhoneProjection({ isOverCamera: true, centerY: 422 });
-  expect(project(projection, 0, 33.654).y).toBeCloseTo(0, 1);
+  expect(projectHorizontal(projection, 0, 33.654).y).toBeCloseTo(0, 1);
 });
 
 test('magnifies about the centre like the scaled camera preview', () => {
   const getOffset = (zoom) =>
-    project(createPhoneProjection({ isOverCamera: true, zoom }), 2, 0).x - 195;
+    projectHorizontal(createPhoneProjection({ isOverCamera: true, zoom }), 2, 0).x - 195;
   expect(getOffset(8)).toBeCloseTo(8 * getOffset(1), 2);
 });
 
 test('reports a direction behind the camera, on the side to turn to', () => {
-  const { x, isInFront } = project(createPhoneProjection({ isOverCamera: true }), 120, 0);
+  const { x, isInFront } = projectHorizontal(createPhoneProjection({ isOverCamera: true }), 120, 0);
   expect(isInFront).toBe(false);
   expect(x).toBeGreaterThan(390);
 });

@@ -1,5 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
+import { clamp } from '../astronomy/units';
+
 /** Converts `RRGGBB` values, separated by spaces, to consecutive components from 0 to 1. */
 export function parseColors(hexColors: string): Float32Array {
   return Float32Array.from(hexColors.match(/\w\w/g) ?? [], (byte) => parseInt(byte, 16) / 255);
@@ -30,6 +32,6 @@ export const STAR_COLORS = parseColors(
 export function computeStarLabelColor(colorIndex: number): vec3 {
   const stopCount = STAR_COLORS.length / 3;
   const position = (colorIndex - LOWEST_COLOR_INDEX) / COLOR_INDEX_STEP;
-  const stop = Math.min(Math.max(Math.round(position), 0), stopCount - 1);
+  const stop = clamp(Math.round(position), 0, stopCount - 1);
   return vec3.lerp(vec3.create(), STAR_COLORS.subarray(stop * 3), SKY_COLORS.white, 0.3);
 }

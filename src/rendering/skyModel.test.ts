@@ -1,4 +1,5 @@
 import { createMovingObject } from '../../test/movingObjects';
+import { LUXOR } from '../../test/observers';
 import { createScene, createSceneAt, PHONE_SIZE, showScene } from '../../test/skyScenes';
 import { computeSeparationDeg, toDirection } from '../astronomy/directions';
 import { computeObjectPosition } from '../astronomy/objectPosition';
@@ -6,8 +7,6 @@ import { getSkyObject } from '../catalog/objects';
 
 import { createSkyModel } from './skyModel';
 import { LIVE_SKY_STYLE } from './skyStyle';
-
-const LUXOR = { latitudeDeg: 25.7, longitudeDeg: 32.6, elevationM: 0 };
 
 describe('locating an object', () => {
   test.each([

@@ -1,5 +1,6 @@
 import { createDiscLayer } from './discs/discLayer';
 import { FADE_DURATION_MS, STILL_FADE_STEP } from './fade';
+import { NOMINAL_FRAME_MS } from './frameLoop';
 import { createTextureLoader } from './gl/textureLoader';
 import type { LoadTextureSource } from './graphicsContext';
 import { createAnnotationLayer } from './layers/annotationLayer';
@@ -13,9 +14,6 @@ import type { LayerContext, RenderFrame, SkyLayer } from './skyLayer';
 import { createSkyModel, type SkyModel, type SkyQueries, type ViewSize } from './skyModel';
 import type { SkyScene } from './skyScene';
 import { LIVE_SKY_STYLE, type SkyStyle } from './skyStyle';
-
-/** The first frame after a rest advances a fade as if it followed at 60 Hz. */
-const NOMINAL_FRAME_MS = 1000 / 60;
 
 export interface SkyRendererOptions {
   gl: WebGL2RenderingContext;

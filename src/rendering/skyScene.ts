@@ -36,3 +36,28 @@ export interface SkyScene {
   /** Ids of stars to mark as having known planets. */
   planetHostIds: readonly string[];
 }
+
+/** A scene at the default zoom, with nothing selected and no optional layer. */
+export function createDefaultScene(
+  timeMs: number,
+  observer: Observer,
+  orientation: quat,
+): SkyScene {
+  return {
+    timeMs,
+    observer,
+    orientation,
+    zoom: 1,
+    centerY: 0,
+    isOverCamera: false,
+    isNightVision: false,
+    language: 'en',
+    showsInvisibleLayer: false,
+    centeredObjectId: null,
+    selectedObjectId: null,
+    guideTargetId: null,
+    reservedRects: [],
+    movingObjects: [],
+    planetHostIds: [],
+  };
+}

@@ -23,14 +23,14 @@ export function useStoredQuery<Data>(
 
   useEffect(() => {
     let isCurrent = true;
-    function refresh(): void {
+    function refreshQuery(): void {
       read(storage).then(
         (data) => isCurrent && setQuery({ status: 'ready', data }),
-        () => isCurrent && setQuery({ status: 'failed', retry: refresh }),
+        () => isCurrent && setQuery({ status: 'failed', retry: refreshQuery }),
       );
     }
-    refresh();
-    const unsubscribe = storage.subscribe(tables, refresh);
+    refreshQuery();
+    const unsubscribe = storage.subscribe(tables, refreshQuery);
     return () => {
       isCurrent = false;
       unsubscribe();

@@ -36,7 +36,7 @@ const COMPASS_WORDS: Record<CompassPoint, CompassWords> = {
   NW: defineWords(['north-west', 'kuzeybatı'], ['NW', 'KB'], 'Kuzeybatıya'),
 };
 
-const OVERHEAD_ALTITUDE_DEG = 78;
+export const OVERHEAD_ALTITUDE_DEG = 78;
 
 const ALTITUDE_BANDS: readonly { belowDeg: number; words: LocalizedText }[] = [
   { belowDeg: 0, words: { en: 'below the horizon', tr: 'ufkun altında' } },

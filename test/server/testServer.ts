@@ -5,9 +5,9 @@ import type { UpstreamClients } from '../../server/relay';
 
 import { createTemporaryDatabase, type TemporaryDatabase } from './temporaryDatabase';
 
-export const TEST_START_TIME_MS = Date.parse('2027-01-15T19:00:00Z');
+const TEST_START_TIME_MS = Date.parse('2027-01-15T19:00:00Z');
 
-export const TEST_ENVIRONMENT = {
+const TEST_ENVIRONMENT = {
   PUBLIC_URL: 'https://sky.example.com',
   UPSTREAM_CONTACT: 'operator@example.com',
 };

@@ -15,7 +15,7 @@ function computeSplineWeight(distance: number): number {
   return x < 1 ? (4 - 6 * x * x + 3 * x ** 3) / 6 : (2 - x) ** 3 / 6;
 }
 
-function interpolate(raster: Raster, longitudeDeg: number, latitudeDeg: number): number {
+function interpolateRaster(raster: Raster, longitudeDeg: number, latitudeDeg: number): number {
   const x = ((longitudeDeg + 180) / 360) * raster.width - 0.5;
   const y = ((90 - latitudeDeg) / 180) * raster.height - 0.5;
   let sum = 0;
@@ -54,7 +54,7 @@ export async function renderLightIntensity(worldSize: number): Promise<Sharp> {
     const [, latitudeDeg] = projection.invert!([0, row + 0.5])!;
     for (let column = 0; column < worldSize; column += 1) {
       const longitudeDeg = ((column + 0.5) / worldSize) * 360 - 180;
-      const glow = interpolate(blackMarble, longitudeDeg, latitudeDeg);
+      const glow = interpolateRaster(blackMarble, longitudeDeg, latitudeDeg);
       if (glow > 0) values[row * worldSize + column] = GLOW_STRENGTH * glow ** 2.1;
     }
   }
@@ -63,7 +63,7 @@ export async function renderLightIntensity(worldSize: number): Promise<Sharp> {
     const pixelsPerKm = worldSize / EQUATOR_LENGTH_KM / Math.cos((latitudeDeg * Math.PI) / 180);
     const sigmaPx = 0.022 * population ** 0.38 * pixelsPerKm;
     const drawnSigmaPx = Math.hypot(sigmaPx, MIN_SPOT_SIGMA_PX);
-    const brightness = 0.7 + 1.9 * interpolate(blackMarble, longitudeDeg, latitudeDeg);
+    const brightness = 0.7 + 1.9 * interpolateRaster(blackMarble, longitudeDeg, latitudeDeg);
     const peak = brightness * (sigmaPx / drawnSigmaPx) ** 1.5;
     addSpot(lights, projection([longitudeDeg, latitudeDeg])!, drawnSigmaPx, peak);
   }

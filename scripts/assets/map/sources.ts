@@ -5,6 +5,7 @@ import { geoPath, type GeoProjection } from 'd3-geo';
 import sharp from 'sharp';
 import { feature } from 'topojson-client';
 
+import { clamp } from '../../../src/astronomy/units';
 import { resolveSourceFile } from '../sourcePackages';
 
 export interface Raster {
@@ -33,7 +34,7 @@ export async function readBlackMarble(): Promise<Raster> {
 
 /** The sample at a pixel, wrapping in longitude and clamping at the poles. */
 export function getSample({ width, height, values }: Raster, column: number, row: number): number {
-  const clampedRow = Math.min(height - 1, Math.max(0, row));
+  const clampedRow = clamp(row, 0, height - 1);
   return values[clampedRow * width + ((column + width) % width)]!;
 }
 

@@ -1,5 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { clamp } from '../../../src/astronomy/units';
+
 /** One channel of an image that wraps horizontally, with the top row first. */
 export interface FloatImage {
   width: number;
@@ -39,7 +41,7 @@ export function createLumaImage([red, green, blue]: Rgb<FloatImage>): FloatImage
 }
 
 export function getPixel({ width, height, values }: FloatImage, x: number, y: number): number {
-  return values[Math.min(Math.max(y, 0), height - 1) * width + ((x + width) % width)]!;
+  return values[clamp(y, 0, height - 1) * width + ((x + width) % width)]!;
 }
 
 export async function decodeRgb(source: Sharp): Promise<Rgb<FloatImage>> {

@@ -3,15 +3,16 @@ import { z } from 'zod';
 
 import { aircraftHexSchema, callsignSchema, type Planes } from '../../../src/api/liveSchemas';
 import type { AircraftReport } from '../../../src/astronomy/aircraft/aircraftReport';
+import { METERS_PER_FOOT } from '../../../src/astronomy/units';
 import type { FetchContext, Snapshot, UpstreamClients, UpstreamPolicy } from '../upstreamClient';
-import { createRowsSchema, parseJson, readSuccessBody } from '../upstreamHttp';
+import { createRowsSchema, epochMsSchema, parseJson, readSuccessBody } from '../upstreamHttp';
 
-const METERS_PER_FOOT = 0.3048;
 const METERS_PER_SEC_PER_KNOT = 1852 / 3600;
 /** Covers the airliners above about 5 degrees of altitude from anywhere in a one-degree cell. */
 const CELL_RADIUS_NAUTICAL_MILES = 110;
 /** The `dbFlags` bits of the two programmes through which owners ask not to be identified. */
 const PRIVACY_FLAGS = 4 | 8;
+const MAX_POSITION_AGE_SEC = 3600;
 
 const POLICY: UpstreamPolicy = {
   service: 'aircraft',
@@ -30,7 +31,7 @@ const airborneSchema = z.object({
   t: z.string().optional(),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  seen_pos: z.number().default(0),
+  seen_pos: z.number().min(0).max(MAX_POSITION_AGE_SEC).default(0),
   alt_baro: z.number().optional(),
   alt_geom: z.number().optional(),
   gs: z.number().optional(),
@@ -41,9 +42,12 @@ const airborneSchema = z.object({
   dbFlags: z.number().default(0),
 });
 
-const replySchema = z.object({ now: z.number(), ac: createRowsSchema(airborneSchema) });
+const replySchema = z.object({ now: epochMsSchema, ac: createRowsSchema(airborneSchema) });
 
-function convertToReport(row: z.infer<typeof airborneSchema>, nowMs: number): AircraftReport | null {
+function convertToReport(
+  row: z.infer<typeof airborneSchema>,
+  nowMs: number,
+): AircraftReport | null {
   const altitudeFeet = row.alt_geom ?? row.alt_baro;
   if (altitudeFeet === undefined) return null;
 

@@ -1,11 +1,10 @@
 import type { AxiosInstance } from 'axios';
 import { XMLParser } from 'fast-xml-parser';
-import { z } from 'zod';
 
 import type { DeepSpaceLink } from '../../../src/api/liveSchemas';
 import { DAY_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError, type UpstreamPolicy } from '../upstreamClient';
-import { readSuccessBody } from '../upstreamHttp';
+import { epochMsSchema, readSuccessBody } from '../upstreamHttp';
 
 const CREDIT = 'NASA/JPL DSN Now';
 
@@ -18,11 +17,11 @@ const POLICY: UpstreamPolicy = {
   retryDelayMs: MINUTE_MS,
 };
 
-const STATION_IDS: Record<string, DeepSpaceLink['stationId']> = {
-  gdscc: 'goldstone',
-  mdscc: 'madrid',
-  cdscc: 'canberra',
-};
+const STATION_IDS = new Map<string | undefined, DeepSpaceLink['stationId']>([
+  ['gdscc', 'goldstone'],
+  ['mdscc', 'madrid'],
+  ['cdscc', 'canberra'],
+]);
 
 /** Codes of tests and of ground activities, such as radar and radio astronomy. */
 const NON_CRAFT_CODES = new Set('DSN TEST CASS ATOT GBRA GSSR GVRT HCRA RFC VLBI'.split(' '));
@@ -83,7 +82,9 @@ function addDishLinks(
 
     const link = links.get(craftCode);
     const isDownlink = tag === 'downSignal';
-    const target = dish.children.find((child) => child.attributes.name?.toUpperCase() === craftCode);
+    const target = dish.children.find(
+      (child) => child.attributes.name?.toUpperCase() === craftCode,
+    );
     links.set(craftCode, {
       craftCode,
       craftName: craftCode,
@@ -111,13 +112,13 @@ export function createDeepSpaceNetworkClient(
     async fetchSnapshot({ nowMs, signal }) {
       const response = await http.get<string>('/dsn/data/dsn.xml', { signal });
       const { children } = findElement(parseXml(readSuccessBody(response, nowMs)), 'dsn');
-      const observedAtMs = z.coerce.number().positive().parse(findElement(children, 'timestamp').text);
+      const observedAtMs = epochMsSchema.parse(Number(findElement(children, 'timestamp').text));
 
       // A dish is a sibling of its station, and belongs to the station before it.
       const links = new Map<string, DeepSpaceLink>();
       let stationId: DeepSpaceLink['stationId'] | undefined;
       for (const element of children) {
-        if (element.tag === 'station') stationId = STATION_IDS[element.attributes.name ?? ''];
+        if (element.tag === 'station') stationId = STATION_IDS.get(element.attributes.name);
         if (element.tag === 'dish' && stationId) addDishLinks(links, element, stationId);
       }
       return { observedAtMs, credit: CREDIT, data: { links: [...links.values()] } };

@@ -1,18 +1,18 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
+import { KP_INTERVAL_MS, MAX_KP } from '../../../src/api/liveSchemas';
 import { HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { createRowsSchema, parseJson, readSuccessBody, zonelessUtcSchema } from '../upstreamHttp';
 
-const INTERVAL_MS = 3 * HOUR_MS;
 const MAX_OBSERVATION_AGE_MS = 12 * HOUR_MS;
 
 const forecastSchema = createRowsSchema(
   z
     .object({
       time_tag: zonelessUtcSchema,
-      kp: z.number().min(0).max(9),
+      kp: z.number().min(0).max(MAX_KP),
       observed: z.enum(['observed', 'estimated', 'predicted']),
     })
     .transform((row) => ({ startMs: row.time_tag, kp: row.kp, kind: row.observed })),
@@ -40,7 +40,7 @@ export function createKpClient(http: AxiosInstance): UpstreamClients['kp'] {
       if (!lastObserved || nowMs - lastObserved.startMs > MAX_OBSERVATION_AGE_MS) {
         throw new UpstreamError('no Kp observation in the last 12 hours');
       }
-      const observedAtMs = Math.min(nowMs, lastObserved.startMs + INTERVAL_MS);
+      const observedAtMs = Math.min(nowMs, lastObserved.startMs + KP_INTERVAL_MS);
       return { observedAtMs, credit: 'NOAA Space Weather Prediction Center', data: { intervals } };
     },
   };

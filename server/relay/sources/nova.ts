@@ -1,12 +1,11 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Nova } from '../../../src/api/liveSchemas';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, UNIX_EPOCH_JULIAN_DATE } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { readSuccessBody } from '../upstreamHttp';
 
 const DELIMITER = '@@@';
-const UNIX_EPOCH_JULIAN_DATE = 2440587.5;
 const RECENT_WINDOW_MS = DAY_MS;
 const FULL_WINDOW_MS = 3 * DAY_MS;
 const ERUPTION_MAGNITUDE = 6;

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
 import type { Weather } from '../../../src/api/liveSchemas';
-import { HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
+import { clamp, HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { createRowsSchema, parseJson, readSuccessBody } from '../upstreamHttp';
 
@@ -57,7 +57,7 @@ export function createWeatherClient(http: AxiosInstance): UpstreamClients['weath
         signal,
       });
       const expiresInMs = Date.parse(String(response.headers.expires)) - nowMs || 0;
-      const ttlMs = Math.min(Math.max(expiresInMs, MIN_TTL_MS), MAX_TTL_MS);
+      const ttlMs = clamp(expiresInMs, MIN_TTL_MS, MAX_TTL_MS);
       if (response.status === 304 && previous) return { ...previous, ttlMs };
 
       return {

@@ -3,11 +3,10 @@ import { eciToGeodetic, gstime, json2satrec, type SatRec, sgp4 } from 'satellite
 
 import { normalizeSignedDegrees } from '../directions';
 import type { GroundPosition } from '../geodesy';
-import { DAY_MS, MINUTE_MS, RADIANS_PER_DEGREE } from '../units';
+import { DAY_MS, MINUTE_MS, RADIANS_PER_DEGREE, UNIX_EPOCH_JULIAN_DATE } from '../units';
 
 import type { OrbitalElements } from './orbitalElements';
 
-const UNIX_EPOCH_JULIAN_DATE = 2440587.5;
 const EARTH_ROTATION_RAD_PER_SEC = 7.2921159e-5;
 const ORIGIN: vec3 = [0, 0, 0];
 

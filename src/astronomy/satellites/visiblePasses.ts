@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import type { Observer } from '../observer';
 import type { SlicedTask } from '../slices';
 import type { TimeInterval } from '../twilight';
@@ -37,7 +39,7 @@ function extractVisiblePass({ rise, set, track }: Pass, objectId: string): Visib
     startMs: start.timeMs,
     endMs: end.timeMs,
     start,
-    peak: views.reduce((highest, view) => (view.altitudeDeg > highest.altitudeDeg ? view : highest)),
+    peak: maxBy(views, ({ altitudeDeg }) => altitudeDeg)!,
     end,
     startsInShadow: !rise.isSunlit,
     endsInShadow: !set.isSunlit,

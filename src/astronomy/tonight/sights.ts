@@ -1,7 +1,10 @@
+import { maxBy } from 'es-toolkit';
+
 import { computeSkyFrame } from '../frames';
 import type { SlicedTask } from '../slices';
 import type { TimeInterval } from '../twilight';
 import { HOUR_MS, MINUTE_MS } from '../units';
+import { EVENING_DURATION_MS } from '../viewingTime';
 
 import {
   type Candidate,
@@ -23,9 +26,6 @@ import { isConspicuous, scorePointSource } from './sightScore';
 
 const SAMPLE_STEP_MS = 10 * MINUTE_MS;
 const SAMPLES_PER_HOUR = HOUR_MS / SAMPLE_STEP_MS;
-
-/** Only this much of the night competes for the best sight; most people are asleep after it. */
-const EVENING_DURATION_MS = 6 * HOUR_MS;
 
 /** A window lasts while the score stays above this share of its best value. */
 const WINDOW_SCORE_RATIO = 0.8;
@@ -72,13 +72,6 @@ const scoreWithCloud: Scorer = (candidate) =>
   candidate.clearSkyScore * (1 - (candidate.cloudFraction ?? 0));
 
 /** The first of the elements with the greatest value. `elements` must not be empty. */
-function findMaximum<Element>(
-  elements: readonly Element[],
-  getValue: (element: Element) => number,
-): Element {
-  return elements.reduce((best, element) => (getValue(element) > getValue(best) ? element : best));
-}
-
 /** The unbroken run of samples around `best` that score nearly as well. */
 function findRunAround(
   best: Candidate,
@@ -105,7 +98,7 @@ function createSight(
   // An eclipse is worth watching for all of its umbral phase, however low the Moon.
   const run =
     best.kind === 'eclipse' ? series.candidates : findRunAround(best, series.candidates, getScore);
-  const { timeMs, azimuthDeg, altitudeDeg } = findMaximum(run, (candidate) => candidate.prominence);
+  const { timeMs, azimuthDeg, altitudeDeg } = maxBy(run, ({ prominence }) => prominence)!;
   const runTimesMs = run.map((candidate) => candidate.timeMs);
   const startMs = Math.min(...runTimesMs);
   const endMs = Math.min(Math.max(...runTimesMs, startMs + SAMPLE_STEP_MS), night.endMs);
@@ -171,12 +164,12 @@ function rankSeries(
   );
   const isOvercast = evening.every(({ candidate }) => scoreWithCloud(candidate) === 0);
   const getScore = isOvercast ? scoreClearSky : scoreWithCloud;
-  const winner = findMaximum(evening, ({ candidate }) => getScore(candidate));
+  const winner = maxBy(evening, ({ candidate }) => getScore(candidate))!;
   const bestSight = createSight(winner.series, winner.candidate, getScore, night);
 
   const highlights = allSeries
     .filter((series) => series !== winner.series)
-    .map((series) => createSight(series, findMaximum(series.candidates, getScore), getScore, night))
+    .map((series) => createSight(series, maxBy(series.candidates, getScore)!, getScore, night))
     .filter((sight) => sight.score > 0 && !(sight.kind === 'moon' && bestSight.kind === 'eclipse'))
     .sort((first, second) => first.window.startMs - second.window.startMs);
   return {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_KP } from '../../api/liveSchemas';
 import { estimateAuroraKp } from '../../astronomy/aurora';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -17,8 +18,6 @@ import { spacing } from '../../theme';
 import { AlertDrawing } from './AlertDrawing';
 import { needsLiveData } from './alertKinds';
 import { createAuroraKpFigure } from './auroraFigure';
-
-const MAX_KP = 9;
 
 interface AlertCardProps {
   kind: AlertKind;

@@ -1,4 +1,5 @@
 import { KP_REQUEST, NOVA_REQUEST } from '../../api/liveRequests';
+import { KP_INTERVAL_MS } from '../../api/liveSchemas';
 import { estimateAuroraKp } from '../../astronomy/aurora';
 import { findShowerEvent } from '../../astronomy/events/showerEvent';
 import type { SlicedTask } from '../../astronomy/slices';
@@ -18,7 +19,6 @@ const PASS_LEAD_MS = 15 * MINUTE_MS;
 /** With the showers and the moments' reminders, this stays under iOS's 64 pending notifications. */
 const MAX_PASS_COUNT = 30;
 const MIN_DARK_SITE_RATE = 10;
-const KP_INTERVAL_MS = 3 * HOUR_MS;
 
 export interface Alert {
   /** When to notify. It may have passed, for an event that is under way. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { KP_REQUEST } from '../../api/liveRequests';
+import { MAX_KP } from '../../api/liveSchemas';
 import type { Kp } from '../../api/liveSchemas';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -19,7 +20,6 @@ import { useLiveData } from './useLiveData';
 
 const INTERVALS_PER_DAY = 8;
 const CHART_HEIGHT = 72;
-const MAX_KP = 9;
 
 /** Kp comes in thirds, and NOAA classifies it by the nearest whole value. */
 function classifyKp(kp: number): 'quiet' | 'unsettled' | 'storm' {

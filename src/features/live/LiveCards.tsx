@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import archiveSunPhoto from '../../../assets/live/sun.jpg';
+import { SPACE_STATION_NORAD_ID } from '../../astronomy/satellites/orbitalElements';
+import { getSatelliteId } from '../../astronomy/satellites/satelliteNames';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Photo } from '../../components/Photo';
@@ -110,7 +112,7 @@ export function PassesCard(): ReactElement {
           ))
         ) : (
           <ObjectPicture
-            objectId="satellite-25544"
+            objectId={getSatelliteId(SPACE_STATION_NORAD_ID)}
             size={PICTURE_HEIGHT}
             timeMs={0}
             observer={site}

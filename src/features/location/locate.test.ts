@@ -21,7 +21,7 @@ function createSlowServices(delayMs, overrides = {}) {
   });
 }
 
-async function launch(services, elapsedMs = 0) {
+async function simulateLaunch(services, elapsedMs = 0) {
   restoreSite(services);
   await jest.advanceTimersByTimeAsync(elapsedMs);
   return useSiteStore.getState();
@@ -37,43 +37,45 @@ afterEach(() => jest.clearAllTimers());
 
 describe('restoreSite', () => {
   it('keeps the exact fix and names it after the nearest bundled town', async () => {
-    expect(await launch(createServices())).toMatchObject({
+    expect(await simulateLaunch(createServices())).toMatchObject({
       site: { ...KADIKOY_FIX, townName: 'Üsküdar' },
       origin: 'fix',
     });
   });
 
   it('prefers the time zone of the phone to that of the nearest town', async () => {
-    expect((await launch(createServices({}, 'Europe/Athens'))).site.timeZone).toBe('Europe/Athens');
+    expect((await simulateLaunch(createServices({}, 'Europe/Athens'))).site.timeZone).toBe(
+      'Europe/Athens',
+    );
   });
 
   it('uses the time zone of the town when that of the phone is unknown', async () => {
-    expect((await launch(createServices({}, 'Mars/Olympus'))).site.timeZone).toBe(
+    expect((await simulateLaunch(createServices({}, 'Mars/Olympus'))).site.timeZone).toBe(
       'Europe/Istanbul',
     );
   });
 
   it('has no site when permission is denied, even with a stored one', async () => {
     updateSettings({ lastSite: createSiteFromTown(IZMIR) });
-    const state = await launch(createServices({ requestPermission: async () => false }));
+    const state = await simulateLaunch(createServices({ requestPermission: async () => false }));
     expect(state).toMatchObject({ site: null, fixStatus: 'denied' });
   });
 
   it('erases the stored position when permission is denied', async () => {
     updateSettings({ lastSite: createSiteFromTown(IZMIR) });
-    await launch(createServices({ requestPermission: async () => false }));
+    await simulateLaunch(createServices({ requestPermission: async () => false }));
     expect(useSettings.getState().lastSite).toBeNull();
   });
 
   it('has no site when location services are off', async () => {
-    const state = await launch(
+    const state = await simulateLaunch(
       createServices({ getCurrentPosition: () => Promise.reject(new Error('off')) }),
     );
     expect(state).toMatchObject({ site: null, fixStatus: 'unavailable' });
   });
 
   it('has no site when the fix is not a number', async () => {
-    const state = await launch(
+    const state = await simulateLaunch(
       createServices({ getCurrentPosition: async () => ({ ...KADIKOY_FIX, latitudeDeg: NaN }) }),
     );
     expect(state).toMatchObject({ site: null, fixStatus: 'unavailable' });
@@ -83,7 +85,7 @@ describe('restoreSite', () => {
     [9999, 'locating'],
     [10_000, 'unavailable'],
   ])('after %i ms without a fix is %s', async (elapsedMs, fixStatus) => {
-    expect(await launch(createSlowServices(60_000), elapsedMs)).toMatchObject({
+    expect(await simulateLaunch(createSlowServices(60_000), elapsedMs)).toMatchObject({
       site: null,
       fixStatus,
     });
@@ -91,19 +93,22 @@ describe('restoreSite', () => {
 
   it('shows the cached position of the system while the fix is slow', async () => {
     const services = createSlowServices(60_000, { getLastKnownPosition: async () => KADIKOY_FIX });
-    expect(await launch(services)).toMatchObject({ site: KADIKOY_FIX, origin: 'lastKnown' });
+    expect(await simulateLaunch(services)).toMatchObject({
+      site: KADIKOY_FIX,
+      origin: 'lastKnown',
+    });
   });
 
   it('shows the stored site when the system has no cached position', async () => {
     updateSettings({ lastSite: createSiteFromTown(IZMIR) });
-    expect(await launch(createSlowServices(60_000), FIX_TIMEOUT_MS)).toMatchObject({
+    expect(await simulateLaunch(createSlowServices(60_000), FIX_TIMEOUT_MS)).toMatchObject({
       site: { townName: 'İzmir' },
       origin: 'lastKnown',
     });
   });
 
   it('applies a fix that arrives after the timeout', async () => {
-    expect(await launch(createSlowServices(60_000), 60_000)).toMatchObject({
+    expect(await simulateLaunch(createSlowServices(60_000), 60_000)).toMatchObject({
       site: { townName: 'Tromsø' },
       origin: 'fix',
     });
@@ -112,19 +117,22 @@ describe('restoreSite', () => {
   it('restores a chosen town without asking for permission', async () => {
     updateSettings({ manualTownId: IZMIR.id });
     const services = createServices();
-    expect(await launch(services)).toMatchObject({ site: { townName: 'İzmir' }, origin: 'manual' });
+    expect(await simulateLaunch(services)).toMatchObject({
+      site: { townName: 'İzmir' },
+      origin: 'manual',
+    });
     expect(services.location.requestPermission).not.toHaveBeenCalled();
   });
 
   it('asks for a fix when the chosen town is not in the catalogue', async () => {
     updateSettings({ manualTownId: 1 });
-    expect((await launch(createServices())).origin).toBe('fix');
+    expect((await simulateLaunch(createServices())).origin).toBe('fix');
   });
 });
 
 describe('chooseTown', () => {
   it('is not overridden by a fix that was already requested', async () => {
-    await launch(createSlowServices(5000));
+    await simulateLaunch(createSlowServices(5000));
     chooseTown(IZMIR);
     await jest.advanceTimersByTimeAsync(5000);
     expect(useSiteStore.getState().site.townName).toBe('İzmir');
@@ -150,35 +158,35 @@ describe('locateUser', () => {
 });
 
 describe('refreshSite', () => {
-  async function refresh(services) {
+  async function runRefresh(services) {
     refreshSite(services);
     await jest.advanceTimersByTimeAsync(0);
     return useSiteStore.getState();
   }
 
   it('follows the phone to another place', async () => {
-    await launch(createServices());
-    expect((await refresh(createSlowServices(0))).site.townName).toBe('Tromsø');
+    await simulateLaunch(createServices());
+    expect((await runRefresh(createSlowServices(0))).site.townName).toBe('Tromsø');
   });
 
   it('keeps the same site object after a move of a few metres', async () => {
-    const { site } = await launch(createServices());
+    const { site } = await simulateLaunch(createServices());
     const getCurrentPosition = async () => ({
       ...KADIKOY_FIX,
       latitudeDeg: KADIKOY_FIX.latitudeDeg + 0.0001,
     });
-    expect((await refresh(createServices({ getCurrentPosition }))).site).toBe(site);
+    expect((await runRefresh(createServices({ getCurrentPosition }))).site).toBe(site);
   });
 
   it('labels the site as last known once permission is withdrawn', async () => {
-    await launch(createServices());
-    expect((await refresh(createServices({ hasPermission: async () => false }))).origin).toBe(
+    await simulateLaunch(createServices());
+    expect((await runRefresh(createServices({ hasPermission: async () => false }))).origin).toBe(
       'lastKnown',
     );
   });
 
   it('leaves a chosen town alone', async () => {
     chooseTown(IZMIR);
-    expect((await refresh(createServices())).site.townName).toBe('İzmir');
+    expect((await runRefresh(createServices())).site.townName).toBe('İzmir');
   });
 });

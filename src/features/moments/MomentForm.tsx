@@ -7,6 +7,7 @@ import { senderNameSchema, TEXT_LIMITS } from '../../api/sharingSchemas';
 import { findSharedSights, findSharedTime } from '../../astronomy/sharedSights';
 import { getLocalParts } from '../../astronomy/timeZones';
 import { HOUR_MS, MINUTE_MS } from '../../astronomy/units';
+import { getSiteTown } from '../../catalog/towns';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
@@ -29,7 +30,6 @@ import { MomentTimeField, type TimeChoice } from './MomentTimeField';
 import { ParticipantsCard } from './ParticipantsCard';
 import { SightChoice } from './SightChoice';
 import { resolveMomentTime } from './momentTime';
-import { getSiteTown } from './momentTowns';
 import { requestReminderPermission } from './useMomentReminders';
 
 const SIGHT_CHOICE_COUNT = 3;

@@ -45,20 +45,20 @@ export function describeSky({ timeMs, observer, direction }: SkyView, language: 
   const ahead = visibleObjects.filter(isAhead).slice(0, MAX_NAME_COUNT);
   const elsewhere = visibleObjects.filter((object) => !isAhead(object)).slice(0, MAX_NAME_COUNT);
 
-  const describePlace = ({ azimuthDeg, altitudeDeg }: ReturnType<typeof toHorizontal>) => ({
+  const describePosition = ({ azimuthDeg, altitudeDeg }: ReturnType<typeof toHorizontal>) => ({
     azimuth: describeAzimuth(azimuthDeg, language),
     altitude: describeAltitude(altitudeDeg, language),
   });
   const constellation = getConstellation(findConstellationAt(direction, frame)).name[language];
 
   return [
-    t('facing', { ...describePlace(toHorizontal(direction)), constellation }),
+    t('facing', { ...describePosition(toHorizontal(direction)), constellation }),
     isDaylight && t('daylight'),
     ahead.length > 0 && t('ahead', { names: ahead.map(({ name }) => name).join(', ') }),
     elsewhere.length > 0 &&
       t('elsewhere', {
         places: elsewhere
-          .map((object) => t('place', { name: object.name, ...describePlace(object) }))
+          .map((object) => t('place', { name: object.name, ...describePosition(object) }))
           .join('; '),
       }),
   ]

@@ -7,7 +7,7 @@ import {
   type ResolvedLocalTime,
   resolveLocalTime,
 } from '../../astronomy/timeZones';
-import { getTown, findNearestTown, type Town } from '../../catalog/towns';
+import { getSiteTown, type Town } from '../../catalog/towns';
 import type { Occasion, SavedNight } from '../../storage/schema/savedNights';
 
 const UNKNOWN_TIME = { hour: 22, minute: 0 };
@@ -32,10 +32,6 @@ export interface NightValidation {
   resolvedTime: ResolvedLocalTime | null;
   /** Null unless the date is valid. */
   timeMs: number | null;
-}
-
-function getSiteTown(site: Site): Town {
-  return getTown(site.townId) ?? findNearestTown(site.latitudeDeg, site.longitudeDeg);
 }
 
 function getWallClock(timeMs: number, timeZone: string): LocalDateTime {

@@ -15,19 +15,19 @@ const MINIMUM_PLANET_ALTITUDE_DEG = 5;
 const BRIGHT_STAR_COUNT = 21;
 const NORTH_GALACTIC_POLE = { rightAscensionDeg: 192.859, declinationDeg: 27.128 };
 
-export interface PlacedObject<Subject> {
+export interface PositionedObject<Subject> {
   object: Subject;
   position: ObjectPosition;
 }
 
 /** What stood out in the sky of one moment. */
 export interface NightSky {
-  sun: PlacedObject<SolarSystemBody>;
-  moon: PlacedObject<SolarSystemBody> & { phase: MoonPhaseName; illuminatedFraction: number };
+  sun: PositionedObject<SolarSystemBody>;
+  moon: PositionedObject<SolarSystemBody> & { phase: MoonPhaseName; illuminatedFraction: number };
   /** The brightest naked-eye planet that is clear of the horizon. */
-  planet: PlacedObject<SolarSystemBody> | undefined;
+  planet: PositionedObject<SolarSystemBody> | undefined;
   /** The highest star of the first magnitude. */
-  star: PlacedObject<Star>;
+  star: PositionedObject<Star>;
   /** The altitude of the highest point of the galactic equator. */
   milkyWayAltitudeDeg: number;
 }
@@ -35,13 +35,13 @@ export interface NightSky {
 export function surveyNightSky(timeMs: number, observer: Observer): NightSky {
   const frame = computeSkyFrame(timeMs, observer);
 
-  function placeBody(id: BodyId): PlacedObject<SolarSystemBody> {
+  function locateBody(id: BodyId): PositionedObject<SolarSystemBody> {
     const object = SOLAR_SYSTEM_BODIES.find((body) => body.id === id);
     if (!object) throw new RangeError(`id must be a solar-system body, received "${id}"`);
     return { object, position: computePositionInFrame(object, frame) };
   }
 
-  const [planet] = NAKED_EYE_PLANET_IDS.map(placeBody)
+  const [planet] = NAKED_EYE_PLANET_IDS.map(locateBody)
     .filter(({ position }) => position.altitudeDeg >= MINIMUM_PLANET_ALTITUDE_DEG)
     .sort((first, second) => Number(first.position.magnitude) - Number(second.position.magnitude));
   const star = Array.from({ length: BRIGHT_STAR_COUNT }, (_, starIndex) => getStar(starIndex))
@@ -52,9 +52,9 @@ export function surveyNightSky(timeMs: number, observer: Observer): NightSky {
   const galacticPole = writeFixedDirection([0, 0, 0], NORTH_GALACTIC_POLE, frame);
 
   return {
-    sun: placeBody('sun'),
+    sun: locateBody('sun'),
     moon: {
-      ...placeBody('moon'),
+      ...locateBody('moon'),
       phase: getMoonPhaseName(timeMs),
       illuminatedFraction: computeBodyState('moon', frame).illuminatedFraction,
     },

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
+import { IZMIR } from '../../../test/observers';
 import { LANGUAGES } from '../../text/language';
 
 import { surveyNightSky } from './nightSky';
 import { listNightFacts, tellNightStory } from './nightStory';
-
-const IZMIR = { latitudeDeg: 38.41, longitudeDeg: 27.14, elevationM: 0 };
 
 const surveyIzmir = (time) => surveyNightSky(Date.parse(time), IZMIR);
 

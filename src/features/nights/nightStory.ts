@@ -6,7 +6,11 @@ import { HIPPARCOS } from '../../catalog/facts/factSources';
 import type { Provenance } from '../../catalog/figure';
 import { ASTRONOMY_ENGINE } from '../../catalog/sources';
 import { i18n } from '../../i18n';
-import { describeAltitude, describeAzimuth } from '../../text/describeDirection';
+import {
+  describeAltitude,
+  describeAzimuth,
+  OVERHEAD_ALTITUDE_DEG,
+} from '../../text/describeDirection';
 import { formatSignificant } from '../../text/formatNumber';
 import { formatQuantity } from '../../text/formatQuantity';
 import { capitalize, type Language, type LocalizedText } from '../../text/language';
@@ -14,7 +18,6 @@ import { capitalize, type Language, type LocalizedText } from '../../text/langua
 import type { NightSky } from './nightSky';
 
 const COMPANION_SEPARATION_DEG = 20;
-const OVERHEAD_ALTITUDE_DEG = 78;
 
 export type Tense = 'past' | 'future';
 
@@ -109,7 +112,7 @@ export function tellNightStory(sky: NightSky, tense: Tense, language: Language):
     .join(' ');
 }
 
-function localize(translate: (language: Language) => string): LocalizedText {
+function createLocalizedText(translate: (language: Language) => string): LocalizedText {
   return { en: translate('en'), tr: translate('tr') };
 }
 
@@ -122,7 +125,7 @@ export function listNightFacts(
     id: 'night.moon',
     objectId: 'moon',
     label: moon.object.name,
-    text: localize((lng) =>
+    text: createLocalizedText((lng) =>
       i18n.t(`nights.story.${tense}.moonFact`, {
         lng,
         moon: i18n.t(`nights.story.moons.${moon.phase}`, { lng }),
@@ -136,7 +139,7 @@ export function listNightFacts(
     id: 'night.star',
     objectId: star.object.id,
     label: star.object.name,
-    text: localize((lng) =>
+    text: createLocalizedText((lng) =>
       i18n.t(`nights.story.${tense}.starFact`, {
         lng,
         name: star.object.name[lng],
@@ -153,7 +156,7 @@ export function listNightFacts(
     id: 'night.planet',
     objectId: planet.object.id,
     label: planet.object.name,
-    text: localize((lng) =>
+    text: createLocalizedText((lng) =>
       i18n.t(`nights.story.${tense}.planetFact`, {
         lng,
         name: planet.object.name[lng],

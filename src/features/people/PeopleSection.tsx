@@ -76,10 +76,10 @@ export function PeopleSection(): ReactElement {
 function PersonButton({ person }: { person: Person }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const placeAndTime = `${person.townName} ${formatTime(useCurrentTime(), person.timeZone)}`;
+  const townAndTime = `${person.townName} ${formatTime(useCurrentTime(), person.timeZone)}`;
   return (
     <Touchable
-      accessibilityLabel={`${person.label}, ${placeAndTime}`}
+      accessibilityLabel={`${person.label}, ${townAndTime}`}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
       style={styles.row}
       testID="person"
@@ -90,7 +90,7 @@ function PersonButton({ person }: { person: Person }): ReactElement {
           {person.label}
         </AppText>
         <AppText variant="caption" numberOfLines={1}>
-          {placeAndTime}
+          {townAndTime}
         </AppText>
       </View>
     </Touchable>

@@ -3,7 +3,7 @@ import type { Observer } from '../../astronomy/observer';
 import { MINUTE_MS } from '../../astronomy/units';
 import { createOrientation, writeUprightOrientation } from '../../orientation/viewOrientation';
 import { ALL_SKY_ZOOM } from '../../rendering/projection';
-import type { SkyScene } from '../../rendering/skyScene';
+import { createDefaultScene, type SkyScene } from '../../rendering/skyScene';
 import type { SkyStyle } from '../../rendering/skyStyle';
 import { toSnapshotLength } from '../../services/offscreenGl';
 
@@ -63,22 +63,17 @@ function createScene(
   { timeMs, observer, isNightVision }: PictureConditions,
 ): SkyScene {
   const { view, height, centerY = height / 2 } = framing;
+  const orientation = writeUprightOrientation(
+    createOrientation(),
+    view.azimuthDeg,
+    view.altitudeDeg,
+  );
   return {
-    orientation: writeUprightOrientation(createOrientation(), view.azimuthDeg, view.altitudeDeg),
+    ...createDefaultScene(timeMs, observer, orientation),
     zoom: view.zoom,
     centerY,
-    isOverCamera: false,
-    timeMs,
-    observer,
     isNightVision,
-    language: 'en',
-    showsInvisibleLayer: false,
-    centeredObjectId: null,
     selectedObjectId: framing.objectId ?? null,
-    guideTargetId: null,
-    reservedRects: [],
-    movingObjects: [],
-    planetHostIds: [],
   };
 }
 

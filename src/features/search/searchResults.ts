@@ -1,6 +1,12 @@
 import type { SkyFrame } from '../../astronomy/frames';
 import type { MovingObject } from '../../astronomy/movingObject';
 import { computePositionInFrame, type SkyTarget } from '../../astronomy/objectPosition';
+import {
+  HUBBLE_NORAD_ID,
+  SPACE_STATION_NORAD_ID,
+  TIANGONG_NORAD_ID,
+} from '../../astronomy/satellites/orbitalElements';
+import { getSatelliteId } from '../../astronomy/satellites/satelliteNames';
 import { isSpacecraftShown } from '../../astronomy/spacecraft';
 import { ASTERISMS, getConstellation } from '../../catalog/constellations';
 import { DEEP_SKY_OBJECTS } from '../../catalog/deepSky';
@@ -21,9 +27,13 @@ const KIND_ALIASES = {
   aircraft: ['Planes', 'Aircraft', 'Uçaklar'],
 };
 const SATELLITE_ALIASES: Record<string, string[]> = {
-  'satellite-25544': ['ISS', 'International Space Station', 'Uluslararası Uzay İstasyonu'],
-  'satellite-20580': ['HST', 'Hubble'],
-  'satellite-48274': ['CSS', 'Tiangong'],
+  [getSatelliteId(SPACE_STATION_NORAD_ID)]: [
+    'ISS',
+    'International Space Station',
+    'Uluslararası Uzay İstasyonu',
+  ],
+  [getSatelliteId(HUBBLE_NORAD_ID)]: ['HST', 'Hubble'],
+  [getSatelliteId(TIANGONG_NORAD_ID)]: ['CSS', 'Tiangong'],
 };
 
 /** Patterns and faint objects are suggested only well clear of the horizon. */

@@ -42,7 +42,7 @@ export function TimePanel({ controller }: { controller: SkyController }): ReactE
     [timeZone],
   );
 
-  function changePlace(): void {
+  function changeSite(): void {
     closePanel();
     setTimeTravel(null);
     navigation.navigate('TownPicker');
@@ -99,7 +99,7 @@ export function TimePanel({ controller }: { controller: SkyController }): ReactE
           variant="text"
           icon="location-outline"
           label={t('sky.time.changePlace')}
-          onPress={changePlace}
+          onPress={changeSite}
           testID="change-place"
         />
         <Button

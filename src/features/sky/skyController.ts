@@ -8,7 +8,7 @@ import { createPointing, type Pointing } from '../../orientation/pointing';
 import { computeRotationAngle } from '../../orientation/viewOrientation';
 import { createFrameLoop } from '../../rendering/frameLoop';
 import type { SkyRenderer } from '../../rendering/skyRenderer';
-import type { SkyScene } from '../../rendering/skyScene';
+import { createDefaultScene, type SkyScene } from '../../rendering/skyScene';
 import type { Clock } from '../../services/clock';
 import { findObject } from '../../state/findObject';
 import { publishSkyFrame } from '../../state/skyFrames';
@@ -60,23 +60,7 @@ interface SkyControllerOptions {
 export function createSkyController(options: SkyControllerOptions): SkyController {
   const { clock, tracker, observer, isMotionReduced } = options;
   const pointing = createPointing(tracker.orientation, isMotionReduced);
-  const scene: SkyScene = {
-    timeMs: clock.getTimeMs(),
-    observer,
-    orientation: pointing.orientation,
-    zoom: 1,
-    centerY: 0,
-    isOverCamera: false,
-    isNightVision: false,
-    language: 'en',
-    showsInvisibleLayer: false,
-    centeredObjectId: null,
-    selectedObjectId: null,
-    guideTargetId: null,
-    reservedRects: [],
-    movingObjects: [],
-    planetHostIds: [],
-  };
+  const scene = createDefaultScene(clock.getTimeMs(), observer, pointing.orientation);
   const zoom = { value: 1, target: 1 };
   const centerY = { value: 0, target: 0 };
   const heldDirection: vec3 = [0, 0, 0];

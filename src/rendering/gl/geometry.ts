@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+
 /** Quads that a vertex shader positions from per-instance attributes and `QUAD_CORNER`. */
 interface InstancedQuads {
   /** Replaces the instance attributes. A dynamic layer passes the same array every frame. */
@@ -15,7 +17,7 @@ const QUAD_VERTEX_COUNT = 4;
 const QUAD_INDICES = [0, 1, 2, 2, 1, 3];
 
 function sumSizes(attributeSizes: readonly number[]): number {
-  return attributeSizes.reduce((sum, size) => sum + size, 0);
+  return sum(attributeSizes);
 }
 
 /** Creates a vertex array of interleaved float attributes at locations 0, 1, 2 and so on. */

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit';
 import { mat3, type ReadonlyVec3, vec2, vec3 } from 'gl-matrix';
 
 import { writeJ2000Vector } from '../../astronomy/frames';
@@ -27,7 +28,7 @@ export function computeFigureRadiusRad(figure: Constellation | Asterism): number
   const anglesRad = figure.segmentStarIndexes.map((starIndex) =>
     vec3.angle(center, readStarVector(direction, starIndex)),
   );
-  return anglesRad.reduce((sum, angleRad) => sum + angleRad, 0) / anglesRad.length;
+  return mean(anglesRad);
 }
 
 /** Leaves out refraction and proper motion, which do not matter to a choice between positions. */

@@ -43,7 +43,7 @@ export function createObjectRegistry(): ObjectRegistry {
   let movingObjectsById = new Map<string, TrackedObject>();
   let movingSources: readonly MovingObject[] = [];
 
-  function register(source: SkyObject): TrackedObject {
+  function registerObject(source: SkyObject): TrackedObject {
     const object = objectsById.get(source.id) ?? createTrackedObject(source);
     objectsById.set(source.id, object);
     return object;
@@ -54,7 +54,7 @@ export function createObjectRegistry(): ObjectRegistry {
   ): CatalogEntry<Source> {
     return {
       source,
-      object: register(source),
+      object: registerObject(source),
       directionJ2000: writeJ2000Vector(vec3.create(), source),
     };
   }
@@ -67,8 +67,8 @@ export function createObjectRegistry(): ObjectRegistry {
   }
 
   const registry = {
-    bodies: SOLAR_SYSTEM_BODIES.map(register),
-    invisibleObjects: [...SPACECRAFT, ...INVISIBLE_OBJECTS].map(register),
+    bodies: SOLAR_SYSTEM_BODIES.map(registerObject),
+    invisibleObjects: [...SPACECRAFT, ...INVISIBLE_OBJECTS].map(registerObject),
     constellations: [...CONSTELLATIONS]
       .sort((first, second) => first.rank - second.rank)
       .map(createEntry),
@@ -80,7 +80,7 @@ export function createObjectRegistry(): ObjectRegistry {
 
     getStarObject(starIndex: number) {
       if (!objectsByStarIndex.has(starIndex)) {
-        objectsByStarIndex.set(starIndex, register(getStar(starIndex)));
+        objectsByStarIndex.set(starIndex, registerObject(getStar(starIndex)));
       }
       return objectsByStarIndex.get(starIndex)!;
     },
@@ -89,7 +89,7 @@ export function createObjectRegistry(): ObjectRegistry {
       const object = objectsById.get(id) ?? movingObjectsById.get(id);
       if (object) return object;
       const source = getSkyObject(id);
-      return source && register(source);
+      return source && registerObject(source);
     },
 
     setMovingObjects(sources: readonly MovingObject[]) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { IZMIR } from '../../../../test/observers';
 import { toDirection } from '../../../astronomy/directions';
 import { computeSkyFrame } from '../../../astronomy/frames';
 
@@ -7,7 +8,6 @@ import { createConstellationPath, projectToChart } from './chartGeometry';
 import { layOutChartLabels } from './chartLabelLayout';
 
 const RADIUS = 150;
-const IZMIR = { latitudeDeg: 38.42, longitudeDeg: 27.14, elevationM: 0 };
 const OPTIONS = { seed: 7, numRuns: 40 };
 
 const anyFrame = fc
