@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { ISTANBUL, SYDNEY } from '../../../test/observers';
 import { CENTRAL_PATHS, GLOBAL_EVENTS, getGlobalEvent } from '../../catalog/globalEvents';
 import { computeGroundCourse, findNearestPoint } from '../geodesy';
 import { runToCompletion } from '../slices';
@@ -7,8 +8,6 @@ import { computeSunAltitudeDeg } from '../twilight';
 
 import { findLocalEvent, searchEvents } from './localEvents';
 
-const ISTANBUL = { latitudeDeg: 41.01, longitudeDeg: 28.98, elevationM: 0 };
-const SYDNEY = { latitudeDeg: -33.87, longitudeDeg: 151.21, elevationM: 0 };
 const CADIZ = { latitudeDeg: 36.53, longitudeDeg: -6.29, elevationM: 0 };
 
 function findEventOn(date, kind, observer = ISTANBUL, skyDarkness = 'dark') {

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import type { GlobalShowerPeak } from '../../catalog/globalEvents';
 import { getAltitudeDeg } from '../directions';
 import { computeShowerRate } from '../meteors';
@@ -74,7 +76,7 @@ export function* findShowerEvent(
   const idealRate = Math.max(...samples.map((sample) => sample.idealRate));
   if (idealRate < MIN_IDEAL_RATE) return null;
 
-  const best = samples.reduce((first, second) => (second.rate > first.rate ? second : first));
+  const best = maxBy(samples, ({ rate }) => rate)!;
   const darkSiteRate = Math.max(...samples.map((sample) => sample.darkSiteRate));
   const { azimuthDeg, altitudeDeg } = best.activity;
   return {

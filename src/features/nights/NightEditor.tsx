@@ -19,7 +19,7 @@ import { saveNight } from '../../storage/savedNightRepository';
 import { type Occasion, OCCASIONS, type SavedNight } from '../../storage/schema/savedNights';
 import { spacing } from '../../theme';
 import { TownField } from '../location';
-import { SkyChart } from '../pictures';
+import { deleteCharts, SkyChart } from '../pictures';
 
 import { EmptyChart } from './EmptyChart';
 import { NightDateField } from './NightDateField';
@@ -51,7 +51,8 @@ export function StoredNightEditor({ nightId }: { nightId: string }): ReactElemen
 export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock, system } = useServices();
+  const services = useServices();
+  const { clock, system } = services;
   const storage = useStorage();
   const site = useSite();
   const chartSize = useWindowDimensions().height > 700 ? 116 : 64;
@@ -81,6 +82,9 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
       await saveNight(storage, savedNight);
     } catch {
       return setStatus('failed');
+    }
+    if (night && (night.timeMs !== savedNight.timeMs || night.townId !== savedNight.townId)) {
+      deleteCharts(services, night.timeMs, night);
     }
     allowLeaving();
     if (night) navigation.goBack();

@@ -28,7 +28,7 @@ export function NightTile({ night, chartSize, isProminent }: NightTileProps): Re
       style={styles.tile}
       testID="night-tile"
     >
-      <SkyChart timeMs={night.timeMs} observer={night} size={chartSize} />
+      <SkyChart timeMs={night.timeMs} observer={night} size={chartSize} isPersistent />
       <AppText
         variant={isProminent ? 'subheading' : 'label'}
         color="textPrimary"

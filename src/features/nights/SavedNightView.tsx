@@ -12,14 +12,14 @@ import { Touchable } from '../../components/Touchable';
 import { useOpenSky } from '../../components/useOpenSky';
 import { useRecordDeletion } from '../../components/useRecordDeletion';
 import { useLanguage } from '../../i18n';
-import { useStorage } from '../../state/servicesContext';
+import { useServices, useStorage } from '../../state/servicesContext';
 import { lookAtObject, setTimeTravel } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { deleteNight } from '../../storage/savedNightRepository';
 import type { SavedNight } from '../../storage/schema/savedNights';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
-import { SkyChart } from '../pictures';
+import { deleteCharts, SkyChart } from '../pictures';
 
 import { NightHighlights } from './NightHighlights';
 import { surveyNightSky } from './nightSky';
@@ -41,6 +41,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const services = useServices();
   const storage = useStorage();
   const openSky = useOpenSky();
   const confirmDeletion = useRecordDeletion();
@@ -62,6 +63,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
       message: t('nights.night.deleteMessage', { title }),
       async deleteRecord() {
         await deleteNight(storage, nightId);
+        deleteCharts(services, timeMs, night);
         navigation.goBack();
       },
     });
@@ -124,6 +126,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
           size={Math.round(Math.min(width - spacing.xl, height * 0.425, MAX_CHART_SIZE))}
           showsLabels
           showsCompass
+          isPersistent
         />
       </Touchable>
       <AppText variant="prose" isCentered testID="night-story">

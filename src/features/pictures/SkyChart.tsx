@@ -27,6 +27,8 @@ interface SkyChartProps extends PictureCallbacks {
   size: number;
   showsLabels?: boolean;
   showsCompass?: boolean;
+  /** Keeps the chart's file between launches. Its owner calls `deleteCharts` when it is deleted. */
+  isPersistent?: boolean;
   /** Keeps the chart's colours in night vision, for an export. */
   ignoresNightVision?: boolean;
   /** Pixels per point. The default is the screen's. */
@@ -47,7 +49,7 @@ export function SkyChart({ ignoresNightVision, ...props }: SkyChartProps): React
 
 function ThemedChart(props: SkyChartProps): ReactElement {
   const { timeMs, observer, size, showsLabels, showsCompass = false, children } = props;
-  const { pixelRatio = PixelRatio.get(), onReady, onError } = props;
+  const { pixelRatio = PixelRatio.get(), isPersistent = false, onReady, onError } = props;
   const { latitudeDeg, longitudeDeg, elevationM } = observer;
   const { t } = useTranslation();
   const { colors, isNightVision } = useTheme();
@@ -75,12 +77,16 @@ function ThemedChart(props: SkyChartProps): ReactElement {
       >
         <View style={[styles.sky, { width: 2 * radius, height: 2 * radius }]}>
           <RenderedImage
-            request={createChartRequest(2 * radius, {
-              timeMs,
-              observer,
-              pixelRatio,
-              isNightVision,
-            })}
+            request={createChartRequest(
+              2 * radius,
+              {
+                timeMs,
+                observer,
+                pixelRatio,
+                isNightVision,
+              },
+              isPersistent,
+            )}
             placeholder={<ChartBackdrop radius={radius} />}
             fallback={<ChartBackdrop radius={radius} frame={frame} />}
             onReady={onReady}

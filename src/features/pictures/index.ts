@@ -3,3 +3,4 @@ export { ObjectPicture } from './ObjectPicture';
 export { Glow } from './drawings/Drawing';
 export { SkyChart } from './SkyChart';
 export { SkyPicture } from './SkyPicture';
+export { deleteCharts } from './usePicture';

@@ -27,14 +27,20 @@ interface PictureConditions {
 }
 
 /** Coordinates are rounded to 0.01°, so that the jitter of a position fix causes no new render. */
+export function createKeyPrefix(subject: string, timeMs: number, observer: Observer): string {
+  const coordinates = [observer.latitudeDeg.toFixed(2), observer.longitudeDeg.toFixed(2)];
+  return `${[subject, timeMs, ...coordinates].join('_')}_`;
+}
+
 function createKey(
   subject: string,
   { timeMs, observer, pixelRatio, isNightVision }: PictureConditions,
   parameters: readonly (string | number)[],
 ): string {
-  const coordinates = [observer.latitudeDeg.toFixed(2), observer.longitudeDeg.toFixed(2)];
   const palette = isNightVision ? 'red' : 'color';
-  return [subject, timeMs, ...coordinates, pixelRatio, palette, ...parameters].join('_');
+  return (
+    createKeyPrefix(subject, timeMs, observer) + [pixelRatio, palette, ...parameters].join('_')
+  );
 }
 
 export function createDiscRequest(
@@ -100,6 +106,7 @@ function createStillRequest(
 export function createChartRequest(
   diameter: number,
   conditions: PictureConditions,
+  isPersistent: boolean,
 ): PictureRequest {
   const framing = { view: CHART_VIEW, width: diameter, height: diameter };
   const sizeRatio = Math.min(diameter / FULL_CHART_DIAMETER, 1);
@@ -112,7 +119,7 @@ export function createChartRequest(
   return {
     ...createStillRequest(framing, widthPx, style, conditions),
     key: createKey('chart', conditions, [diameter]),
-    isPersistent: true,
+    isPersistent,
   };
 }
 

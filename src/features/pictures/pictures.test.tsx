@@ -5,7 +5,10 @@ import { createMemoryFiles } from '../../../test/memoryFiles';
 import { ISTANBUL } from '../../../test/observers';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 
-import { ObjectPicture, SkyChart, SkyPicture } from '.';
+import { openPictureFiles } from './pictureFiles';
+import { createChartRequest } from './pictureRequests';
+
+import { deleteCharts, ObjectPicture, SkyChart, SkyPicture } from '.';
 
 const MOMENT = { timeMs: Date.parse('2027-01-15T19:00Z'), observer: ISTANBUL };
 const FRAMING = { view: { azimuthDeg: 180, altitudeDeg: 30, zoom: 1 }, width: 360, height: 640 };
@@ -44,6 +47,15 @@ test('calls onError when the picture cannot be rendered', async () => {
 test('says that a sky picture could not be drawn', async () => {
   renderWithProviders(<SkyPicture {...MOMENT} {...FRAMING} />, { services: createServices() });
   expect(await screen.findByText('The picture could not be drawn.')).toBeTruthy();
+});
+
+test('deletes the chart that an earlier launch kept for a sky', async () => {
+  const services = createServices();
+  const request = createChartRequest(100, { ...MOMENT, pixelRatio: 2, isNightVision: false }, true);
+  services.files.contents.set('snapshot', Buffer.from('pixels'));
+  const uri = await openPictureFiles(services.files.cache, '1.0.0').addFile(request, 'snapshot');
+  deleteCharts(services, MOMENT.timeMs, MOMENT.observer);
+  await waitFor(() => expect(services.files.contents.has(uri)).toBe(false));
 });
 
 test('writes the compass letters of a chart in Turkish', async () => {

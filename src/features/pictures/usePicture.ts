@@ -1,9 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { Observer } from '../../astronomy/observer';
 import type { Services } from '../../services/services';
 import { useServices } from '../../state/servicesContext';
 
 import { createPictureQueue, type PictureQueue, type PictureRequest } from './pictureQueue';
+import { createKeyPrefix } from './pictureRequests';
 
 const queues = new WeakMap<Services, PictureQueue>();
 
@@ -11,6 +13,14 @@ function getPictureQueue(services: Services): PictureQueue {
   const queue = queues.get(services) ?? createPictureQueue(services);
   queues.set(services, queue);
   return queue;
+}
+
+/** Deletes the charts that were kept between launches for a sky. */
+export function deleteCharts(services: Services, timeMs: number, observer: Observer): void {
+  getPictureQueue(services)
+    .deletePersistentPictures(createKeyPrefix('chart', timeMs, observer))
+    // A file that cannot be deleted stays in the index, so the size limit deletes it later.
+    .catch(() => undefined);
 }
 
 interface Picture {
@@ -39,7 +49,7 @@ export function usePicture(request: PictureRequest): Picture {
 
   const isSettled = result?.key === key;
   return {
-    uri: isSettled ? result.uri : queue.findUri(key),
+    uri: isSettled ? result.uri : queue.findUri(request),
     hasFailed: isSettled && result.uri === undefined,
     reportUnreadable() {
       setResult({ key });
