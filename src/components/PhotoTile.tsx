@@ -57,7 +57,7 @@ const useStyles = defineStyles((colors) => ({
     minHeight: 94,
     justifyContent: 'flex-end',
     overflow: 'hidden',
-    padding: spacing.md + 2,
+    padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.glassEdge,

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 
-import { GlSurface } from '../../components/GlSurface';
+import { GlSurface, presentFrame } from '../../components/GlSurface';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import type { JourneyRenderer, JourneyScene } from '../../rendering/journeys/journeyRenderer';
 import type { SkyRendererOptions } from '../../rendering/skyRenderer';
@@ -62,7 +62,7 @@ export function JourneyCanvas<Scene extends JourneyScene>({
     loop.setSurface({
       renderer,
       present() {
-        gl.endFrameEXP();
+        presentFrame(gl);
         if (!wasLoaded && renderer.isLoaded()) setIsLoaded(true);
         wasLoaded = renderer.isLoaded();
       },

@@ -8,7 +8,7 @@ export const journeys: typeof english = {
     note: 'Ses sentezlendi. Uzay sessizdir.',
   },
   galaxy: {
-    card: 'Gökadanın içinde dur',
+    card: 'Gökadaya adım at',
     title: 'Gökadanın içinde',
     picture: 'Bütün gökyüzünün fotoğrafı; Samanyolu dört bir yanını sarıyor',
     followPhone: 'Telefonunla bak',

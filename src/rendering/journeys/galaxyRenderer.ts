@@ -31,7 +31,8 @@ out vec4 fragmentColor;
 
 void main() {
   vec3 color = panoramaOpacity * samplePanorama(enuToPanorama * unprojectPoint(viewPoint));
-  fragmentColor = applyNightVision(vec4(color, 1.0));
+  // Red labels stand out only from a dimmer red.
+  fragmentColor = applyNightVision(vec4(color * (1.0 - 0.5 * nightVisionFactor), 1.0));
 }
 `;
 
