@@ -1,4 +1,5 @@
 import { Body, HelioVector, RotateVector, Rotation_EQJ_ECL } from 'astronomy-engine';
+import { sumBy } from 'es-toolkit';
 
 import { METEOR_SHOWERS } from '../catalog/showers';
 import type { CalendarDay, MeteorShower } from '../catalog/skyObject';
@@ -107,9 +108,8 @@ export function computeMeteorRate(
   const sporadicRate =
     SPORADIC_HOURLY_RATE *
     SPORADIC_POPULATION_INDEX ** (limitingMagnitude - STANDARD_LIMITING_MAGNITUDE);
-  return activities.reduce(
-    (rate, activity) => rate + computeShowerRate(activity, limitingMagnitude),
-    sporadicRate,
+  return (
+    sporadicRate + sumBy(activities, (activity) => computeShowerRate(activity, limitingMagnitude))
   );
 }
 

@@ -27,6 +27,9 @@ export type ResolvedLocalTime =
   | { kind: 'unique'; timeMs: number }
   | { kind: 'gap' | 'overlap'; timeMs: number; alternativeTimeMs: number };
 
+/** Which of its two instants a reading means when the clocks went back over it. */
+export type Occurrence = 'first' | 'second';
+
 function findZone(timeZone: string): momentTimezone.MomentZone | null {
   // Required on first use: evaluating the zone rules takes about 33 ms on Hermes.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
@@ -59,6 +62,13 @@ export function getLocalParts(timeMs: number, timeZone: string): LocalParts {
     weekday: wallClock.getUTCDay(),
     offsetMs,
   };
+}
+
+/** The count of local midnights from `fromMs` to `toMs`: 1 for tomorrow, -1 for yesterday. */
+export function countLocalDays(fromMs: number, toMs: number, timeZone: string): number {
+  const getDayIndex = (timeMs: number) =>
+    Math.floor((timeMs + getUtcOffsetMs(timeMs, timeZone)) / DAY_MS);
+  return getDayIndex(toMs) - getDayIndex(fromMs);
 }
 
 /** Converts a wall-clock reading to an instant. Fields out of range carry over, as in `Date.UTC`. */

@@ -4,7 +4,6 @@ import { SPACE_STATION_NORAD_ID } from '../astronomy/satellites/orbitalElements'
 import { findVisiblePasses, type VisiblePass } from '../astronomy/satellites/visiblePasses';
 import type { SkyDarkness } from '../astronomy/skyBrightness';
 import { runInSlices, runToCompletion, type SlicedTask } from '../astronomy/slices';
-import { estimateSkyDarkness } from '../catalog/nightLights';
 import { i18n } from '../i18n';
 import type { Services } from '../services/services';
 import type { Storage } from '../storage/storage';
@@ -12,6 +11,7 @@ import { type Language, resolveLanguage } from '../text/language';
 
 import { getLiveGuard, type LiveGuard } from './liveGuard';
 import { useSettings } from './settingsStore';
+import { resolveSkyDarkness } from './useSkyDarkness';
 
 /** What alerts and widgets look ahead from. They also run without React, in the background. */
 export interface SkyOutlook {
@@ -32,9 +32,7 @@ export function createSkyOutlook(
     site,
     nowMs: services.clock.getTimeMs(),
     language: resolveLanguage(i18n.language),
-    skyDarkness:
-      useSettings.getState().skyDarkness ??
-      estimateSkyDarkness(site.latitudeDeg, site.longitudeDeg),
+    skyDarkness: resolveSkyDarkness(useSettings.getState().skyDarkness, site),
     liveGuard: getLiveGuard(storage, services),
     // Android pauses timers in the background, where there are no frames to protect anyway.
     runTask: async (task) =>

@@ -5,9 +5,14 @@ import { estimateSkyDarkness } from '../catalog/nightLights';
 import { useSettings } from './settingsStore';
 
 /** The user's choice, or else the estimate from the night-lights raster. */
-export function useSkyDarkness({ latitudeDeg, longitudeDeg }: Observer): SkyDarkness {
-  return (
-    useSettings((settings) => settings.skyDarkness) ??
-    estimateSkyDarkness(latitudeDeg, longitudeDeg)
-  );
+export function resolveSkyDarkness(
+  chosenLevel: SkyDarkness | null,
+  observer: Observer,
+): SkyDarkness {
+  return chosenLevel ?? estimateSkyDarkness(observer.latitudeDeg, observer.longitudeDeg);
+}
+
+export function useSkyDarkness(observer: Observer): SkyDarkness {
+  const chosenLevel = useSettings((settings) => settings.skyDarkness);
+  return resolveSkyDarkness(chosenLevel, observer);
 }

@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import { maxBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { z } from 'zod';
 
@@ -129,9 +130,7 @@ export function createSunClient(
 
       const fallback = await fetchSuvi(suviHttp, context).catch(() => primary);
       const candidates = [primary, fallback, context.previous ?? primary];
-      return candidates.reduce((newest, next) =>
-        next.observedAtMs > newest.observedAtMs ? next : newest,
-      );
+      return maxBy(candidates, ({ observedAtMs }) => observedAtMs)!;
     },
   };
 }

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { type ReactElement, useId } from 'react';
 import Svg, {
   Circle,
@@ -10,6 +11,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+import { getScatteredPoint } from '../../components/scatteredPoint';
 import type { AlertKind } from '../../storage/schema/alertRules';
 import { useTheme } from '../../theme';
 import { ALERT_COLORS } from '../../theme/alertColors';
@@ -18,11 +20,9 @@ const WIDTH = 354;
 const HEIGHT = 76;
 const HILLS = 'M0 76V68l38-7 34 6 52-9 46 9 40-4 48 6 52-10 44 8v9Z';
 
-const STARS = Array.from({ length: 36 }, (_, index) => ({
-  x: ((index * 0.7549) % 1) * WIDTH,
-  y: ((index * 0.5698) % 1) * 58,
-  radius: 0.4 + (index % 4) * 0.18,
-}));
+const STARS = range(36)
+  .map(getScatteredPoint)
+  .map(({ x, y }, index) => ({ x: x * WIDTH, y: y * 58, radius: 0.4 + (index % 4) * 0.18 }));
 const METEOR_HEADS = [
   [96, 40],
   [150, 54],

@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { isEclipseEvent } from '../../astronomy/events/localEvents';
 import type { SkyEvent } from '../../astronomy/events/skyEvent';
-import { getLocalParts } from '../../astronomy/timeZones';
-import { DAY_MS } from '../../astronomy/units';
+import { countLocalDays } from '../../astronomy/timeZones';
 import type { GlobalEclipse } from '../../catalog/globalEvents';
 import { getSkyObject } from '../../catalog/objects';
 import type { Language } from '../../text/language';
@@ -39,9 +38,7 @@ export function describeCountdown(
   timeZone: string,
   t: TFunction,
 ): string {
-  const toDayNumber = (instantMs: number) =>
-    Math.floor((instantMs + getLocalParts(instantMs, timeZone).offsetMs) / DAY_MS);
-  const dayCount = toDayNumber(timeMs) - toDayNumber(nowMs);
+  const dayCount = countLocalDays(nowMs, timeMs, timeZone);
   if (dayCount <= 0) return t('events.countdown.today');
   if (dayCount === 1) return t('events.countdown.tomorrow');
   return dayCount <= MAX_COUNTDOWN_DAYS

@@ -11,6 +11,7 @@ import Svg, {
 
 import type { DeepSpaceLink } from '../../api/liveSchemas';
 import { RADIANS_PER_DEGREE } from '../../astronomy/units';
+import { getScatteredPoint } from '../../components/scatteredPoint';
 import { fontFamilies, useTheme } from '../../theme';
 import { LIVE_COLORS } from '../../theme/liveColors';
 import { DRAWING_COLORS } from '../../theme/pictureColors';
@@ -31,8 +32,8 @@ const BEAMS = [
   { angleDeg: 30, length: 56 },
 ];
 const BACKGROUND_STARS = Array.from({ length: 46 }, (_, index) => ({
-  cx: WIDTH * ((index * 0.7549 + 0.31) % 1),
-  cy: 200 * ((index * index * 0.5698) % 1),
+  cx: WIDTH * ((getScatteredPoint(index).x + 0.31) % 1),
+  cy: 200 * getScatteredPoint(index * index).y,
   r: 0.45 + (index % 3) * 0.2,
 }));
 

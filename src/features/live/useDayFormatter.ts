@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getUtcOffsetMs } from '../../astronomy/timeZones';
-import { DAY_MS } from '../../astronomy/units';
+import { countLocalDays } from '../../astronomy/timeZones';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
@@ -20,9 +19,7 @@ export function useDayFormatter(): DayFormatter {
   const language = useLanguage();
   const { timeZone } = useSite();
   const nowMs = useCurrentTime();
-  const getDayNumber = (timeMs: number) =>
-    Math.floor((timeMs + getUtcOffsetMs(timeMs, timeZone)) / DAY_MS);
-  const getDayOffset = (timeMs: number) => getDayNumber(timeMs) - getDayNumber(nowMs);
+  const getDayOffset = (timeMs: number) => countLocalDays(nowMs, timeMs, timeZone);
   const formatDayMonth = (timeMs: number) => formatDate(timeMs, timeZone, language, 'dayMonth');
 
   return {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocalParts, type LocalDateTime } from '../../astronomy/timeZones';
+import { getLocalParts, type LocalDateTime, type Occurrence } from '../../astronomy/timeZones';
 import type { Town } from '../../catalog/towns';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -12,7 +12,7 @@ import { Section } from '../../components/Section';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { spacing } from '../../theme';
 
-import type { MomentTime, Occurrence } from './momentTime';
+import type { MomentTime } from './momentTime';
 
 export interface TimeChoice {
   local: LocalDateTime;

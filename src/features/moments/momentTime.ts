@@ -1,8 +1,5 @@
 import { MOMENT_MAX_LEAD_MS } from '../../api/sharingSchemas';
-import { type LocalDateTime, resolveLocalTime } from '../../astronomy/timeZones';
-
-/** Which of the two instants is meant by a reading that a clock change repeats. */
-export type Occurrence = 'first' | 'second';
+import { type LocalDateTime, type Occurrence, resolveLocalTime } from '../../astronomy/timeZones';
 
 export interface MomentTime {
   startsAtMs: number;

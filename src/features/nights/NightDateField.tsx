@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
+import { type Occurrence } from '../../astronomy/timeZones';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -13,7 +14,7 @@ import { Section } from '../../components/Section';
 import { formatTime, padTwoDigits } from '../../text/formatDateTime';
 import { applyOpacity, defineStyles, spacing } from '../../theme';
 
-import { type NightDraft, type NightValidation, type Occurrence } from './nightDraft';
+import { type NightDraft, type NightValidation } from './nightDraft';
 
 /** The wheel turns past the limits, so that an earlier date gets an explanation, not a dead stop. */
 const WHEEL_MARGIN_YEARS = 100;

@@ -4,6 +4,7 @@ import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import {
   getLocalParts,
   type LocalDateTime,
+  type Occurrence,
   type ResolvedLocalTime,
   resolveLocalTime,
 } from '../../astronomy/timeZones';
@@ -12,15 +13,12 @@ import type { Occasion, SavedNight } from '../../storage/schema/savedNights';
 
 const UNKNOWN_TIME = { hour: 22, minute: 0 };
 
-export type Occurrence = 'first' | 'second';
-
 /** The Night Editor's fields. */
 export interface NightDraft {
   title: string;
   occasion: Occasion;
   localTime: LocalDateTime;
   isTimeKnown: boolean;
-  /** Which of its two instants a reading means when the clocks went back over it. */
   occurrence: Occurrence | null;
   town: Town;
 }

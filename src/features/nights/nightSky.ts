@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import { computeBodyState } from '../../astronomy/bodies';
 import { getAltitudeDeg } from '../../astronomy/directions';
 import { computeSkyFrame } from '../../astronomy/frames';
@@ -44,11 +46,10 @@ export function surveyNightSky(timeMs: number, observer: Observer): NightSky {
   const [planet] = NAKED_EYE_PLANET_IDS.map(locateBody)
     .filter(({ position }) => position.altitudeDeg >= MINIMUM_PLANET_ALTITUDE_DEG)
     .sort((first, second) => Number(first.position.magnitude) - Number(second.position.magnitude));
-  const star = Array.from({ length: BRIGHT_STAR_COUNT }, (_, starIndex) => getStar(starIndex))
-    .map((object) => ({ object, position: computePositionInFrame(object, frame) }))
-    .reduce((highest, next) =>
-      next.position.altitudeDeg > highest.position.altitudeDeg ? next : highest,
-    );
+  const brightStars = Array.from({ length: BRIGHT_STAR_COUNT }, (_, starIndex) =>
+    getStar(starIndex),
+  ).map((object) => ({ object, position: computePositionInFrame(object, frame) }));
+  const star = maxBy(brightStars, ({ position }) => position.altitudeDeg)!;
   const galacticPole = writeFixedDirection([0, 0, 0], NORTH_GALACTIC_POLE, frame);
 
   return {

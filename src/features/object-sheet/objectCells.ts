@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit';
+
 import { computeBodyState } from '../../astronomy/bodies';
 import { createMagnitudeFigure } from '../../astronomy/figures/brightnessFigures';
 import {
@@ -20,10 +22,10 @@ import type { ObjectView } from './objectView';
 
 /** A constellation's lines can borrow a neighbour's star, as those of Pegasus do Alpheratz. */
 function findBrightestPatternStar(pattern: Constellation | Asterism): Star {
-  return pattern.segmentStarIndexes
+  const stars = pattern.segmentStarIndexes
     .map((starIndex) => getStar(starIndex))
-    .filter((star) => pattern.kind === 'asterism' || star.constellationCode === pattern.code)
-    .reduce((brightest, star) => (star.magnitude < brightest.magnitude ? star : brightest));
+    .filter((star) => pattern.kind === 'asterism' || star.constellationCode === pattern.code);
+  return minBy(stars, ({ magnitude }) => magnitude)!;
 }
 
 function createBrightestStarCells(

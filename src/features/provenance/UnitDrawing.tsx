@@ -1,13 +1,14 @@
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { Quantity } from '../../catalog/figure';
+import { getScatteredPoint } from '../../components/scatteredPoint';
 import { useTheme } from '../../theme';
 
-const SCATTERED_POINTS = Array.from({ length: 34 }, (_, index) => ({
-  x: 13 + ((index * 0.7549) % 1) * 34,
-  y: 7 + ((index * 0.5698) % 1) * 34,
-}));
+const SCATTERED_POINTS = range(34)
+  .map(getScatteredPoint)
+  .map(({ x, y }) => ({ x: 13 + 34 * x, y: 7 + 34 * y }));
 
 /** A small picture of the kind of thing that a unit measures. */
 export function UnitDrawing({ unit }: { unit: Quantity['unit'] }): ReactElement {

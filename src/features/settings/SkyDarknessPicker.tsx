@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { SKY_DARKNESS_LEVELS, type SkyDarkness } from '../../astronomy/skyBrightness';
-import { estimateSkyDarkness } from '../../catalog/nightLights';
 import { AppText } from '../../components/AppText';
 import { SwitchRow } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { updateSettings, useSettings } from '../../state/settingsStore';
 import { useSite } from '../../state/siteStore';
+import { useSkyDarkness } from '../../state/useSkyDarkness';
 import { defineStyles, radii, spacing, useTheme } from '../../theme';
 import { keepsakeColors } from '../../theme/keepsakeColors';
 
@@ -24,9 +24,8 @@ const ILLUSTRATIONS: Record<SkyDarkness, { starCount: number; skyline: string }>
 export function SkyDarknessPicker(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const site = useSite();
   const chosenLevel = useSettings((settings) => settings.skyDarkness);
-  const level = chosenLevel ?? estimateSkyDarkness(site.latitudeDeg, site.longitudeDeg);
+  const level = useSkyDarkness(useSite());
 
   return (
     <View>

@@ -18,10 +18,10 @@ import { useSkyMoment } from '../../state/useSkyMoment';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
+import { TimeScrubber } from './TimeScrubber';
 import { addLocalDays, clampToSupportedYears } from './scrubberRange';
 import type { SkyController } from './skyController';
 import { closePanel, useSkyViewStore } from './skyViewStore';
-import { TimeScrubber } from './TimeScrubber';
 
 /** Moves the sky through the night, or to any date from 1900 to 2100. */
 export function TimePanel({ controller }: { controller: SkyController }): ReactElement {

@@ -1,3 +1,5 @@
+import { maxBy, sumBy } from 'es-toolkit';
+
 import { createEarthDistanceFigure } from '../../astronomy/figures/earthDistanceFigure';
 import { isSolarSystemBody } from '../../astronomy/objectPosition';
 import { KM_PER_LIGHT_YEAR } from '../../astronomy/units';
@@ -70,13 +72,6 @@ export async function readObservedNights(storage: Storage, year: number): Promis
   return mergeNights([...sightingNights, ...selectYear(meteorTotals, year)]);
 }
 
-function selectLargest<Item>(items: Item[], getSize: (item: Item) => number): Item | null {
-  return items.reduce<Item | null>(
-    (largest, item) => (largest === null || getSize(item) > getSize(largest) ? item : largest),
-    null,
-  );
-}
-
 function resolveObjects(
   sightedObjects: SightedObject[],
 ): { object: SkyObject; nightCount: number }[] {
@@ -101,7 +96,7 @@ async function findFarthest(
   const candidates = objects
     .map((object) => ({ object, distanceLy: estimateDistanceLy(object, Date.UTC(year, 6)) }))
     .filter(({ distanceLy }) => distanceLy > 0);
-  const object = selectLargest(candidates, ({ distanceLy }) => distanceLy)?.object;
+  const object = maxBy(candidates, ({ distanceLy }) => distanceLy)?.object;
   const sighting = object && (await findFirstSighting(storage, year, object.id));
   const distance = sighting && createEarthDistanceFigure(object, sighting.timeMs);
   return distance ? { object, distance, sighting } : null;
@@ -126,8 +121,8 @@ export async function readYearSummary(storage: Storage, year: number): Promise<Y
     earliestYear: Math.min(year, ...nightDates.map(getNightYear)),
     nights: mergeNights([...sightingNights, ...yearMeteorTotals]),
     objectCount: sightedObjects.length,
-    meteorCount: yearMeteorTotals.reduce((sum, { meteorCount }) => sum + meteorCount, 0),
-    favorite: selectLargest(catalogObjects, ({ nightCount }) => nightCount),
+    meteorCount: sumBy(yearMeteorTotals, ({ meteorCount }) => meteorCount),
+    favorite: maxBy(catalogObjects, ({ nightCount }) => nightCount) ?? null,
     farthest: await findFarthest(
       storage,
       year,
@@ -137,14 +132,13 @@ export async function readYearSummary(storage: Storage, year: number): Promise<Y
 }
 
 export function findLongestNight(nights: ObservedNight[]): ObservedNight | null {
-  return selectLargest(nights, ({ durationMs }) => durationMs);
+  return maxBy(nights, ({ durationMs }) => durationMs) ?? null;
 }
 
 /** The month, from 0 to 11, with the most nights; the earliest of a tie. */
 export function findBusiestMonth(nights: ObservedNight[]): number | null {
   const months = nights.map(({ nightDate }) => new Date(nightDate).getUTCMonth());
-  return selectLargest(
-    [...new Set(months)],
-    (month) => months.filter((other) => other === month).length,
+  return (
+    maxBy([...new Set(months)], (month) => months.filter((other) => other === month).length) ?? null
   );
 }

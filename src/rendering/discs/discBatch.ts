@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit';
 import { type ReadonlyVec3, vec4 } from 'gl-matrix';
 
 import type { BodyAppearance, GalileanMoon } from '../../astronomy/appearance';
@@ -18,7 +19,7 @@ import { DISC_STYLES, GALILEAN_MOON_STYLES } from './discStyles';
 import { PLANET_ATLAS_BANDS } from './surfaceMapLayout';
 import { MOON_TEXTURE, PLANET_TEXTURE } from './surfaceTextures';
 
-const FLOATS_PER_INSTANCE = DISC_ATTRIBUTE_SIZES.reduce((sum, size) => sum + size);
+const FLOATS_PER_INSTANCE = sum(DISC_ATTRIBUTE_SIZES);
 const MAX_INSTANCE_COUNT = BODY_IDS.length + Object.keys(GALILEAN_MOON_STYLES).length;
 /** In points. At true scale, Jupiter's moons are smaller than the faintest star until about 8×. */
 const GALILEAN_MOON_RADIUS_OFFSET = 1;
