@@ -2,7 +2,7 @@ import type { MeteorLog } from '../src/storage/meteorRepository';
 
 import { ISTANBUL } from './observers';
 
-export const SESSION_START_MS = Date.parse('2027-01-03T23:30:00Z');
+const SESSION_START_MS = Date.parse('2027-01-03T23:30:00Z');
 
 export function atMinute(minute: number) {
   return SESSION_START_MS + Math.round(minute * 60_000);

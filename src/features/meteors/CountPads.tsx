@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clamp } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
@@ -14,8 +14,8 @@ import { MeteorStreaks } from './MeteorStreaks';
 import { findShower, getMemberName, groupMeteors } from './showers';
 import type { Counter } from './useCounter';
 
-/** A lower pad sets its count beside its title instead of under it. */
-const MIN_STACKED_HEIGHT = 140;
+/** On a shorter screen, stacked pads would be too low to hit without looking. */
+const MIN_STACKED_SCREEN_HEIGHT = 780;
 
 export function CountPads({
   meteors,
@@ -26,6 +26,8 @@ export function CountPads({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const styles = useStyles();
+  const isStacked = useWindowDimensions().height >= MIN_STACKED_SCREEN_HEIGHT;
   const shower = findShower(counter.showerCode);
   const { showerMeteors, sporadicMeteors } = groupMeteors({
     meteors,
@@ -35,7 +37,7 @@ export function CountPads({
   const mainHint = t(`meteors.counter.hints.${counter.status}`);
 
   return (
-    <>
+    <View style={[styles.pads, !isStacked && styles.sideBySide]}>
       {shower && (
         <CountPad
           kind="shower"
@@ -43,6 +45,7 @@ export function CountPads({
           hint={mainHint}
           count={showerMeteors.length}
           isCounting={isCounting}
+          isStacked={isStacked}
           onPress={() => counter.countMeteor(false)}
         />
       )}
@@ -52,9 +55,10 @@ export function CountPads({
         hint={shower ? t('meteors.counter.sporadicHint') : mainHint}
         count={sporadicMeteors.length}
         isCounting={isCounting}
+        isStacked={isStacked}
         onPress={() => counter.countMeteor(true)}
       />
-    </>
+    </View>
   );
 }
 
@@ -64,14 +68,22 @@ interface CountPadProps {
   hint: string;
   count: number;
   isCounting: boolean;
+  isStacked: boolean;
   onPress: () => void;
 }
 
-function CountPad({ kind, title, hint, count, isCounting, onPress }: CountPadProps): ReactElement {
+function CountPad({
+  kind,
+  title,
+  hint,
+  count,
+  isCounting,
+  isStacked,
+  onPress,
+}: CountPadProps): ReactElement {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
-  const isStacked = height >= MIN_STACKED_HEIGHT;
-  const fontSize = clamp(Math.round(height * 0.42), 44, 104);
+  const fontSize = clamp(Math.round(height * (isStacked ? 0.42 : 0.3)), 44, 104);
 
   return (
     <Touchable
@@ -79,16 +91,23 @@ function CountPad({ kind, title, hint, count, isCounting, onPress }: CountPadPro
       accessibilityHint={hint}
       onPress={onPress}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.pad, styles[kind], !isCounting && styles.inactive]}
+      style={[
+        styles.pad,
+        styles[kind],
+        !isStacked && styles.halfPad,
+        !isCounting && styles.inactive,
+      ]}
       testID={`meteor-pad-${kind}`}
     >
-      <MeteorStreaks streakCount={count} hasRadiant={kind === 'shower'} />
+      <View style={[StyleSheet.absoluteFill, !isStacked && styles.lowerHalf]}>
+        <MeteorStreaks streakCount={count} hasRadiant={kind === 'shower'} />
+      </View>
       <View style={[styles.content, !isStacked && styles.compactContent]}>
         <View style={styles.titles}>
-          <AppText variant={isStacked ? 'heading' : 'subheading'} numberOfLines={isStacked ? 2 : 1}>
+          <AppText variant={isStacked ? 'heading' : 'subheading'} numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={2}>
             {hint}
           </AppText>
         </View>
@@ -114,8 +133,11 @@ function CountPad({ kind, title, hint, count, isCounting, onPress }: CountPadPro
 }
 
 const useStyles = defineStyles((colors) => ({
+  pads: { flex: 1, gap: spacing.sm },
+  sideBySide: { flexDirection: 'row' },
+  lowerHalf: { top: '48%' },
+  halfPad: { flex: 1 },
   pad: {
-    minHeight: 56,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,
@@ -130,13 +152,8 @@ const useStyles = defineStyles((colors) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
-  compactContent: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 0,
-  },
-  titles: { flexShrink: 1 },
+  compactContent: { paddingHorizontal: spacing.md },
+  titles: { flexShrink: 1, overflow: 'hidden' },
   countRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
   plus: {
     width: 52,

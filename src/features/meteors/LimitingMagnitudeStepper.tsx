@@ -9,12 +9,12 @@ import { useLanguage } from '../../i18n';
 import { formatNumber } from '../../text/formatNumber';
 import { sizes, spacing } from '../../theme';
 
+import { Stepper } from './Stepper';
 import {
   MAX_LIMITING_MAGNITUDE,
   MIN_LIMITING_MAGNITUDE,
   stepLimitingMagnitude,
 } from './limitingMagnitude';
-import { Stepper } from './Stepper';
 
 interface LimitingMagnitudeStepperProps {
   value: number | null;

@@ -17,9 +17,9 @@ import { LimitingMagnitudeSheet } from './LimitingMagnitudeSheet';
 import { LimitingMagnitudeStepper } from './LimitingMagnitudeStepper';
 import { MagnitudeChips } from './MagnitudeChips';
 import { SessionClock } from './SessionClock';
-import { CLOCK_STEP_MS, computeWatchedMs } from './sessionTime';
 import { ShowerButton, ShowerSheet } from './ShowerSheet';
 import { SubmitButton } from './SubmitButton';
+import { CLOCK_STEP_MS, computeWatchedMs } from './sessionTime';
 import { type Counter, useCounter } from './useCounter';
 
 export function MeteorCounter(): ReactElement {

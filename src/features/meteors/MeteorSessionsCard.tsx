@@ -7,15 +7,21 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../i18n';
+import { useStorage } from '../../state/servicesContext';
 import { useStoredQuery } from '../../state/useStoredQuery';
-import { listMeteorLogs, METEOR_TABLES, type MeteorLog } from '../../storage/meteorRepository';
+import {
+  findOpenMeteorLog,
+  listMeteorLogs,
+  METEOR_TABLES,
+  type MeteorLog,
+} from '../../storage/meteorRepository';
 import type { Storage } from '../../storage/storage';
 import { spacing } from '../../theme';
 
-import { describeCount } from './describeCount';
-import { listHourlyRates } from './meteorRate';
 import { MeteorStreaks } from './MeteorStreaks';
 import { RateChart } from './RateChart';
+import { describeCount } from './describeCount';
+import { listHourlyRates } from './meteorRate';
 
 const DRAWING_HEIGHT = 92;
 
@@ -28,6 +34,7 @@ export function MeteorSessionsCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const storage = useStorage();
   const log = useStoredQuery(METEOR_TABLES, listLatestLog).data?.[0];
   const isOpen = log?.endedAtMs === null;
   const caption = log
@@ -36,10 +43,17 @@ export function MeteorSessionsCard(): ReactElement {
       })
     : t('meteors.card.empty');
 
+  // Reads storage, because a press can come before the card's own query has loaded.
+  async function openDestination(): Promise<void> {
+    // The list of sessions explains a failed read.
+    const openLog = await findOpenMeteorLog(storage).catch(() => null);
+    navigation.navigate(openLog ? 'MeteorCounter' : 'MeteorSessions');
+  }
+
   return (
     <Touchable
       accessibilityLabel={`${t('meteors.title')}, ${caption}`}
-      onPress={() => navigation.navigate(isOpen ? 'MeteorCounter' : 'MeteorSessions')}
+      onPress={() => void openDestination()}
       style={styles.fill}
       testID="meteor-card"
     >

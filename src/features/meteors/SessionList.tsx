@@ -21,10 +21,10 @@ import { formatDate } from '../../text/formatDateTime';
 import { formatDuration } from '../../text/formatQuantity';
 import { spacing } from '../../theme';
 
-import { describeCount } from './describeCount';
-import { listHourlyRates } from './meteorRate';
 import { MeteorStreaks } from './MeteorStreaks';
 import { RateChart } from './RateChart';
+import { describeCount } from './describeCount';
+import { listHourlyRates } from './meteorRate';
 import { computeWatchedMs } from './sessionTime';
 
 export function SessionList(): ReactElement {

@@ -12,8 +12,8 @@ import { formatTime } from '../../text/formatDateTime';
 import { formatNumber } from '../../text/formatNumber';
 import { defineStyles, spacing } from '../../theme';
 
-import { createRateFigure, listHourlyRates } from './meteorRate';
 import { RateChart } from './RateChart';
+import { createRateFigure, listHourlyRates } from './meteorRate';
 import { computeWatchedMs, formatStopwatch } from './sessionTime';
 import { findShower, getMemberName, groupMeteors } from './showers';
 

@@ -22,16 +22,16 @@ import {
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
-import { describeCount } from './describeCount';
 import { LimitingMagnitudeSheet } from './LimitingMagnitudeSheet';
 import { LimitingMagnitudeStepper } from './LimitingMagnitudeStepper';
 import { MeteorList, MeteorSheet } from './MeteorList';
 import { SessionSummary } from './SessionSummary';
-import { computeWatchedMs } from './sessionTime';
-import { findShower } from './showers';
 import { ShowerSheet } from './ShowerSheet';
 import { Stepper } from './Stepper';
 import { SubmitButton } from './SubmitButton';
+import { describeCount } from './describeCount';
+import { computeWatchedMs } from './sessionTime';
+import { findShower } from './showers';
 import { useLogWriter, useMeteorLog } from './useMeteorLog';
 
 const END_STEP_MS = 5 * MINUTE_MS;

@@ -125,7 +125,13 @@ function Instructions({
   };
   return (
     <View style={styles.instructions} testID={`night-photo-${stage}`}>
-      <AppText variant="heading" isCentered numberOfLines={1} role="heading">
+      <AppText
+        variant="heading"
+        isCentered
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        role="heading"
+      >
         {t(`nightPhoto.stages.${stage}.title`, values)}
       </AppText>
       <AppText
@@ -143,7 +149,7 @@ function Instructions({
 
 const styles = StyleSheet.create({
   // A constant height keeps the viewfinder, and with it the frames, the same size throughout.
-  instructions: { height: 108, justifyContent: 'center', gap: spacing.xs },
+  instructions: { height: 118, justifyContent: 'center', gap: spacing.xs },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   side: { flex: 1, minHeight: sizes.touchTarget },
 });

@@ -59,7 +59,7 @@ export const meteors: typeof english = {
   },
   limitingMagnitude: {
     title: 'Sınır kadir',
-    caption: 'Gördüğün en sönük yıldız',
+    caption: 'En sönük yıldız',
     notSet: 'girilmedi',
     openGuide: 'Sınır kadir nasıl bulunur',
     field: '1 ile 7,5 arası',
