@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getLocalParts, isKnownTimeZone, resolveLocalTime } from './timeZones';
+import { countLocalDays, getLocalParts, isKnownTimeZone, resolveLocalTime } from './timeZones';
 
 test('resolves 22:00 in Istanbul on 1990-01-15 to 20:00 UTC', () => {
   expect(
@@ -61,4 +61,30 @@ test('recognises only IANA zone names', () => {
 
 test('names an unknown zone in its error', () => {
   expect(() => getLocalParts(0, 'Mars/Olympus')).toThrow('Mars/Olympus');
+});
+
+test.each([
+  [
+    'within one local day',
+    '2027-01-15T00:10+03:00',
+    '2027-01-15T23:50+03:00',
+    'Europe/Istanbul',
+    0,
+  ],
+  [
+    'across local midnight',
+    '2027-01-15T23:50+03:00',
+    '2027-01-16T00:10+03:00',
+    'Europe/Istanbul',
+    1,
+  ],
+  [
+    'backward over a 23-hour day',
+    '2027-03-29T00:10+02:00',
+    '2027-03-27T23:50+01:00',
+    'Europe/Berlin',
+    -2,
+  ],
+])('counts the local days %s', (_name, from, to, timeZone, expected) => {
+  expect(countLocalDays(Date.parse(from), Date.parse(to), timeZone)).toBe(expected);
 });
