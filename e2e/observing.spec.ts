@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { MINUTE_MS } from '../src/astronomy/units';
+import { MINUTE_MS, YEAR_MS } from '../src/astronomy/units';
 
 import { advanceClock, expect, openApp, setPreviewState, test } from './support/app';
 import { downloadFrom, goBack } from './support/keepsakes';
@@ -100,6 +100,13 @@ test.describe('meteor counter', () => {
     await restartAt(page, '2027-12-14T08:00:00Z');
     await page.getByTestId('meteor-resume').waitFor();
     await expect(page.getByTestId('meteor-clock')).toHaveText(/^[56]:\d\d$/);
+  });
+
+  test('turns a forward jump of the clock into a break', async ({ page }) => {
+    await startGeminidCount(page);
+    await advanceClock(page, YEAR_MS);
+    await page.getByTestId('meteor-resume').waitFor();
+    await expect(page.getByTestId('meteor-clock')).toHaveText(/^0:\d\d$/);
   });
 
   test('exports a Turkish count across midnight UTC, with a break', async ({ page }) => {

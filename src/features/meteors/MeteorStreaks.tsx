@@ -74,7 +74,7 @@ export function MeteorStreaks({ streakCount, hasRadiant }: MeteorStreaksProps): 
       ))}
       {hasRadiant && (
         <G>
-          <Circle cx={RADIANT.x} cy={RADIANT.y} r={72} fill={`url(#${id}glow)`} />
+          <Circle cx={RADIANT.x} cy={RADIANT.y} r={54} fill={`url(#${id}glow)`} />
           <Circle cx={RADIANT.x} cy={RADIANT.y} r={6} fill="none" stroke={colors.accent} />
         </G>
       )}

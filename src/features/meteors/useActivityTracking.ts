@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { HOUR_MS } from '../../astronomy/units';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import { useServices } from '../../state/servicesContext';
 import { useKeepAwake } from '../../state/useKeepAwake';
@@ -9,6 +10,9 @@ import { isInterrupted, isPaused } from './sessionTime';
 import { useLogWriter } from './useMeteorLog';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
+
+/** A forward jump of the phone's clock by more than this becomes a break. */
+const MAX_CLOCK_JUMP_MS = 2 * HOUR_MS;
 
 /**
  * Keeps the screen on during a session, and records that the counter is in use. When the counter
@@ -21,25 +25,29 @@ export function useActivityTracking(log: MeteorLog | null): void {
   const isTracking = isVisible && log !== null;
   useKeepAwake(isTracking);
 
+  function pauseFrom(sessionId: string, startedAtMs: number): void {
+    writeLog((storage) => startBreak(storage, { id: system.createUuid(), sessionId, startedAtMs }));
+  }
+
   const pauseIfInterrupted = useEffectEvent(() => {
-    if (!log || !isInterrupted(log, clock.getTimeMs())) return;
-    const sessionBreak = {
-      id: system.createUuid(),
-      sessionId: log.id,
-      startedAtMs: log.lastActiveAtMs,
-    };
-    writeLog((storage) => startBreak(storage, sessionBreak));
+    if (log && isInterrupted(log, clock.getTimeMs())) pauseFrom(log.id, log.lastActiveAtMs);
   });
 
-  const recordActivity = useEffectEvent(() => {
+  const recordActivity = useEffectEvent((previousMs: number, nowMs: number) => {
     if (!log || isPaused(log)) return;
-    writeLog((storage) => updateSession(storage, log.id, { lastActiveAtMs: clock.getTimeMs() }));
+    if (nowMs - previousMs > MAX_CLOCK_JUMP_MS) pauseFrom(log.id, previousMs);
+    else writeLog((storage) => updateSession(storage, log.id, { lastActiveAtMs: nowMs }));
   });
 
   useEffect(() => {
     if (!isTracking) return undefined;
     pauseIfInterrupted();
-    const timer = setInterval(() => recordActivity(), HEARTBEAT_INTERVAL_MS);
+    let previousMs = clock.getTimeMs();
+    const timer = setInterval(() => {
+      const nowMs = clock.getTimeMs();
+      recordActivity(previousMs, nowMs);
+      previousMs = nowMs;
+    }, HEARTBEAT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isTracking]);
+  }, [clock, isTracking]);
 }
