@@ -1,4 +1,8 @@
-import { expect, openApp, setPreviewState, test } from './support/app';
+import { HOUR_MS } from '../src/astronomy/units';
+
+import { advanceClock, expect, openApp, setPreviewState, test } from './support/app';
+import { openExploreCard } from './support/explore';
+import { turnLiveOn } from './support/live';
 import { guideTo, pointAt, toggleMenuSwitch } from './support/sky';
 
 test('the guide says which way to turn', async ({ page }) => {
@@ -30,6 +34,17 @@ test('starting the guide closes the time panel', async ({ page }) => {
   await page.getByTestId('place-chip').click();
   await guideTo(page, 'Jupiter');
   await expect(page.getByTestId('time-panel')).toBeHidden();
+});
+
+test('a pass guides to the station while the satellites layer is off', async ({ page }) => {
+  await openApp(page);
+  await turnLiveOn(page);
+  await toggleMenuSwitch(page, 'satellites-layer-toggle');
+  await openExploreCard(page, 'passes-card');
+  await page.getByTestId('pass-card').waitFor();
+  await advanceClock(page, 21.1 * HOUR_MS);
+  await page.getByTestId('pass-guide').click();
+  await expect(page.getByTestId('guide-instruction')).toContainText(/Station/i);
 });
 
 test('a target below the horizon shows when it rises', async ({ page }) => {
