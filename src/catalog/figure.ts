@@ -55,4 +55,6 @@ export type Figure = Quantity & {
   inputs?: readonly (Quantity & { caption: LocalizedText })[];
   /** The object whose picture How We Know shows. */
   objectId?: string;
+  /** The instant of that picture, if it is not the one that the sky view shows. */
+  pictureTimeMs?: number;
 };

@@ -11,6 +11,8 @@ export interface TimeTravel {
   site?: Site;
   /** Names the moment: a saved night's title or an event. */
   title?: string;
+  /** Set for a saved night that is shown at the default time. */
+  isTimeUnknown?: boolean;
 }
 
 /** A one-off instruction to the sky view, which clears it once carried out. */
@@ -46,7 +48,11 @@ export function selectObject(objectId: string | null): void {
 }
 
 export function startGuidance(objectId: string): void {
-  useSkyStore.setState({ guideTargetId: objectId, isGuideTargetFound: false, selectedObjectId: null });
+  useSkyStore.setState({
+    guideTargetId: objectId,
+    isGuideTargetFound: false,
+    selectedObjectId: null,
+  });
 }
 
 export function stopGuidance(): void {

@@ -58,7 +58,10 @@ export function ShowerDetails({ event }: { event: ShowerEvent }): ReactElement {
           <AppText variant="rowTitle">{t(`events.shower.moon.${event.moonInterference}`)}</AppText>
           <FigureValue
             variant="caption"
-            figure={createIlluminationFigure('moon', event.moonIlluminatedFraction)}
+            figure={{
+              ...createIlluminationFigure('moon', event.moonIlluminatedFraction),
+              pictureTimeMs: event.viewing.timeMs,
+            }}
             formatPhrase={(value) => t('events.shower.moonLit', { value })}
           />
         </View>

@@ -30,7 +30,8 @@ interface GuideThreadProps {
 
 /** A thread from the ring toward the target, which it names while the target is out of view. */
 export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElement {
-  const name = useObject(targetId)?.name[useLanguage()];
+  const language = useLanguage();
+  const name = useObject(targetId)?.name[language];
   const originY = useSharedValue(0);
   const angleRad = useSharedValue(0);
   const length = useSharedValue(0);

@@ -48,7 +48,11 @@ export function NightHighlights({
           <AppText variant="label" color="textPrimary" isCentered>
             {name}
           </AppText>
-          <FigureValue figure={figure} variant="caption" formatPhrase={formatPhrase} />
+          <FigureValue
+            figure={{ ...figure, pictureTimeMs: night.timeMs }}
+            variant="caption"
+            formatPhrase={formatPhrase}
+          />
         </Fragment>
       ))}
     </DividedColumns>

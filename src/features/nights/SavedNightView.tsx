@@ -52,7 +52,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
   const time = formatTime(timeMs, timeZone);
 
   function lookAround(): void {
-    setTimeTravel({ timeMs, site: night, title });
+    setTimeTravel({ timeMs, site: night, title, isTimeUnknown: !night.isTimeKnown });
     lookAtObject((sky.planet ?? sky.star).object.id);
     openSky();
   }

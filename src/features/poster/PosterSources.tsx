@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RecordScreen } from '../../components/RecordScreen';
 import { useLanguage } from '../../i18n';
 import { findObject } from '../../state/findObject';
+import { useSkyStore } from '../../state/skyStore';
 import { useSkyMoment } from '../../state/useSkyMoment';
 import { useStoredQuery } from '../../state/useStoredQuery';
 import { findPoster } from '../../storage/posterRepository';
@@ -25,10 +26,11 @@ export function ObjectPosterComposer({
   const { t } = useTranslation();
   const language = useLanguage();
   const { townId, timeZone } = useSkyMoment().site;
+  const isTimeKnown = useSkyStore((sky) => !sky.timeTravel?.isTimeUnknown);
   const [title] = useState(() => findObject(objectId)?.name[language] ?? t('poster.defaultTitle'));
   return (
     <PosterComposer
-      moment={{ objectId, savedNightId: null, timeMs, isTimeKnown: true, townId, timeZone }}
+      moment={{ objectId, savedNightId: null, timeMs, isTimeKnown, townId, timeZone }}
       defaultTitle={title}
     />
   );

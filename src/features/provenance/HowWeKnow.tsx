@@ -40,7 +40,7 @@ export function HowWeKnow({ figure }: { figure: Figure }): ReactElement {
         indicatorStyle="black"
         contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
       >
-        <SubjectPicture objectId={figure.objectId} provenance={provenance} />
+        <SubjectPicture figure={figure} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View>
             <AppText variant="overline" role="heading">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Provenance } from '../../catalog/figure';
+import type { Figure } from '../../catalog/figure';
 import { ProvenanceMark } from '../../components/ProvenanceMark';
 import { useObject } from '../../state/findObject';
 import { useSkyMoment } from '../../state/useSkyMoment';
@@ -10,27 +10,22 @@ import { ObjectPicture } from '../pictures';
 
 const RING_DIAMETER = 84;
 
-interface SubjectPictureProps {
-  objectId?: string;
-  provenance: Provenance;
-}
-
 /** The object that a figure is about, in a gold ring; for any other figure, its mark. */
-export function SubjectPicture({ objectId, provenance }: SubjectPictureProps): ReactElement {
+export function SubjectPicture({ figure }: { figure: Figure }): ReactElement {
   const styles = useStyles();
   const { timeMs, site } = useSkyMoment();
-  const object = useObject(objectId ?? null);
+  const object = useObject(figure.objectId ?? null);
   return (
     <View style={styles.ring} aria-hidden>
       {object ? (
         <ObjectPicture
           objectId={object.id}
           size={RING_DIAMETER - 24}
-          timeMs={timeMs}
+          timeMs={figure.pictureTimeMs ?? timeMs}
           observer={site}
         />
       ) : (
-        <ProvenanceMark provenance={provenance} size={36} color="accentHighlight" />
+        <ProvenanceMark provenance={figure.method.provenance} size={36} color="accentHighlight" />
       )}
     </View>
   );

@@ -56,6 +56,9 @@ function TimeTravelNotice(): ReactElement | null {
   if (!timeTravel) return null;
 
   const date = formatDate(timeTravel.timeMs, (timeTravel.site ?? ownSite).timeZone, language);
+  const details = [timeTravel.title ?? t('sky.time.notNow'), date];
+  if (timeTravel.isTimeUnknown) details.push(t('poster.timeUnknown'));
+
   function returnToNow(): void {
     closePanel();
     setTimeTravel(null);
@@ -64,7 +67,7 @@ function TimeTravelNotice(): ReactElement | null {
   return (
     <Notice
       drawing="hourglass-outline"
-      message={`${timeTravel.title ?? t('sky.time.notNow')} · ${date}`}
+      message={details.join(' · ')}
       action={{ label: t('sky.time.backToNow'), onPress: returnToNow, testID: 'return-to-now' }}
       testID="time-travel-notice"
     />
