@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './e2e/support/chromium';
+import { getChromiumOptions } from './e2e/support/chromium';
 import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
@@ -33,7 +33,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 45_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getChromiumOptions(),
   },
   webServer: process.env.PREVIEW_URL ? [backend] : [backend, builtPreview],
 });

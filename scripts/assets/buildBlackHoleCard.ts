@@ -3,7 +3,7 @@ import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 
 import { openHarness } from '../../e2e/harness/openHarness';
-import { findChromium } from '../../e2e/support/chromium';
+import { getChromiumOptions } from '../../e2e/support/chromium';
 
 import { resolveOutputFile } from './sourcePackages';
 
@@ -12,7 +12,7 @@ const DISTANCE = 50;
 const CARD_REGION = { x: 0, y: 296, width: 272, height: 150 };
 
 async function buildBlackHoleCard(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage({ deviceScaleFactor: 2 });
     const call = await openHarness(page, require.resolve('../../e2e/harness/journeyHarness.ts'));

@@ -9,8 +9,8 @@ import type { Star } from './skyObject';
 
 const LIGHT_YEARS_AT_ONE_MAS = 3261.56;
 const MAX_MEASURED_PARALLAX_ERROR = 0.2;
-/** Betelgeuse and Deneb: published distances disagree by more than their stated errors. */
-const DEBATED_DISTANCE_HIPS = [27989, 102098];
+/** Betelgeuse, Hadar and Deneb: published distances disagree by more than their stated errors. */
+const DEBATED_DISTANCE_HIPS = [27989, 68702, 102098];
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 /** One row per star to magnitude 6.5, brightest first. Equator, equinox and epoch are J2000. */

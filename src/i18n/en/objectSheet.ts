@@ -36,7 +36,7 @@ export const objectSheet = {
   riseAndSet: 'Rise and set',
   alwaysUp: { always: 'Never sets here', today: 'Up all day' },
   neverRises: { always: 'Never rises here', today: 'Down all day' },
-  source: 'Source: {{title}}',
+  source: 'Read more: {{title}}',
   align: 'Align on this object',
   alignDetail: 'If the sky looks shifted, correct the compass by pointing at {{name}}.',
   guideMe: 'Guide me',

@@ -37,7 +37,7 @@ export const objectSheet: typeof english = {
   riseAndSet: 'Doğuş ve batış',
   alwaysUp: { always: 'Burada hiç batmaz', today: 'Bugün batmıyor' },
   neverRises: { always: 'Burada hiç doğmaz', today: 'Bugün doğmuyor' },
-  source: 'Kaynak: {{title}}',
+  source: 'Ayrıntısı: {{title}}',
   align: 'Bu gök cismine göre hizala',
   alignDetail: 'Gökyüzü kaymış görünüyorsa pusulayı {{name}} ile düzelt.',
   guideMe: 'Yol göster',
