@@ -1,13 +1,12 @@
-import type { Page } from '@playwright/test';
-
-import { expect, loadApp, openApp, setPreviewState, test } from './support/app';
+import {
+  expect,
+  loadApp,
+  openApp,
+  setPreviewState,
+  test,
+  waitUntilSettingsAreStored,
+} from './support/app';
 import { chooseTown, openTownPicker } from './support/town';
-
-/** Reads and writes share one queue, so a finished read shows that earlier settings are stored. */
-async function waitUntilSettingsAreStored(page: Page) {
-  await page.getByTestId('tab-you').click();
-  await page.getByTestId('no-nights').waitFor();
-}
 
 test('keeps a chosen town after a restart, until the user returns to their position', async ({
   page,

@@ -1,4 +1,11 @@
-import { expect, openApp, setWheel, test, toggleNightVision } from './support/app';
+import {
+  expect,
+  openApp,
+  setWheel,
+  test,
+  toggleNightVision,
+  waitUntilSettingsAreStored,
+} from './support/app';
 import { findMaxGreenOrBlue } from './support/pixels';
 import { pinchOut, pointAt, tapCenteredObject, toggleMenuSwitch } from './support/sky';
 
@@ -66,6 +73,7 @@ test('night vision leaves no pixel with green or blue above 8', async ({ page })
 test('night vision is still on after a restart', async ({ page }) => {
   await openApp(page);
   await toggleNightVision(page);
+  await waitUntilSettingsAreStored(page);
   await openApp(page);
   expect(await findMaxGreenOrBlue(await page.screenshot())).toBeLessThanOrEqual(8);
 });

@@ -5,7 +5,14 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expect, loadApp, openApp, test, toggleNightVision } from '../support/app';
+import {
+  expect,
+  loadApp,
+  openApp,
+  test,
+  toggleNightVision,
+  waitUntilSettingsAreStored,
+} from '../support/app';
 import { findMaxGreenOrBlue } from '../support/pixels';
 import { emulateSafeArea } from '../support/screenshot';
 
@@ -70,6 +77,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
         if (variant.isNightVision) {
           await openApp(page);
           await toggleNightVision(page);
+          await waitUntilSettingsAreStored(page);
         }
         await loadApp(page, { language, ...scene.parameters });
 

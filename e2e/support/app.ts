@@ -78,3 +78,9 @@ export async function setWheel(page: Page, field: string, value: number) {
     await expect(column).toHaveAttribute('aria-valuenow', String(value), { timeout: 500 });
   }).toPass({ timeout: 90_000, intervals: [0] });
 }
+
+/** Reads and writes share one queue, so a finished read shows that earlier settings are stored. */
+export async function waitUntilSettingsAreStored(page: Page) {
+  await page.getByTestId('tab-you').click();
+  await page.getByTestId('no-nights').waitFor();
+}

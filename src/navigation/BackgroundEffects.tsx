@@ -1,5 +1,6 @@
 import { useAlertChecks } from '../features/alerts';
 import { useMomentReminders } from '../features/moments';
+import { useAbandonedFrameCleanup } from '../features/night-photo';
 import { useUploadQueue } from '../features/sending';
 import { useWidgetUpdates } from '../features/widgets';
 
@@ -12,5 +13,6 @@ export function BackgroundEffects(): null {
   useMomentReminders();
   useAlertChecks();
   useWidgetUpdates();
+  useAbandonedFrameCleanup();
   return null;
 }

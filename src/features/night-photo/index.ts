@@ -1,1 +1,2 @@
 export { NightPhotoView } from './NightPhotoView';
+export { useAbandonedFrameCleanup } from './useNightPhoto';

@@ -25,6 +25,14 @@ export interface NightPhotoControls {
   reportCameraFailure(): void;
 }
 
+/** Removes, at launch, the frames of an app that was killed midway through a burst. */
+export function useAbandonedFrameCleanup(): void {
+  const { files } = useServices();
+  useEffect(() => {
+    files.cache.deleteDirectory(CACHE_DIRECTORY).catch(console.error);
+  }, [files]);
+}
+
 export function useNightPhoto(): NightPhotoControls {
   const { appState, files, haptics, offscreenGl, system } = useServices();
   const navigation = useNavigation();
@@ -44,9 +52,7 @@ export function useNightPhoto(): NightPhotoControls {
   // A notification or a link can open another screen over this one.
   useEffect(() => navigation.addListener('blur', () => interruptBurst()), [navigation]);
 
-  // Clearing on entry as well removes the frames of an app that was killed midway.
   useEffect(() => {
-    void files.cache.deleteDirectory(CACHE_DIRECTORY);
     return () => {
       // A running burst deletes its own files once it has stopped writing them.
       if (runningBurst.current) runningBurst.current.abort();
