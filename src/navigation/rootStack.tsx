@@ -8,6 +8,7 @@ import { SkyScreen } from '../screens/SkyScreen';
 import { YouScreen } from '../screens/YouScreen';
 
 import { BackgroundEffects } from './BackgroundEffects';
+import { TabBar } from './TabBar';
 import { exploreRoutes } from './routes/exploreRoutes';
 import { journeyRoutes } from './routes/journeyRoutes';
 import { keepsakeRoutes } from './routes/keepsakeRoutes';
@@ -15,7 +16,6 @@ import { liveRoutes } from './routes/liveRoutes';
 import { observingRoutes } from './routes/observingRoutes';
 import { sharingRoutes } from './routes/sharingRoutes';
 import { skyRoutes } from './routes/skyRoutes';
-import { TabBar } from './TabBar';
 
 const tabs = createBottomTabNavigator({
   // Both choices keep the sky's GL context. Android destroys it when its view is detached. An
