@@ -1,6 +1,8 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// On Android, a sheet's pan gesture would take the drag from React Native's own scroll view.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
