@@ -1,7 +1,7 @@
 // Writes the tiles of the 360° photograph, which keeps its stars, and the picture of its card.
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { clamp } from '../../src/astronomy/units';
 import { smoothstep } from '../../src/rendering/smoothstep';
 
 import {

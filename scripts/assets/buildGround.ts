@@ -1,7 +1,8 @@
 // Writes the textures of the invented landscape. See groundLayout.ts for their channels.
 import { writeFileSync } from 'node:fs';
 
-import { clamp } from '../../src/astronomy/units';
+import { clamp } from 'es-toolkit';
+
 import {
   CREST_SAMPLE_COUNT,
   FOREST_DISTANCE_RANGE,

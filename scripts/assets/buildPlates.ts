@@ -1,10 +1,9 @@
 // Builds assets/plates: the atlas of deep-sky photographs for the sky, and square ones for cards.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
+import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 import sharp from 'sharp';
-
-import { clamp } from '../../src/astronomy/units';
 
 import { PHOTO_SOURCES, PLATE_SOURCES, type PlateSource } from './plateSources';
 import { generateImage, readRaster, sampleRaster, writeTiles } from './rasterSampling';

@@ -1,6 +1,5 @@
+import { clamp } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
-
-import { clamp } from '../../src/astronomy/units';
 
 import { resolveOutputFile } from './sourcePackages';
 

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import type { GroundPosition } from './geodesy';
-import { clamp, RADIANS_PER_DEGREE } from './units';
+import { RADIANS_PER_DEGREE } from './units';
 
 /** The north pole of the IGRF-14 centred dipole. */
 const DIPOLE_POLE = { latitudeRad: 80.8 * RADIANS_PER_DEGREE, longitudeDeg: -72.8 };

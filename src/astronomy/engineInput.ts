@@ -1,7 +1,7 @@
 import { AstroTime, Observer as EngineObserver } from 'astronomy-engine';
+import { clamp } from 'es-toolkit';
 
 import type { Observer } from './observer';
-import { clamp } from './units';
 
 // astronomy-engine throws strings on bad input, so every call to it converts its arguments here.
 

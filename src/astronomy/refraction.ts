@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
 import type { ReadonlyVec3, vec3 } from 'gl-matrix';
 
 import { getAltitudeDeg, getAzimuthDeg, writeDirection } from './directions';
-import { clamp, RADIANS_PER_DEGREE } from './units';
+import { RADIANS_PER_DEGREE } from './units';
 
 /** Refraction fades linearly to zero between these airless altitudes. */
 export const REFRACTION_FADE_START_DEG = -1;

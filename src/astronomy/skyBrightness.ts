@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import { CIVIL_TWILIGHT_DEG } from './twilight';
-import { clamp, RADIANS_PER_DEGREE } from './units';
+import { RADIANS_PER_DEGREE } from './units';
 
 export const SKY_DARKNESS_LEVELS = ['city', 'suburb', 'rural', 'dark'] as const;
 

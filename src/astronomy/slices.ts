@@ -1,4 +1,4 @@
-import { clamp } from './units';
+import { clamp } from 'es-toolkit';
 
 /** A long computation that yields, with no value, after every step of at most 4 ms on Hermes. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
@@ -10,7 +10,10 @@ const WAIT_FRACTION = 1 / 4;
 const MAX_SLICE_BUDGET_MS = 40;
 
 /** Runs the steps of one slice. */
-export function runSlice<Result>(task: SlicedTask<Result>, budgetMs = SLICE_BUDGET_MS): IteratorResult<void, Result> {
+export function runSlice<Result>(
+  task: SlicedTask<Result>,
+  budgetMs = SLICE_BUDGET_MS,
+): IteratorResult<void, Result> {
   const deadlineMs = Date.now() + budgetMs;
   let step = task.next();
   while (!step.done && Date.now() < deadlineMs) step = task.next();
@@ -27,7 +30,10 @@ export async function runInSlices<Result>(
     await new Promise((resolve) => setTimeout(resolve, 0));
     if (signal?.aborted) return null;
     const waitMs = Date.now() - waitStartMs;
-    const step = runSlice(task, clamp(waitMs * WAIT_FRACTION, SLICE_BUDGET_MS, MAX_SLICE_BUDGET_MS));
+    const step = runSlice(
+      task,
+      clamp(waitMs * WAIT_FRACTION, SLICE_BUDGET_MS, MAX_SLICE_BUDGET_MS),
+    );
     if (step.done) return step.value;
   }
 }

@@ -11,7 +11,3 @@ export const UNIX_EPOCH_JULIAN_DATE = 2_440_587.5;
 export const METERS_PER_FOOT = 0.3048;
 export const SPEED_OF_LIGHT_KM_PER_S = 299_792.458;
 export const KM_PER_LIGHT_YEAR = (SPEED_OF_LIGHT_KM_PER_S * YEAR_MS) / 1000;
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +9,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { clamp } from '../astronomy/units';
 import { useServices } from '../state/servicesContext';
 import { durations } from '../theme';
 

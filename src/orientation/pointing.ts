@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { quat, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { getAltitudeDeg, getAzimuthDeg } from '../astronomy/directions';
-import { clamp, RADIANS_PER_DEGREE } from '../astronomy/units';
+import { RADIANS_PER_DEGREE } from '../astronomy/units';
 
 import {
   createOrientation,

@@ -1,4 +1,4 @@
-import { clamp } from '../astronomy/units';
+import { clamp } from 'es-toolkit';
 
 import { parseColors } from './skyColors';
 

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import type { Observer } from '../astronomy/observer';
-import { clamp, RADIANS_PER_DEGREE } from '../astronomy/units';
+import { RADIANS_PER_DEGREE } from '../astronomy/units';
 
 type Position = Pick<Observer, 'latitudeDeg' | 'longitudeDeg'>;
 

@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import { normalizeSignedDegrees } from '../astronomy/directions';
 import type { Observer } from '../astronomy/observer';
-import { clamp } from '../astronomy/units';
 
 import { fitMapRegion, type MapPoint, type MapRegion, projectToMap } from './mapRegion';
 

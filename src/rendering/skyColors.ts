@@ -1,6 +1,5 @@
+import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
-
-import { clamp } from '../astronomy/units';
 
 /** Converts `RRGGBB` values, separated by spaces, to consecutive components from 0 to 1. */
 export function parseColors(hexColors: string): Float32Array {

@@ -1,4 +1,4 @@
-import { clamp } from '../astronomy/units';
+import { clamp } from 'es-toolkit';
 
 /** Eases from 0 at `start` to 1 at `end`; `start` may exceed `end`. GLSL twin: `smoothRamp`. */
 export function smoothstep(start: number, end: number, value: number): number {

@@ -1,9 +1,9 @@
+import { clamp } from 'es-toolkit';
 import { type ReadonlyVec3, type vec2, vec3 } from 'gl-matrix';
 
 import { writeJ2000Vector } from '../astronomy/frames';
 import { applyRefraction } from '../astronomy/refraction';
 import { type FixedPosition, writeFixedDirection } from '../astronomy/starPositions';
-import { clamp } from '../astronomy/units';
 import { CONSTELLATIONS } from '../catalog/constellations';
 import { createLazyGetter } from '../catalog/lookup';
 import { getStarTable } from '../catalog/stars';

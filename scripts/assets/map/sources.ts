@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { geoPath, type GeoProjection } from 'd3-geo';
+import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 import { feature } from 'topojson-client';
 
-import { clamp } from '../../../src/astronomy/units';
 import { resolveSourceFile } from '../sourcePackages';
 
 export interface Raster {

@@ -1,6 +1,5 @@
+import { clamp } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
-
-import { clamp } from '../../../src/astronomy/units';
 
 /** One channel of an image that wraps horizontally, with the top row first. */
 export interface FloatImage {

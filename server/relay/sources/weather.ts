@@ -1,8 +1,9 @@
 import type { AxiosInstance } from 'axios';
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Weather } from '../../../src/api/liveSchemas';
-import { clamp, HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
+import { HOUR_MS, MINUTE_MS } from '../../../src/astronomy/units';
 import { type UpstreamClients, UpstreamError } from '../upstreamClient';
 import { createRowsSchema, parseJson, readSuccessBody } from '../upstreamHttp';
 

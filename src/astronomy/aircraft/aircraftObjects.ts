@@ -1,10 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 
 import { createLocalFrame, type LocalFrame, writeLocalOffset } from '../earthFixedFrame';
 import type { MovingObject } from '../movingObject';
 import type { Observer } from '../observer';
 import type { SlicedTask } from '../slices';
-import { clamp } from '../units';
 
 import type { AircraftReport } from './aircraftReport';
 import { estimateAircraftPosition, isReportUsable, MAX_REPORT_AGE_MS } from './deadReckoning';

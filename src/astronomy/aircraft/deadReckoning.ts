@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import { computeDestination } from '../earthFixedFrame';
 import type { Observer } from '../observer';
-import { clamp, MINUTE_MS } from '../units';
+import { MINUTE_MS } from '../units';
 
 import type { AircraftReport } from './aircraftReport';
 

@@ -1,4 +1,5 @@
 import { Body, Equator, GeoVector, KM_PER_AU, type Vector } from 'astronomy-engine';
+import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 
 import { BODIES } from '../bodies';
@@ -6,7 +7,7 @@ import { computeSeparationDeg, type HorizontalCoordinates, toHorizontal } from '
 import { toEngineObserver, toEngineTime } from '../engineInput';
 import { computeSkyFrame, type SkyFrame } from '../frames';
 import type { Observer } from '../observer';
-import { clamp, RADIANS_PER_DEGREE } from '../units';
+import { RADIANS_PER_DEGREE } from '../units';
 
 /** What covers the disc: the Moon over the Sun, or a part of Earth's shadow over the Moon. */
 export type Occulter = 'moon' | 'umbra' | 'penumbra';

@@ -1,9 +1,9 @@
 import { Body, GeoVector, RotateVector, Rotation_EQJ_EQD } from 'astronomy-engine';
+import { clamp } from 'es-toolkit';
 import { type ReadonlyVec3, vec3 } from 'gl-matrix';
 
 import { EARTH_EQUATORIAL_RADIUS_KM } from '../earthFixedFrame';
 import { toEngineTime } from '../engineInput';
-import { clamp } from '../units';
 
 import { rotateToEarthFixed } from './orbit';
 import { HUBBLE_NORAD_ID, SPACE_STATION_NORAD_ID, TIANGONG_NORAD_ID } from './orbitalElements';
@@ -30,7 +30,10 @@ export function createSunTracker(): (timeMs: number) => vec3 {
   return (timeMs) => {
     if (!cached || Math.abs(timeMs - cached.timeMs) > SUN_REFRESH_INTERVAL_MS) {
       const time = toEngineTime(timeMs);
-      cached = { timeMs, inertial: RotateVector(Rotation_EQJ_EQD(time), GeoVector(Body.Sun, time, true)) };
+      cached = {
+        timeMs,
+        inertial: RotateVector(Rotation_EQJ_EQD(time), GeoVector(Body.Sun, time, true)),
+      };
     }
     const direction = rotateToEarthFixed(cached.inertial, timeMs);
     return vec3.normalize(direction, direction);
@@ -38,7 +41,10 @@ export function createSunTracker(): (timeMs: number) => vec3 {
 }
 
 /** The part of the Sun's diameter that clears a spherical Earth: 0 in shadow, 0.5 at its edge. */
-export function computeSunlitFraction(positionKm: ReadonlyVec3, sunDirection: ReadonlyVec3): number {
+export function computeSunlitFraction(
+  positionKm: ReadonlyVec3,
+  sunDirection: ReadonlyVec3,
+): number {
   const behindEarthKm = -vec3.dot(positionKm, sunDirection);
   if (behindEarthKm <= 0) return 1;
 

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import { computeAirMass, EXTINCTION_COEFFICIENT } from '../skyBrightness';
-import { clamp, RADIANS_PER_DEGREE } from '../units';
+import { RADIANS_PER_DEGREE } from '../units';
 
 // Clear-sky scores: brightness weight times altitude factor, from 0 to 1.
 

@@ -1,8 +1,8 @@
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { clamp } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
 import { useLanguage } from '../../i18n';
 import { computeRingRadius } from '../../rendering/centerRing';
@@ -11,8 +11,8 @@ import { createObjectLocation } from '../../rendering/tracking/trackedObject';
 import { useObject } from '../../state/findObject';
 import { subscribeToSkyFrames } from '../../state/skyFrames';
 
-import { measureDistanceToEdge } from './threadGeometry';
 import { THREAD_HEIGHT, THREAD_LENGTH, ThreadShape } from './ThreadShape';
+import { measureDistanceToEdge } from './threadGeometry';
 
 const RING_RADIUS = computeRingRadius(0);
 const EDGE_MARGIN = 19;

@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
-import { clamp } from '../../astronomy/units';
 import { stepToward } from '../../rendering/fade';
 import {
   applyViewpoint,

@@ -1,9 +1,9 @@
+import { clamp } from 'es-toolkit';
 import { type mat3, type ReadonlyVec3, vec3 } from 'gl-matrix';
 import { createStore, type StoreApi } from 'zustand';
 
 import { computeSeparationDeg } from '../../astronomy/directions';
 import { writeJ2000Vector } from '../../astronomy/frames';
-import { clamp } from '../../astronomy/units';
 import { LANDMARKS } from '../../catalog/landmarks';
 import type { OrientationTracker } from '../../orientation/orientationTracker';
 import { createPointing } from '../../orientation/pointing';

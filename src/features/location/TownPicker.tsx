@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,7 +10,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clamp } from '../../astronomy/units';
 import type { Town } from '../../catalog/towns';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { clamp, MINUTE_MS } from '../../astronomy/units';
+import { MINUTE_MS } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { RecordScreen } from '../../components/RecordScreen';

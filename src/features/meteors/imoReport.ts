@@ -1,6 +1,6 @@
 // The package's default build needs Node's Buffer, which Hermes lacks.
 import { stringify } from 'csv-stringify/browser/esm/sync';
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import { toDirection } from '../../astronomy/directions';
 import {
@@ -9,7 +9,7 @@ import {
   rotateEnuToJ2000,
   toEquatorial,
 } from '../../astronomy/frames';
-import { clamp, HOUR_MS } from '../../astronomy/units';
+import { HOUR_MS } from '../../astronomy/units';
 import type { MeteorLog } from '../../storage/meteorRepository';
 import type { Meteor } from '../../storage/schema/meteors';
 import { formatTime, padTwoDigits } from '../../text/formatDateTime';

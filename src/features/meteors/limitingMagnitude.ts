@@ -1,4 +1,4 @@
-import { clamp } from '../../astronomy/units';
+import { clamp } from 'es-toolkit';
 
 export const MIN_LIMITING_MAGNITUDE = 1;
 export const MAX_LIMITING_MAGNITUDE = 7.5;

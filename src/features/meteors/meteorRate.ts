@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
-import { clamp, HOUR_MS, MINUTE_MS } from '../../astronomy/units';
+import { HOUR_MS, MINUTE_MS } from '../../astronomy/units';
 import type { Figure, Method } from '../../catalog/figure';
 import type { MeteorLog } from '../../storage/meteorRepository';
 

@@ -1,10 +1,11 @@
-import { last, range } from 'es-toolkit';
+import { clamp, last, range } from 'es-toolkit';
 
-import { clamp, HOUR_MS, MINUTE_MS } from '../../astronomy/units';
+import type { TimeInterval } from '../../astronomy/twilight';
+import { HOUR_MS, MINUTE_MS } from '../../astronomy/units';
 import type { MeteorLog } from '../../storage/meteorRepository';
 import type { Meteor } from '../../storage/schema/meteors';
 
-import { type Interval, listWatchedIntervals, sumOverlapMs } from './sessionTime';
+import { listWatchedIntervals, sumOverlapMs } from './sessionTime';
 import { groupMeteors } from './showers';
 
 // The IMO asks for periods of an hour or more on an ordinary night, and at a peak for about
@@ -17,13 +18,13 @@ const SHOWER_METEORS_PER_PERIOD = 10;
 const MAX_INNER_BREAK_MS = 10 * MINUTE_MS;
 
 /** One row of the count file. It starts and ends on whole minutes. */
-export interface ReportPeriod extends Interval {
+export interface ReportPeriod extends TimeInterval {
   watchedMs: number;
   meteors: Meteor[];
 }
 
-function mergeAcrossShortBreaks(intervals: readonly Interval[]): Interval[] {
-  const spans: Interval[] = [];
+function mergeAcrossShortBreaks(intervals: readonly TimeInterval[]): TimeInterval[] {
+  const spans: TimeInterval[] = [];
   for (const interval of intervals) {
     const previous = last(spans);
     if (previous && interval.startMs - previous.endMs <= MAX_INNER_BREAK_MS) {
@@ -35,7 +36,10 @@ function mergeAcrossShortBreaks(intervals: readonly Interval[]): Interval[] {
   return spans;
 }
 
-function splitSpan({ startMs, endMs }: Interval, showerMeteors: readonly Meteor[]): Interval[] {
+function splitSpan(
+  { startMs, endMs }: TimeInterval,
+  showerMeteors: readonly Meteor[],
+): TimeInterval[] {
   const meteorCount = showerMeteors.filter(
     ({ timeMs }) => timeMs >= startMs && timeMs <= endMs,
   ).length;

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import type { TimeInterval } from '../../astronomy/twilight';
 import { MINUTE_MS } from '../../astronomy/units';
 import type { MeteorLog } from '../../storage/meteorRepository';
 import { padTwoDigits } from '../../text/formatDateTime';
@@ -13,11 +14,6 @@ const MAX_ABSENCE_MS = 2 * MINUTE_MS;
 /** How often a running clock is read. A session does not start on a whole second. */
 export const CLOCK_STEP_MS = 250;
 
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
-
 export function isPaused(log: MeteorLog): boolean {
   return log.breaks.some(({ endedAtMs }) => endedAtMs === null);
 }
@@ -27,9 +23,9 @@ export function isInterrupted(log: MeteorLog, nowMs: number): boolean {
 }
 
 /** The session without its breaks. An open session runs until `nowMs`. */
-export function listWatchedIntervals(log: MeteorLog, nowMs = log.lastActiveAtMs): Interval[] {
+export function listWatchedIntervals(log: MeteorLog, nowMs = log.lastActiveAtMs): TimeInterval[] {
   const sessionEndMs = log.endedAtMs ?? nowMs;
-  const intervals: Interval[] = [];
+  const intervals: TimeInterval[] = [];
   let startMs = log.startedAtMs;
   for (const { startedAtMs, endedAtMs } of log.breaks) {
     intervals.push({ startMs, endMs: Math.min(startedAtMs, sessionEndMs) });
@@ -40,7 +36,7 @@ export function listWatchedIntervals(log: MeteorLog, nowMs = log.lastActiveAtMs)
 }
 
 /** The total length of the parts of `intervals` that lie inside `range`. */
-export function sumOverlapMs(intervals: readonly Interval[], range: Interval): number {
+export function sumOverlapMs(intervals: readonly TimeInterval[], range: TimeInterval): number {
   return sumBy(intervals, ({ startMs, endMs }) =>
     Math.max(0, Math.min(endMs, range.endMs) - Math.max(startMs, range.startMs)),
   );

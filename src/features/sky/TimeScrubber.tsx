@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit';
+import { clamp, throttle } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +6,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Site } from '../../astronomy/observer';
-import { clamp, MINUTE_MS } from '../../astronomy/units';
+import { MINUTE_MS } from '../../astronomy/units';
 import { formatTime } from '../../text/formatDateTime';
 import { defineStyles, radii } from '../../theme';
 
-import { findScrubberRange } from './scrubberRange';
 import { BAND_HEIGHT, ScrubberTrack, TRACK_HEIGHT } from './ScrubberTrack';
+import { findScrubberRange } from './scrubberRange';
 import { useSkyViewStore } from './skyViewStore';
 
 const THUMB_WIDTH = 8;

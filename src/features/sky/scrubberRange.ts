@@ -1,7 +1,8 @@
+import { clamp } from 'es-toolkit';
+
 import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
 import { getLocalParts, resolveLocalTime } from '../../astronomy/timeZones';
 import type { TimeInterval } from '../../astronomy/twilight';
-import { clamp } from '../../astronomy/units';
 
 /** From the local noon before `timeMs` to the next, so that the night is in the middle. */
 export function findScrubberRange(timeMs: number, timeZone: string): TimeInterval {

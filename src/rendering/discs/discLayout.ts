@@ -1,8 +1,8 @@
 import { KM_PER_AU } from 'astronomy-engine';
+import { clamp } from 'es-toolkit';
 import { vec2, vec3 } from 'gl-matrix';
 
 import { BODIES, BODY_IDS, type BodyId } from '../../astronomy/bodies';
-import { clamp } from '../../astronomy/units';
 import type { SkyBody, RenderFrame } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 

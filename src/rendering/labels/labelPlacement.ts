@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit';
 import type { ReadonlyVec3 } from 'gl-matrix';
 
-import { clamp } from '../../astronomy/units';
 import type { Language } from '../../text/language';
 import type { RenderFrame } from '../skyLayer';
 import type { SkyContents } from '../tracking/skyContents';

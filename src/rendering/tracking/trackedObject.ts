@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { vec2, vec3 } from 'gl-matrix';
 
 import skylineDeg from '../../../assets/sky/skyline.json';
@@ -12,7 +13,7 @@ import {
 } from '../../astronomy/objectPosition';
 import { applyRefraction } from '../../astronomy/refraction';
 import { writeFixedDirection } from '../../astronomy/starPositions';
-import { clamp, DAY_MS, RADIANS_PER_DEGREE } from '../../astronomy/units';
+import { DAY_MS, RADIANS_PER_DEGREE } from '../../astronomy/units';
 import type { Asterism, Constellation, SkyObject, SolarSystemBody } from '../../catalog/skyObject';
 import { getDiscOpacity } from '../discs/discLayout';
 import { DISC_STYLES } from '../discs/discStyles';

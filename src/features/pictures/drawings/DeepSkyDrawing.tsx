@@ -1,7 +1,7 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { clamp } from '../../../astronomy/units';
 import type { DeepSkyObject } from '../../../catalog/skyObject';
 import { useTheme } from '../../../theme';
 import { DRAWING_COLORS } from '../../../theme/pictureColors';

@@ -1,7 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 
 import { writeJ2000Vector } from '../../../astronomy/frames';
-import { clamp } from '../../../astronomy/units';
 import type { Asterism, Constellation } from '../../../catalog/skyObject';
 import { getStarTable } from '../../../catalog/stars';
 

@@ -1,4 +1,5 @@
-import { clamp } from '../../../astronomy/units';
+import { clamp } from 'es-toolkit';
+
 import { COLOR_INDEX_STEP, LOWEST_COLOR_INDEX, STAR_COLORS } from '../../../rendering/skyColors';
 
 /** The `#RRGGBB` colour that the sky view gives a star with this B-V. */
