@@ -6,7 +6,7 @@ import { openAlerts } from './support/alerts';
 import { advanceClock, expect, loadApp, openApp, test } from './support/app';
 import { goBack } from './support/keepsakes';
 import { openTonightPlan } from './support/objectSheet';
-import { guideTo, tapCenteredObject } from './support/sky';
+import { tapCenteredObject } from './support/sky';
 import { chooseTown } from './support/town';
 
 test.afterEach(({ page }) => expect(page.getByTestId('crash-notice')).toHaveCount(0));
