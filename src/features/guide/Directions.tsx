@@ -22,9 +22,9 @@ import { useLanguage } from '../../i18n';
 import { describeWhereToLook } from '../../text/describeDirection';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
 
+import { StopButton } from './StopButton';
 import type { Turn } from './guidance';
 import { createSeparationFigure } from './separationFigure';
-import { StopButton } from './StopButton';
 import type { GuideProgress } from './useGuideProgress';
 
 const TURN_ICONS: Record<Turn, IconName> = {
@@ -62,7 +62,9 @@ export function Directions({
         context: turn === 'steady' ? 'steady' : undefined,
       })
     : target.name[language];
-  const title = position.isUp ? instruction : t('guide.belowHorizon', { name: target.name[language] });
+  const title = position.isUp
+    ? instruction
+    : t('guide.belowHorizon', { name: target.name[language] });
 
   return (
     <View style={styles.row}>

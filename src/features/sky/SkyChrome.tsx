@@ -18,13 +18,13 @@ import { TonightCard } from '../tonight';
 import { AlignmentPrompt } from './AlignmentPrompt';
 import { CameraDeniedPanel } from './CameraDeniedPanel';
 import { CenterRing } from './CenterRing';
-import type { SkyController } from './skyController';
 import { SkyMenu } from './SkyMenu';
 import { SkyNotices } from './SkyNotices';
-import { closePanel, useSkyViewStore } from './skyViewStore';
 import { TimePanel } from './TimePanel';
 import { TopBar } from './TopBar';
 import { ViewControls } from './ViewControls';
+import type { SkyController } from './skyController';
+import { closePanel, useSkyViewStore } from './skyViewStore';
 
 /** The ring's resting height: the middle of the sky that the top row and bottom card leave free. */
 const RESTING_CENTER_FRACTION = 0.462;
