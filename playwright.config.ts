@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumOptions } from './e2e/support/chromium';
 import { PREVIEW_PORT, SERVER_PORT, SERVER_URL } from './e2e/support/addresses';
+import { getChromiumOptions } from './e2e/support/chromium';
 
 const BUILD_TIMEOUT_MS = 15 * 60_000;
 

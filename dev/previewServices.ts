@@ -3,12 +3,12 @@ import { createDeviceAppState } from '../src/services/device/appState';
 import { createDeviceDatabase } from '../src/services/device/database';
 import type { Services } from '../src/services/services';
 
-import { createFakeClock } from './fakes/clock';
 import { createFakeAssetLoader } from './fakes/assetLoader';
 import { createFakeAudio } from './fakes/audio';
 import { createFakeBrightness } from './fakes/brightness';
 import { createFakeBurstCamera } from './fakes/burstCamera';
 import { createFakeCamera } from './fakes/camera';
+import { createFakeClock } from './fakes/clock';
 import { createFakeConnectivity } from './fakes/connectivity';
 import { createFakeFilePicker } from './fakes/filePicker';
 import { createFakeFiles } from './fakes/files';

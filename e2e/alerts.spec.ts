@@ -1,5 +1,5 @@
-import { expect, openApp, test } from './support/app';
 import { openAlerts } from './support/alerts';
+import { expect, openApp, test } from './support/app';
 
 test('switching shower alerts on schedules them and shows the last check', async ({ page }) => {
   await openApp(page);

@@ -1,3 +1,4 @@
+import { SERVER_URL } from './support/addresses';
 import { expect, openApp, test } from './support/app';
 import { openExplore, openExploreCard, tapMarker, toggleLayer } from './support/explore';
 
@@ -5,7 +6,10 @@ const LIVE_LAYERS = ['station', 'planes', 'deepSpace', 'sun'];
 
 function recordLiveRequests(page) {
   const urls = [];
-  page.on('request', (request) => request.url().includes('/live/') && urls.push(request.url()));
+  page.on(
+    'request',
+    (request) => request.url().startsWith(SERVER_URL + '/live/') && urls.push(request.url()),
+  );
   return urls;
 }
 

@@ -1,11 +1,4 @@
-import {
-  expect,
-  loadApp,
-  openApp,
-  setPreviewState,
-  test,
-  waitUntilSettingsAreStored,
-} from './support/app';
+import { expect, openApp, setPreviewState, test, waitUntilSettingsAreStored } from './support/app';
 import { chooseTown, openTownPicker } from './support/town';
 
 test('keeps a chosen town after a restart, until the user returns to their position', async ({

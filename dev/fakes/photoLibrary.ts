@@ -1,4 +1,5 @@
 import type { PhotoLibrary } from '../../src/services/photoLibrary';
+
 import { downloadUri } from './download';
 
 /** A saved image becomes a download. The query parameter `photos=denied` denies the permission. */

@@ -1,4 +1,5 @@
 import type { ShareSheet } from '../../src/services/shareSheet';
+
 import { downloadUri } from './download';
 
 /** A shared file becomes a download, and shared text a console line. */

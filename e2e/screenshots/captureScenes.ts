@@ -83,6 +83,9 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
 
         async function capture(name: string) {
           await page.waitForTimeout(SETTLE_MS);
+          await expect(page.getByTestId('picture-loading').filter({ visible: true })).toHaveCount(
+            0,
+          );
           const screenshot = await page.screenshot({
             path: path.join(OUTPUT_DIRECTORY, variantName, `${area}-${name}.png`),
           });

@@ -4,10 +4,9 @@ import type { LaunchOptions } from '@playwright/test';
 
 /** Chromium from `CHROMIUM_PATH` or the `PATH`, with any extra `CHROMIUM_ARGUMENTS`. */
 export function getChromiumOptions(): LaunchOptions {
-  const { CHROMIUM_PATH, CHROMIUM_ARGUMENTS } = process.env;
   return {
     executablePath:
-      CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: CHROMIUM_ARGUMENTS?.split(' '),
+      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    args: process.env.CHROMIUM_ARGUMENTS?.split(' '),
   };
 }

@@ -1,12 +1,12 @@
 import type { SkyApi } from '../api/skyApi';
 
-import type { Clock } from './clock';
 import type { AppStateMonitor } from './appState';
 import type { AssetLoader } from './assetLoader';
 import type { Audio } from './audio';
 import type { Brightness } from './brightness';
 import type { BurstCamera } from './burstCamera';
 import type { Camera } from './camera';
+import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatabaseConnection } from './database';
 import type { FilePicker } from './filePicker';

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../theme';
 
@@ -43,7 +43,12 @@ function PaletteImage(props: RenderedImageProps): ReactNode {
   }, [isReady, hasFailed, uri]);
 
   if (hasFailed) return fallback;
-  if (!shownUri) return placeholder;
+  if (!shownUri)
+    return (
+      <View style={StyleSheet.absoluteFill} testID="picture-loading">
+        {placeholder}
+      </View>
+    );
   return (
     <Image
       testID={isReady ? 'picture-ready' : undefined}

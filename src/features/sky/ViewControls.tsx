@@ -9,10 +9,10 @@ import { Touchable } from '../../components/Touchable';
 import { useSkyStore } from '../../state/skyStore';
 import { radii, sizes, spacing } from '../../theme';
 
+import { ZoomPill } from './ZoomPill';
 import type { SkyController } from './skyController';
 import { useSkyViewStore } from './skyViewStore';
 import { followSensors } from './usePointingMode';
-import { ZoomPill } from './ZoomPill';
 
 interface ViewControlsProps {
   controller: SkyController;

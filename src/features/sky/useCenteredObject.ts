@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { getSkyObject } from '../../catalog/objects';
 import { computeRingRadius } from '../../rendering/centerRing';
 import type { SkyRenderer } from '../../rendering/skyRenderer';
 import { createObjectLocation } from '../../rendering/tracking/trackedObject';
-import { getSkyObject } from '../../catalog/objects';
 import { useServices } from '../../state/servicesContext';
 import { subscribeToSkyFrames } from '../../state/skyFrames';
 import { useSkyStore } from '../../state/skyStore';

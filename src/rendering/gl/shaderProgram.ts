@@ -18,7 +18,9 @@ interface UniformSetter {
   setValue(value: UniformValue): void;
 }
 
-const SOURCE_HEADER = '#version 300 es\nprecision highp float;\nprecision highp sampler2D;\n';
+// A fragment shader's integers default to mediump, which is 16 bits on many GPUs.
+const SOURCE_HEADER =
+  '#version 300 es\nprecision highp float;\nprecision highp int;\nprecision highp sampler2D;\n';
 
 function compileShader(gl: WebGL2RenderingContext, type: GLenum, source: string): WebGLShader {
   const shader = gl.createShader(type)!;
