@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { GlassPanel } from '../../components/GlassPanel';
@@ -14,6 +15,9 @@ import { defineStyles, radii, sizes, spacing } from '../../theme';
 
 import { openPanel, useSkyViewStore } from './skyViewStore';
 
+/** On a narrower phone the date would crowd out the town. Another date has its own notice. */
+const MIN_WIDTH_FOR_DATE = 375;
+
 /** Names the place and time of the sky, and opens the panel that changes them. */
 export function MomentChip(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +28,9 @@ export function MomentChip(): ReactElement {
   const lookedUpName = useSiteStore((state) => (state.site === site ? state.placeName : null));
   const placeName = lookedUpName ?? site.townName;
   const date = formatDate(timeMs, site.timeZone, language, 'dayMonth');
-  const dateAndTime = `${date} · ${formatTime(timeMs, site.timeZone)}`;
+  const time = formatTime(timeMs, site.timeZone);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DATE;
+  const dateAndTime = isNarrow ? time : `${date} · ${time}`;
 
   function togglePanel(): void {
     selectObject(null);
