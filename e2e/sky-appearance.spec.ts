@@ -87,7 +87,10 @@ test('the invisible layer puts Voyager 1 in its direction', async ({ page }) => 
 test('the scrubber moves the sky, and one tap returns to now', async ({ page }) => {
   await openApp(page, pointAt('hip-32349'));
   await page.getByTestId('place-chip').click();
-  await page.getByTestId('time-scrubber').click({ position: { x: 220, y: 16 } });
+  await page
+    .getByTestId('time-scrubber')
+    .locator('svg')
+    .click({ position: { x: 220, y: 16 } });
   await expect(page.getByTestId('time-travel-notice')).toContainText('Not now');
   await expect(page.getByTestId('center-ring-label')).not.toHaveText('SIRIUS');
 
@@ -101,4 +104,14 @@ test('the date picker reaches 1900', async ({ page }) => {
   await page.getByTestId('pick-date').click();
   await setWheel(page, 'year', 1900);
   await expect(page.getByTestId('time-travel-notice')).toContainText('15 Jan 1900');
+});
+
+test('a drag that leaves the scrubber keeps the time at which it ended', async ({ page }) => {
+  await openApp(page);
+  await page.getByTestId('place-chip').click();
+  await page.getByTestId('time-scrubber').locator('svg').hover();
+  await page.mouse.down();
+  await page.mouse.move(2, 560, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByTestId('place-chip')).toContainText('15 Jan · 12:00');
 });

@@ -41,7 +41,9 @@ export function getAzimuthDeg(direction: ReadonlyVec3): number {
 }
 
 export function getAltitudeDeg(direction: ReadonlyVec3): number {
-  return Math.atan2(direction[2], Math.hypot(direction[0], direction[1])) / RADIANS_PER_DEGREE;
+  // This runs for every label in a frame, and Math.hypot is several times slower.
+  const horizontal = Math.sqrt(direction[0] * direction[0] + direction[1] * direction[1]);
+  return Math.atan2(direction[2], horizontal) / RADIANS_PER_DEGREE;
 }
 
 export function toHorizontal(direction: ReadonlyVec3): HorizontalCoordinates {

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { ReadonlyVec3, vec3 } from 'gl-matrix';
 
-import { getAltitudeDeg, getAzimuthDeg, writeDirection } from './directions';
+import { getAltitudeDeg } from './directions';
 import { RADIANS_PER_DEGREE } from './units';
 
 /** Refraction fades linearly to zero between these airless altitudes. */
@@ -35,20 +35,25 @@ export function toAirlessAltitudeDeg(apparentAltitudeDeg: number): number {
   return airlessAltitudeDeg;
 }
 
+/** Adds `angleDeg` to the altitude of a unit vector. Cheaper than going through its azimuth. */
+function raiseDirection(out: vec3, direction: ReadonlyVec3, angleDeg: number): vec3 {
+  const sine = Math.sin(angleDeg * RADIANS_PER_DEGREE);
+  const cosine = Math.sqrt(1 - sine * sine);
+  const horizontal = Math.sqrt(direction[0] * direction[0] + direction[1] * direction[1]);
+  const horizontalScale = horizontal === 0 ? 0 : cosine - (sine * direction[2]) / horizontal;
+  out[0] = direction[0] * horizontalScale;
+  out[1] = direction[1] * horizontalScale;
+  out[2] = direction[2] * cosine + horizontal * sine;
+  return out;
+}
+
 /** Lifts an airless East-North-Up vector to where it is seen. `out` may be `airless`. */
 export function applyRefraction(out: vec3, airless: ReadonlyVec3): vec3 {
-  return writeDirection(
-    out,
-    getAzimuthDeg(airless),
-    toApparentAltitudeDeg(getAltitudeDeg(airless)),
-  );
+  return raiseDirection(out, airless, computeRefractionDeg(getAltitudeDeg(airless)));
 }
 
 /** The inverse of `applyRefraction`. `out` may be `apparent`. */
 export function removeRefraction(out: vec3, apparent: ReadonlyVec3): vec3 {
-  return writeDirection(
-    out,
-    getAzimuthDeg(apparent),
-    toAirlessAltitudeDeg(getAltitudeDeg(apparent)),
-  );
+  const altitudeDeg = getAltitudeDeg(apparent);
+  return raiseDirection(out, apparent, toAirlessAltitudeDeg(altitudeDeg) - altitudeDeg);
 }

@@ -38,8 +38,14 @@ function buildRingPath(radius: number): string {
   return `${circle}${horizontalTicks}M0 ${radius}v${TICK_LENGTH}M0 ${-radius}v${-TICK_LENGTH}`;
 }
 
+interface CenterRingProps {
+  initialCenterY: number;
+  /** On a small phone, the name under a large disc stops here instead of going behind the card. */
+  maxLabelY: number;
+}
+
 /** Marks the pointing axis and names what is there. */
-export function CenterRing({ initialCenterY }: { initialCenterY: number }): ReactElement {
+export function CenterRing({ initialCenterY, maxLabelY }: CenterRingProps): ReactElement {
   const { colors, isNightVision } = useTheme();
   const { timeMs, site } = useSkyMoment();
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
@@ -57,7 +63,9 @@ export function CenterRing({ initialCenterY }: { initialCenterY: number }): Reac
   }, [centerY]);
 
   const originStyle = useAnimatedStyle(() => ({ transform: [{ translateY: centerY.get() }] }));
-  const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: radius.get() }] }));
+  const labelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.min(radius.get(), maxLabelY - centerY.get()) }],
+  }));
   const shadowProps = useAnimatedProps(() => ({ d: buildRingPath(radius.get()) }));
   const ringProps = useAnimatedProps(() => ({
     d: buildRingPath(radius.get()),

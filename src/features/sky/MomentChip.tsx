@@ -23,8 +23,7 @@ export function MomentChip(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const { timeMs: skyTimeMs, site, isNow } = useSkyMoment();
-  const timeMs = useSkyViewStore((view) => view.scrubTimeMs ?? skyTimeMs);
+  const { timeMs, site, isNow } = useSkyMoment();
   const lookedUpName = useSiteStore((state) => (state.site === site ? state.placeName : null));
   const placeName = lookedUpName ?? site.townName;
   const date = formatDate(timeMs, site.timeZone, language, 'dayMonth');

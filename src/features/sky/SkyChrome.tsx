@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../components/useBackButton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
-import { RING_NAME_HEIGHT } from '../../rendering/centerRing';
+import { computeRingRadius, RING_NAME_HEIGHT } from '../../rendering/centerRing';
 import { useObject } from '../../state/findObject';
 import { setTimeTravel, useSkyStore } from '../../state/skyStore';
 import { sizes, spacing } from '../../theme';
@@ -84,7 +84,10 @@ export function SkyChrome({
     if (isOverCamera) return height / 2;
     // A tall card on a small phone pushes the ring and its name up.
     if (!hasSelection)
-      return Math.min(height * RESTING_CENTER_FRACTION, freeBottom - RING_NAME_HEIGHT);
+      return Math.min(
+        height * RESTING_CENTER_FRACTION,
+        freeBottom - RING_NAME_HEIGHT - computeRingRadius(0),
+      );
     return (topInset + sizes.touchTarget + height - sheetHeight - spacing.xl) / 2;
   }
 
@@ -108,7 +111,7 @@ export function SkyChrome({
           freeArea={{ x: 0, y: freeTop, width, height: freeBottom - freeTop }}
         />
       )}
-      <CenterRing initialCenterY={centerY} />
+      <CenterRing initialCenterY={centerY} maxLabelY={freeBottom - RING_NAME_HEIGHT} />
       <View
         style={[styles.column, { top: topInset }]}
         onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}

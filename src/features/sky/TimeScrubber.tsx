@@ -1,8 +1,7 @@
 import { clamp, throttle } from 'es-toolkit';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type GestureResponderEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Site } from '../../astronomy/observer';
@@ -15,9 +14,19 @@ import { findScrubberRange } from './scrubberRange';
 import { useSkyViewStore } from './skyViewStore';
 
 const THUMB_WIDTH = 8;
-/** While dragging, the sky follows every frame; of the rest, only the clocks render, this often. */
-const CLOCK_INTERVAL_MS = 200;
+/** While dragging, the sky follows every frame; of the rest, only the panel's clock renders, this often. */
+const CLOCK_INTERVAL_MS = 250;
 const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS;
+
+const showScrubTime = throttle(
+  (scrubTimeMs: number) => useSkyViewStore.setState({ scrubTimeMs }),
+  CLOCK_INTERVAL_MS,
+);
+
+function hideScrubTime(): void {
+  showScrubTime.cancel();
+  useSkyViewStore.setState({ scrubTimeMs: null });
+}
 
 interface TimeScrubberProps {
   timeMs: number;
@@ -35,8 +44,10 @@ export function TimeScrubber({
 }: TimeScrubberProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [{ left, width }, setTrack] = useState({ left: 0, width: 0 });
   const { startMs, endMs } = findScrubberRange(timeMs, site.timeZone);
+  const trackRef = useRef<View>(null);
+  const touchX = useRef(0);
   const thumbX = useSharedValue(0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: thumbX.get() }] }));
 
@@ -45,61 +56,70 @@ export function TimeScrubber({
   }, [thumbX, timeMs, startMs, endMs, width]);
 
   // The panel can close while a finger is still down.
-  useEffect(() => () => useSkyViewStore.setState({ scrubTimeMs: null }), []);
+  useEffect(() => hideScrubTime, []);
 
-  const gesture = useMemo(() => {
+  function findTime(x: number): number {
     // The closing noon belongs to the next night's range.
-    const findTime = (x: number) =>
-      clamp(startMs + (x / width) * (endMs - startMs), startMs, endMs - MINUTE_MS);
-    const showTime = throttle(
-      (scrubTimeMs: number) => useSkyViewStore.setState({ scrubTimeMs }),
-      CLOCK_INTERVAL_MS,
+    return Math.min(startMs + (x / width) * (endMs - startMs), endMs - MINUTE_MS);
+  }
+
+  function previewTime({ nativeEvent }: GestureResponderEvent): void {
+    const x = clamp(nativeEvent.pageX - left, 0, width);
+    touchX.current = x;
+    thumbX.set(x);
+    onPreview(findTime(x));
+    showScrubTime(findTime(x));
+  }
+
+  // A cancelled touch has no position, so the last one is committed.
+  function commitTime(): void {
+    hideScrubTime();
+    onChange(Math.round(findTime(touchX.current) / MINUTE_MS) * MINUTE_MS);
+  }
+
+  function startScrubbing(event: GestureResponderEvent): void {
+    previewTime(event);
+    commitTime();
+  }
+
+  function measureTrack(): void {
+    trackRef.current?.measureInWindow((x, _y, trackWidth) =>
+      setTrack({ left: x, width: trackWidth }),
     );
-    function scrubTo({ x }: { x: number }): void {
-      thumbX.set(clamp(x, 0, width));
-      onPreview(findTime(x));
-      showTime(findTime(x));
-    }
-    function commitTime({ x }: { x: number }): void {
-      showTime.cancel();
-      useSkyViewStore.setState({ scrubTimeMs: null });
-      onChange(Math.round(findTime(x) / MINUTE_MS) * MINUTE_MS);
-    }
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin(commitTime)
-      .onUpdate(scrubTo)
-      .onFinalize(commitTime);
-  }, [startMs, endMs, width, thumbX, onPreview, onChange]);
+  }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={t('sky.time.scrubber')}
-        aria-valuemin={0}
-        aria-valuemax={Math.round((endMs - startMs) / MINUTE_MS)}
-        aria-valuenow={Math.round((timeMs - startMs) / MINUTE_MS)}
-        aria-valuetext={formatTime(timeMs, site.timeZone)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          onChange(timeMs + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
-        }
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.scrubber}
-        testID="time-scrubber"
-      >
-        {width > 0 && <ScrubberTrack startMs={startMs} endMs={endMs} site={site} width={width} />}
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      role="slider"
+      aria-label={t('sky.time.scrubber')}
+      aria-valuemin={0}
+      aria-valuemax={Math.round((endMs - startMs) / MINUTE_MS)}
+      aria-valuenow={Math.round((timeMs - startMs) / MINUTE_MS)}
+      aria-valuetext={formatTime(timeMs, site.timeZone)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onChange(timeMs + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS)
+      }
+      onStartShouldSetResponder={() => width > 0}
+      onResponderGrant={startScrubbing}
+      onResponderTerminationRequest={() => false}
+      onResponderMove={previewTime}
+      onResponderRelease={commitTime}
+      onResponderTerminate={commitTime}
+      onLayout={measureTrack}
+      ref={trackRef}
+      style={styles.scrubber}
+      testID="time-scrubber"
+    >
+      {width > 0 && <ScrubberTrack startMs={startMs} endMs={endMs} site={site} width={width} />}
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
-  scrubber: { height: TRACK_HEIGHT },
+  scrubber: { height: TRACK_HEIGHT, userSelect: 'none' },
   thumb: {
     position: 'absolute',
     top: -5,
