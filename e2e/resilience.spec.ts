@@ -72,12 +72,15 @@ test('the date and the plan follow a clock that jumps back and forward', async (
 test('rapid taps open one screen and leave the tabs working', async ({ page }) => {
   await openApp(page);
   const tabIds = Array(8).fill(['tab-explore', 'tab-you', 'tab-sky']).flat();
-  await page.evaluate(async (testIds) => {
-    for (const testId of testIds) {
-      document.querySelector<HTMLElement>(`[data-testid="${testId}"]`)!.click();
-      await new Promise((resolve) => setTimeout(resolve));
-    }
-  }, [...tabIds, ...Array(5).fill('search-button')]);
+  await page.evaluate(
+    async (testIds) => {
+      for (const testId of testIds) {
+        document.querySelector<HTMLElement>(`[data-testid="${testId}"]`)!.click();
+        await new Promise((resolve) => setTimeout(resolve));
+      }
+    },
+    [...tabIds, ...Array(5).fill('search-button')],
+  );
 
   await expect(page.getByTestId('search-input')).toHaveCount(1);
   await goBack(page);
@@ -86,7 +89,13 @@ test('rapid taps open one screen and leave the tabs working', async ({ page }) =
 
 test('with every permission denied, each refusal is explained', async ({ page }) => {
   const denied = 'denied';
-  await loadApp(page, { location: denied, camera: denied, photos: denied, notifications: denied, sensors: 'absent' });
+  await loadApp(page, {
+    location: denied,
+    camera: denied,
+    photos: denied,
+    notifications: denied,
+    sensors: 'absent',
+  });
   await chooseTown(page, 'Izmir');
   await expect(page.getByTestId('sensors-notice')).toBeVisible();
 

@@ -61,13 +61,11 @@ function createSighting(index: number): Sighting {
 export async function createSampleBackup(nightCount: number, sightingCount: number) {
   const storage = await openMemoryStorage();
   await storage.write(async (queries) => {
-    await queries
-      .insert(andromedaMessages)
-      .values({
-        id: 'message',
-        text: 'We were here, together.',
-        sentAtMs: Date.parse('2026-08-17T20:00Z'),
-      });
+    await queries.insert(andromedaMessages).values({
+      id: 'message',
+      text: 'We were here, together.',
+      sentAtMs: Date.parse('2026-08-17T20:00Z'),
+    });
     for (let index = 0; index < nightCount; index++)
       await queries.insert(savedNights).values(createNight(index));
     for (let index = 0; index < sightingCount; index++)

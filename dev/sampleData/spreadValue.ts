@@ -2,4 +2,3 @@
 export function getSpreadValue(index: number, step: number): number {
   return (index * step) % 1;
 }
-

@@ -2,7 +2,13 @@ import { MINUTE_MS } from '../../src/astronomy/units';
 import { advanceClock } from '../support/app';
 import { openExploreCard } from '../support/explore';
 import { goBack } from '../support/keepsakes';
-import { addCenteredPlane, CENTERED_PLANE, failLiveRequests, tapCenteredObject, turnLiveOn } from '../support/live';
+import {
+  addCenteredPlane,
+  CENTERED_PLANE,
+  failLiveRequests,
+  tapCenteredObject,
+  turnLiveOn,
+} from '../support/live';
 
 import type { Scene } from './scene';
 

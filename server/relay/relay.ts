@@ -82,7 +82,10 @@ export class Relay {
     }
 
     if (!entry?.snapshot) return null;
-    return { ...(entry.snapshot as Snapshot<Data>), isStale: entry.expiresAtMs <= clock.getTimeMs() };
+    return {
+      ...(entry.snapshot as Snapshot<Data>),
+      isStale: entry.expiresAtMs <= clock.getTimeMs(),
+    };
   }
 
   /** Resolves once some instance holds the lease. The fetch may outlive the request. */
@@ -120,7 +123,11 @@ export class Relay {
       const context = { nowMs: clock.getTimeMs(), previous, signal };
       const snapshot = await client.fetchSnapshot(context, parameter);
       const expiresAtMs = clock.getTimeMs() + (snapshot.ttlMs ?? policy.ttlMs);
-      await store.releaseEntry(database, key, { snapshot, expiresAtMs, nextAttemptMs: expiresAtMs });
+      await store.releaseEntry(database, key, {
+        snapshot,
+        expiresAtMs,
+        nextAttemptMs: expiresAtMs,
+      });
     } catch (error) {
       await this.recordFailure(policy, error as Error);
       const nextAttemptMs = clock.getTimeMs() + policy.retryDelayMs;

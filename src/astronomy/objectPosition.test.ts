@@ -51,5 +51,7 @@ test('counts an object that only refraction lifts above the horizon as up', () =
 });
 
 test('gives a satellite in shadow no magnitude', () => {
-  expect(computeObjectPosition(createSatellite(40, Infinity), timeMs, ISTANBUL).magnitude).toBeNull();
+  expect(
+    computeObjectPosition(createSatellite(40, Infinity), timeMs, ISTANBUL).magnitude,
+  ).toBeNull();
 });

@@ -19,18 +19,27 @@ test('gives the next appearance for an object that is down', () => {
   expect(setMs).toBeGreaterThan(riseMs);
 });
 
-test.each(['hip-32349', 'jupiter', 'constellation-Ori', 'dso-M31', 'voyager-1', 'shower-LYR'])('puts %s on the horizon when it rises', (objectId) => {
-  const object = getSkyObject(objectId);
-  const { riseMs } = findRiseAndSet(object, timeMs, ISTANBUL);
-  expect(Math.abs(computeObjectPosition(object, riseMs, ISTANBUL).altitudeDeg)).toBeLessThan(0.05);
-});
+test.each(['hip-32349', 'jupiter', 'constellation-Ori', 'dso-M31', 'voyager-1', 'shower-LYR'])(
+  'puts %s on the horizon when it rises',
+  (objectId) => {
+    const object = getSkyObject(objectId);
+    const { riseMs } = findRiseAndSet(object, timeMs, ISTANBUL);
+    expect(Math.abs(computeObjectPosition(object, riseMs, ISTANBUL).altitudeDeg)).toBeLessThan(
+      0.05,
+    );
+  },
+);
 
 test('reports that Polaris never sets in Istanbul', () => {
-  expect(findRiseAndSet(getSkyObject('hip-11767'), timeMs, ISTANBUL)).toEqual({ status: 'alwaysUp' });
+  expect(findRiseAndSet(getSkyObject('hip-11767'), timeMs, ISTANBUL)).toEqual({
+    status: 'alwaysUp',
+  });
 });
 
 test('reports that Canopus never rises in Istanbul', () => {
-  expect(findRiseAndSet(getSkyObject('hip-30438'), timeMs, ISTANBUL)).toEqual({ status: 'neverRises' });
+  expect(findRiseAndSet(getSkyObject('hip-30438'), timeMs, ISTANBUL)).toEqual({
+    status: 'neverRises',
+  });
 });
 
 test('reports that the Sun does not rise at the North Pole in January', () => {

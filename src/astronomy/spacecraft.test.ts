@@ -18,5 +18,8 @@ test('places Voyager 1 in the direction that JPL Horizons gives', () => {
 });
 
 test('hides spacecraft on a historical sky', () => {
-  expect([1990, 2027].map((year) => isSpacecraftShown(voyager, Date.UTC(year, 0)))).toEqual([false, true]);
+  expect([1990, 2027].map((year) => isSpacecraftShown(voyager, Date.UTC(year, 0)))).toEqual([
+    false,
+    true,
+  ]);
 });

@@ -23,11 +23,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   };
 
   override render(): ReactNode {
-    return this.state.hasError ? (
-      <CrashNotice onRetry={this.retry} />
-    ) : (
-      this.props.children
-    );
+    return this.state.hasError ? <CrashNotice onRetry={this.retry} /> : this.props.children;
   }
 }
 

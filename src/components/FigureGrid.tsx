@@ -9,8 +9,7 @@ import { FigureValue } from './FigureValue';
 
 /** A labelled figure, or plain text where there is no number to give. */
 export type FigureCell = { label: string; testID?: string } & (
-  | { figure: Figure; formatPhrase?: (value: string) => string }
-  | { text: string }
+  { figure: Figure; formatPhrase?: (value: string) => string } | { text: string }
 );
 
 const EQUAL_COLUMNS = [1, 1, 1];
@@ -31,12 +30,22 @@ export function FigureGrid({ rows, columnWeights = EQUAL_COLUMNS }: FigureGridPr
         .map((cells, rowIndex) => (
           <View key={rowIndex} style={[styles.row, rowIndex > 0 && styles.dividedRow]}>
             {cells.map((cell, columnIndex) => (
-              <View key={cell.label} style={[styles.cell, { flex: cells.length === columnWeights.length ? columnWeights[columnIndex] : 1 }]}>
+              <View
+                key={cell.label}
+                style={[
+                  styles.cell,
+                  { flex: cells.length === columnWeights.length ? columnWeights[columnIndex] : 1 },
+                ]}
+              >
                 <AppText variant="caption" color="textCaption">
                   {cell.label}
                 </AppText>
                 {'figure' in cell ? (
-                  <FigureValue figure={cell.figure} formatPhrase={cell.formatPhrase} testID={cell.testID} />
+                  <FigureValue
+                    figure={cell.figure}
+                    formatPhrase={cell.formatPhrase}
+                    testID={cell.testID}
+                  />
                 ) : (
                   <AppText variant="value" testID={cell.testID}>
                     {cell.text}
@@ -53,6 +62,10 @@ export function FigureGrid({ rows, columnWeights = EQUAL_COLUMNS }: FigureGridPr
 const useStyles = defineStyles((colors) => ({
   grid: { gap: spacing.sm + 2 },
   row: { flexDirection: 'row', gap: spacing.sm },
-  dividedRow: { paddingTop: spacing.sm + 2, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.borderSubtle },
+  dividedRow: {
+    paddingTop: spacing.sm + 2,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.borderSubtle,
+  },
   cell: { alignItems: 'flex-start', gap: 2 },
 }));

@@ -7,7 +7,11 @@ import { DeepSpaceLinks } from '../features/live';
 export function DeepSpaceLinkScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen overline={t('live.deepSpace.overline')} title={t('live.deepSpace.title')} testID="deep-space-screen">
+    <Screen
+      overline={t('live.deepSpace.overline')}
+      title={t('live.deepSpace.title')}
+      testID="deep-space-screen"
+    >
       <DeepSpaceLinks />
     </Screen>
   );

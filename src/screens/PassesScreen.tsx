@@ -13,7 +13,13 @@ export function PassesScreen(): ReactElement {
     <Screen
       overline={t('live.passes.overline')}
       title={t('live.passes.title')}
-      actions={<IconButton icon="notifications-outline" accessibilityLabel={t('live.passes.remind')} onPress={() => navigation.navigate('Alerts')} />}
+      actions={
+        <IconButton
+          icon="notifications-outline"
+          accessibilityLabel={t('live.passes.remind')}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      }
       testID="passes-screen"
     >
       <StationPasses />

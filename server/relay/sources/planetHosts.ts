@@ -36,7 +36,9 @@ function findStarId({ hip_name, ra, dec }: z.infer<typeof planetSchema>): string
   const starIndex = table.declinationDeg.findIndex((declinationDeg, index) => {
     if (Math.abs(declinationDeg - dec) > MATCH_RADIUS_DEG) return false;
     const coordinates = { rightAscensionDeg: table.rightAscensionDeg[index]!, declinationDeg };
-    return computeSeparationDeg(hostVector, writeJ2000Vector([0, 0, 0], coordinates)) <= MATCH_RADIUS_DEG;
+    return (
+      computeSeparationDeg(hostVector, writeJ2000Vector([0, 0, 0], coordinates)) <= MATCH_RADIUS_DEG
+    );
   });
   return starIndex < 0 ? undefined : getStar(starIndex).id;
 }
@@ -75,7 +77,11 @@ export function createPlanetHostsClient(http: AxiosInstance): UpstreamClients['p
       const response = await http.get<string>('/TAP/sync', { params, signal });
       const hosts = parsePlanetHosts(readSuccessBody(response, nowMs));
       if (hosts.length === 0) throw new UpstreamError('reply has no known host star');
-      return { observedAtMs: nowMs, credit: 'NASA Exoplanet Archive (Caltech/IPAC)', data: { hosts } };
+      return {
+        observedAtMs: nowMs,
+        credit: 'NASA Exoplanet Archive (Caltech/IPAC)',
+        data: { hosts },
+      };
     },
   };
 }

@@ -39,7 +39,9 @@ export function createRouteClient(http: AxiosInstance): UpstreamClients['route']
     },
     async fetchSnapshot({ nowMs, signal }, callsign) {
       const name = normalizeCallsign(callsign);
-      const response = await http.get<string>(`/routes/${name.slice(0, 2)}/${name}.json`, { signal });
+      const response = await http.get<string>(`/routes/${name.slice(0, 2)}/${name}.json`, {
+        signal,
+      });
       if (response.status === 404) {
         const data = { airports: [] };
         return { observedAtMs: nowMs, credit: CREDIT, data, ttlMs: UNKNOWN_ROUTE_TTL_MS };

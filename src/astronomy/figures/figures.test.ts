@@ -23,7 +23,11 @@ test('gives no photons for the Sun', () => {
   expect(createFigure(createPhotonFigure, 'sun', '2027-01-15T10:00Z')).toBeNull();
 });
 
-test.each([['hip-32349', 'measured'], ['saturn', 'computed'], ['dso-M31', 'estimated']])('marks the magnitude of %s as %s', (objectId, expected) => {
+test.each([
+  ['hip-32349', 'measured'],
+  ['saturn', 'computed'],
+  ['dso-M31', 'estimated'],
+])('marks the magnitude of %s as %s', (objectId, expected) => {
   expect(createFigure(createMagnitudeFigure, objectId).method.provenance).toBe(expected);
 });
 
@@ -37,14 +41,24 @@ test.each([
   expect(createFigure(createDistanceFigure, objectId).method.provenance).toBe(expected);
 });
 
-test.each(['constellation-Ori', 'hubble-deep-field', 'shower-PER'])('gives %s no distance', (objectId) => {
-  expect(createFigure(createDistanceFigure, objectId)).toBeNull();
-});
+test.each(['constellation-Ori', 'hubble-deep-field', 'shower-PER'])(
+  'gives %s no distance',
+  (objectId) => {
+    expect(createFigure(createDistanceFigure, objectId)).toBeNull();
+  },
+);
 
-const meteorHour = { chance: 0.5654, darkSkyChance: 0.9179, hourlyRate: 3.33, limitingMagnitude: 5.5 };
+const meteorHour = {
+  chance: 0.5654,
+  darkSkyChance: 0.9179,
+  hourlyRate: 3.33,
+  limitingMagnitude: 5.5,
+};
 
 test('lists the chance under a fully dark sky beside the local one', () => {
-  expect(createChanceFigure(meteorHour).inputs).toContainEqual(expect.objectContaining({ unit: 'fraction', value: 0.9179 }));
+  expect(createChanceFigure(meteorHour).inputs).toContainEqual(
+    expect.objectContaining({ unit: 'fraction', value: 0.9179 }),
+  );
 });
 
 test('never shows a chance as certain', () => {

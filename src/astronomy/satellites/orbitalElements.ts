@@ -21,7 +21,6 @@ export const SPACE_STATION_NORAD_ID = 25544;
 export const TIANGONG_NORAD_ID = 48274;
 export const HUBBLE_NORAD_ID = 20580;
 
-
 const AGING_THRESHOLD_MS = 3 * DAY_MS;
 const EXPIRY_THRESHOLD_MS = 7 * DAY_MS;
 

@@ -35,7 +35,11 @@ export function isVisible(view: SatelliteView): boolean {
 }
 
 /** Bisects between an instant at which `isMet` holds and one at which it fails, in either order. */
-function findBoundaryMs(metMs: number, unmetMs: number, isMet: (timeMs: number) => boolean): number {
+function findBoundaryMs(
+  metMs: number,
+  unmetMs: number,
+  isMet: (timeMs: number) => boolean,
+): number {
   while (Math.abs(metMs - unmetMs) > TIME_TOLERANCE_MS) {
     const middleMs = (metMs + unmetMs) / 2;
     if (isMet(middleMs)) metMs = middleMs;
@@ -49,7 +53,10 @@ function computeAltitudeDeg(viewer: SatelliteViewer, timeMs: number): number {
   return offsetKm ? getAltitudeDeg(offsetKm) : -90;
 }
 
-function findVisibilityBoundaries(viewer: SatelliteViewer, views: SatelliteView[]): SatelliteView[] {
+function findVisibilityBoundaries(
+  viewer: SatelliteViewer,
+  views: SatelliteView[],
+): SatelliteView[] {
   const isVisibleAt = (timeMs: number) => {
     const view = viewer.computeView(timeMs);
     return view !== null && isVisible(view);
@@ -62,7 +69,11 @@ function findVisibilityBoundaries(viewer: SatelliteViewer, views: SatelliteView[
   });
 }
 
-function* describePass(viewer: SatelliteViewer, riseMs: number, setMs: number): SlicedTask<Pass | null> {
+function* describePass(
+  viewer: SatelliteViewer,
+  riseMs: number,
+  setMs: number,
+): SlicedTask<Pass | null> {
   const isClimbing = (timeMs: number) =>
     computeAltitudeDeg(viewer, timeMs + TIME_TOLERANCE_MS) > computeAltitudeDeg(viewer, timeMs);
   const rise = viewer.computeView(riseMs);
@@ -80,11 +91,20 @@ function* describePass(viewer: SatelliteViewer, riseMs: number, setMs: number): 
   yield;
 
   const track = [...views, culmination, ...findVisibilityBoundaries(viewer, views)];
-  return { rise, culmination, set, track: track.sort((first, second) => first.timeMs - second.timeMs) };
+  return {
+    rise,
+    culmination,
+    set,
+    track: track.sort((first, second) => first.timeMs - second.timeMs),
+  };
 }
 
 /** Finds the passes of a satellite in low orbit that overlap `interval`, in time order. */
-export function* findPasses(orbit: Orbit, observer: Observer, interval: TimeInterval): SlicedTask<Pass[]> {
+export function* findPasses(
+  orbit: Orbit,
+  observer: Observer,
+  interval: TimeInterval,
+): SlicedTask<Pass[]> {
   const viewer = createSatelliteViewer(orbit, observer);
   const isUp = (timeMs: number) => computeAltitudeDeg(viewer, timeMs) >= MIN_ALTITUDE_DEG;
   const passes: Pass[] = [];

@@ -23,5 +23,10 @@ export function hasCommonName(noradId: number): boolean {
 
 /** The common name, or else the catalogue's with its `R/B` (rocket body) spelled out. */
 export function getSatelliteName({ noradId, name }: OrbitalElements): LocalizedText {
-  return COMMON_NAMES[noradId] ?? { en: name.replace('R/B', 'rocket'), tr: name.replace('R/B', 'roketi') };
+  return (
+    COMMON_NAMES[noradId] ?? {
+      en: name.replace('R/B', 'rocket'),
+      tr: name.replace('R/B', 'roketi'),
+    }
+  );
 }

@@ -65,7 +65,8 @@ function computeKeyframe(orbit: Orbit, timeMs: number, context: SharedContext): 
       vec3.transformMat3([0, 0, 0], sunDirection, frame.earthFixedToEnu),
     ),
     sunlitFraction,
-    sunlitFractionPerMs: (computeSunlitFraction(nextSecondKm, sunDirection) - sunlitFraction) / 1000,
+    sunlitFractionPerMs:
+      (computeSunlitFraction(nextSecondKm, sunDirection) - sunlitFraction) / 1000,
   };
 }
 
@@ -78,7 +79,11 @@ function reservePropagation(context: SharedContext, timeMs: number): boolean {
   return context.propagationCount <= MAX_PROPAGATIONS_PER_FRAME;
 }
 
-function createSatelliteObject(elements: OrbitalElements, nowMs: number, context: SharedContext): MovingObject {
+function createSatelliteObject(
+  elements: OrbitalElements,
+  nowMs: number,
+  context: SharedContext,
+): MovingObject {
   const orbit = createOrbit(elements);
   let keyframe = computeKeyframe(orbit, nowMs, context);
 
@@ -89,15 +94,23 @@ function createSatelliteObject(elements: OrbitalElements, nowMs: number, context
     isLabelled: hasCommonName(elements.noradId),
     writeDirection(out, timeMs) {
       const ageMs = Math.abs(timeMs - keyframe.timeMs);
-      if (ageMs > keyframe.refreshIntervalMs && (reservePropagation(context, timeMs) || ageMs > MAX_KEYFRAME_AGE_MS)) {
+      if (
+        ageMs > keyframe.refreshIntervalMs &&
+        (reservePropagation(context, timeMs) || ageMs > MAX_KEYFRAME_AGE_MS)
+      ) {
         keyframe = computeKeyframe(orbit, timeMs, context);
       }
 
       const elapsedMs = timeMs - keyframe.timeMs;
-      vec3.normalize(out, vec3.scaleAndAdd(out, keyframe.offsetKm, keyframe.velocityKmPerMs, elapsedMs));
+      vec3.normalize(
+        out,
+        vec3.scaleAndAdd(out, keyframe.offsetKm, keyframe.velocityKmPerMs, elapsedMs),
+      );
       const sunlitFraction = keyframe.sunlitFraction + keyframe.sunlitFractionPerMs * elapsedMs;
       if (sunlitFraction >= 1) return keyframe.sunlitMagnitude;
-      return sunlitFraction > 0 ? keyframe.sunlitMagnitude - 2.5 * Math.log10(sunlitFraction) : Infinity;
+      return sunlitFraction > 0
+        ? keyframe.sunlitMagnitude - 2.5 * Math.log10(sunlitFraction)
+        : Infinity;
     },
   };
 }

@@ -8,7 +8,9 @@ const observer = { ...ISTANBUL, timeZone: 'Europe/Istanbul' };
 
 function planAt(time) {
   const nowMs = Date.parse(time);
-  const plan = runToCompletion(planTonight({ nowMs, observer, skyDarkness: 'suburb', cloudForecast: null, stationPasses: [] }));
+  const plan = runToCompletion(
+    planTonight({ nowMs, observer, skyDarkness: 'suburb', cloudForecast: null, stationPasses: [] }),
+  );
   return { nowMs, plan, lookPoint: findLookPoint(plan, nowMs, observer) };
 }
 

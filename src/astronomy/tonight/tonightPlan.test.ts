@@ -80,7 +80,9 @@ describe('best sight', () => {
     ['that has ended', createPass('2027-01-15T18:00Z')],
     ['below 10 degrees', createPass('2027-01-15T19:34Z', { altitudeDeg: 8 })],
   ])('ignores a pass %s', (_, pass) => {
-    expect(createPlan(JANUARY_EVENING, { stationPasses: [pass] })).toEqual(createPlan(JANUARY_EVENING));
+    expect(createPlan(JANUARY_EVENING, { stationPasses: [pass] })).toEqual(
+      createPlan(JANUARY_EVENING),
+    );
   });
 
   test('leaves a pass after the first six hours for later', () => {
@@ -91,7 +93,10 @@ describe('best sight', () => {
 
   test('is the brightest star when nothing else is up', () => {
     const observer = { latitudeDeg: 60, longitudeDeg: 25, elevationM: 0 };
-    expect(createPlan('2028-06-25T12:00Z', { observer }).bestSight).toMatchObject({ kind: 'star', objectId: 'hip-69673' });
+    expect(createPlan('2028-06-25T12:00Z', { observer }).bestSight).toMatchObject({
+      kind: 'star',
+      objectId: 'hip-69673',
+    });
   });
 });
 
@@ -102,7 +107,9 @@ describe('cloud', () => {
 
   test('favours what is up before it arrives', () => {
     const cloudForecast = createForecast((hourIndex) => (hourIndex === 0 ? 0 : 0.9));
-    expect(createPlan('2027-01-15T19:00Z', { cloudForecast }).bestSight.window.endMs).toBeLessThanOrEqual(Date.parse('2027-01-15T20:00Z'));
+    expect(
+      createPlan('2027-01-15T19:00Z', { cloudForecast }).bestSight.window.endMs,
+    ).toBeLessThanOrEqual(Date.parse('2027-01-15T20:00Z'));
   });
 
   test('keeps the clear-sky ranking when it is total', () => {
@@ -117,18 +124,29 @@ describe('shooting stars', () => {
   test('are listed only while the Sun is below -12 degrees', () => {
     const { meteorHours } = createPlan('2027-01-15T10:00Z');
     expect(meteorHours).toHaveLength(12);
-    expect(Math.max(...meteorHours.map((hour) => computeSunAltitudeDeg(hour.timeMs, ISTANBUL)))).toBeLessThan(-12);
+    expect(
+      Math.max(...meteorHours.map((hour) => computeSunAltitudeDeg(hour.timeMs, ISTANBUL))),
+    ).toBeLessThan(-12);
   });
 
   test('are listed on the local hour in a zone with a 45-minute offset', () => {
-    const observer = { latitudeDeg: 27.7, longitudeDeg: 85.3, elevationM: 1400, timeZone: 'Asia/Kathmandu' };
+    const observer = {
+      latitudeDeg: 27.7,
+      longitudeDeg: 85.3,
+      elevationM: 1400,
+      timeZone: 'Asia/Kathmandu',
+    };
     const { meteorHours } = createPlan('2027-01-15T06:00Z', { observer });
-    expect(new Set(meteorHours.map((hour) => getLocalParts(hour.timeMs, observer.timeZone).minute))).toEqual(new Set([0]));
+    expect(
+      new Set(meteorHours.map((hour) => getLocalParts(hour.timeMs, observer.timeZone).minute)),
+    ).toEqual(new Set([0]));
   });
 
   test('become likelier once the Moon has set', () => {
     const { meteorHours } = createPlan(JANUARY_EVENING);
-    expect(meteorHours.find((hour) => !hour.isMoonUp).chance).toBeGreaterThan(meteorHours[0].chance);
+    expect(meteorHours.find((hour) => !hour.isMoonUp).chance).toBeGreaterThan(
+      meteorHours[0].chance,
+    );
   });
 });
 
@@ -144,11 +162,17 @@ describe('polar regions', () => {
   });
 
   test('the North Pole waits from March to October for darkness', () => {
-    expect(new Date(createPlan('2027-03-10T12:00Z', { observer: NORTH_POLE }).nextDuskMs).toISOString()).toMatch(/^2027-10/);
+    expect(
+      new Date(createPlan('2027-03-10T12:00Z', { observer: NORTH_POLE }).nextDuskMs).toISOString(),
+    ).toMatch(/^2027-10/);
   });
 
   test('the polar night has a plan with neither dusk nor dawn', () => {
-    expect(createPlan('2027-06-21T12:00Z', { observer: SOUTH_POLE })).toMatchObject({ status: 'night', duskMs: null, dawnMs: null });
+    expect(createPlan('2027-06-21T12:00Z', { observer: SOUTH_POLE })).toMatchObject({
+      status: 'night',
+      duskMs: null,
+      dawnMs: null,
+    });
   });
 });
 
@@ -163,7 +187,9 @@ describe.each([60, 41, 0, -34])('a simulated year at latitude %d', (latitudeDeg)
   beforeAll(() => {
     // The extra 7 hours vary the time of day at which the plan is asked for.
     const plans = Array.from({ length: 365 }, (_, dayIndex) =>
-      createPlan(Date.UTC(2027, 0, 1) + dayIndex * DAY_MS + ((dayIndex * 7) % 24) * HOUR_MS, { observer }),
+      createPlan(Date.UTC(2027, 0, 1) + dayIndex * DAY_MS + ((dayIndex * 7) % 24) * HOUR_MS, {
+        observer,
+      }),
     );
     sights = plans.flatMap((plan) => [plan.bestSight, ...plan.otherSights, ...plan.laterSights]);
   }, 180_000);
@@ -174,17 +200,25 @@ describe.each([60, 41, 0, -34])('a simulated year at latitude %d', (latitudeDeg)
 
   test('keeps every pick above the horizon during its window', () => {
     const hiddenSights = sights.filter((sight) =>
-      listInstants(sight).some((timeMs) => !computeObjectPosition(getSkyObject(sight.objectId), timeMs, observer).isUp),
+      listInstants(sight).some(
+        (timeMs) => !computeObjectPosition(getSkyObject(sight.objectId), timeMs, observer).isUp,
+      ),
     );
     expect(hiddenSights).toEqual([]);
   });
 
   test('keeps every window in the dark', () => {
-    const litSights = sights.filter((sight) => listInstants(sight).some((timeMs) => !(computeSunAltitudeDeg(timeMs, observer) < -5.99)));
+    const litSights = sights.filter((sight) =>
+      listInstants(sight).some((timeMs) => !(computeSunAltitudeDeg(timeMs, observer) < -5.99)),
+    );
     expect(litSights).toEqual([]);
   });
 
   test('puts every peak inside its window', () => {
-    expect(sights.filter(({ window, peak }) => !(window.startMs <= peak.timeMs && peak.timeMs <= window.endMs))).toEqual([]);
+    expect(
+      sights.filter(
+        ({ window, peak }) => !(window.startMs <= peak.timeMs && peak.timeMs <= window.endMs),
+      ),
+    ).toEqual([]);
   });
 });

@@ -12,7 +12,12 @@ import { DAY_MS, MINUTE_MS } from '../units';
 import type { SkyPoint } from './candidates';
 import { forecastMeteors, type MeteorHour } from './meteorOutlook';
 import { findNightEvents, type NightEvents } from './nightEvents';
-import { computeNightSample, getCloudFraction, listSampleTimes, type ObservingConditions } from './nightSample';
+import {
+  computeNightSample,
+  getCloudFraction,
+  listSampleTimes,
+  type ObservingConditions,
+} from './nightSample';
 import { type RankedSights, rankSights, type Sight, type StationPass } from './sights';
 
 const TRACK_STEP_MS = 20 * MINUTE_MS;
@@ -121,7 +126,9 @@ export function* planTonight(input: TonightInput): SlicedTask<TonightPlan> {
     ...sights,
     bestSight,
     track,
-    meteorHours, isMoonUp, limitingMagnitude,
+    meteorHours,
+    isMoonUp,
+    limitingMagnitude,
     cloudFraction,
   };
 }

@@ -24,7 +24,13 @@ interface FoundSummaryProps {
   isNow: boolean;
 }
 
-export function FoundSummary({ target, position, timeMs, site, isNow }: FoundSummaryProps): ReactElement {
+export function FoundSummary({
+  target,
+  position,
+  timeMs,
+  site,
+  isNow,
+}: FoundSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   // No photon arrives from the sky of another moment.

@@ -36,7 +36,10 @@ export function ObjectSheet({ onHeightChange }: ObjectSheetProps): ReactElement 
   const target = useObject(selectedObjectId);
   const isOpen = target !== undefined;
   const { bottom } = useSafeAreaInsets();
-  const height = Math.min(PREFERRED_HEIGHT + bottom, Math.round(useWindowDimensions().height * MAX_HEIGHT_FRACTION));
+  const height = Math.min(
+    PREFERRED_HEIGHT + bottom,
+    Math.round(useWindowDimensions().height * MAX_HEIGHT_FRACTION),
+  );
 
   useBackButton(useIsScreenVisible() && isOpen, closeSheet);
 
@@ -49,7 +52,12 @@ export function ObjectSheet({ onHeightChange }: ObjectSheetProps): ReactElement 
 
   if (!target) return null;
   return (
-    <Sheet snapPoints={[height]} enableDynamicSizing={false} enablePanDownToClose onClose={closeSheet}>
+    <Sheet
+      snapPoints={[height]}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      onClose={closeSheet}
+    >
       <SheetContent key={target.id} target={target} />
     </Sheet>
   );
@@ -69,7 +77,13 @@ function SheetContent({ target }: { target: SkyTarget }): ReactElement {
         <ObjectDetails view={view} />
       </BottomSheetScrollView>
       <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-        <Button icon="navigate-outline" label={t('objectSheet.guideMe')} onPress={() => startGuidance(target.id)} style={styles.action} testID="object-guide" />
+        <Button
+          icon="navigate-outline"
+          label={t('objectSheet.guideMe')}
+          onPress={() => startGuidance(target.id)}
+          style={styles.action}
+          testID="object-guide"
+        />
         <Button
           variant="secondary"
           icon="bookmark-outline"

@@ -1,4 +1,9 @@
-import { createPositionFigure, createTimeFigure, HORIZON_TIME_METHOD, ORBIT_METHOD } from '../../astronomy/figures/positionFigures';
+import {
+  createPositionFigure,
+  createTimeFigure,
+  HORIZON_TIME_METHOD,
+  ORBIT_METHOD,
+} from '../../astronomy/figures/positionFigures';
 import { isMovingObject, isSolarSystemBody } from '../../astronomy/objectPosition';
 import { findRiseAndSet } from '../../astronomy/riseSet';
 import type { FigureCell } from '../../components/FigureGrid';
@@ -15,15 +20,30 @@ function createDirectionCell({ target, position, isNow, language, t }: ObjectVie
   const direction = abbreviateAzimuth(position.azimuthDeg, language);
   return {
     label: t(isNow ? 'objectSheet.now' : 'objectSheet.then'),
-    figure: createPositionFigure(target.id, position, target.kind === 'satellite' ? ORBIT_METHOD : undefined),
-    formatPhrase: (value) => t(position.altitudeDeg < 0 ? 'objectSheet.down' : 'objectSheet.up', { direction, value }),
+    figure: createPositionFigure(
+      target.id,
+      position,
+      target.kind === 'satellite' ? ORBIT_METHOD : undefined,
+    ),
+    formatPhrase: (value) =>
+      t(position.altitudeDeg < 0 ? 'objectSheet.down' : 'objectSheet.up', { direction, value }),
     testID: 'object-direction',
   };
 }
 
-function createCrossingCell(crossing: 'rise' | 'set', label: string, crossingMs: number | null, { target, site, t }: ObjectView): FigureCell {
+function createCrossingCell(
+  crossing: 'rise' | 'set',
+  label: string,
+  crossingMs: number | null,
+  { target, site, t }: ObjectView,
+): FigureCell {
   if (crossingMs === null) return { label, text: t('objectSheet.anotherDay') };
-  const figure = createTimeFigure(crossingMs, site.timeZone, CROSSING_CAPTIONS[crossing], HORIZON_TIME_METHOD);
+  const figure = createTimeFigure(
+    crossingMs,
+    site.timeZone,
+    CROSSING_CAPTIONS[crossing],
+    HORIZON_TIME_METHOD,
+  );
   return { label, figure: { ...figure, objectId: target.id } };
 }
 
@@ -36,12 +56,23 @@ export function createPositionCells(view: ObjectView): FigureCell[] {
   const riseAndSet = findRiseAndSet(target, timeMs, site);
   if (riseAndSet.status !== 'crossesHorizon') {
     const duration = isSolarSystemBody(target) ? 'today' : 'always';
-    return [createDirectionCell(view), { label: t('objectSheet.riseAndSet'), text: t(`objectSheet.${riseAndSet.status}.${duration}`) }];
+    return [
+      createDirectionCell(view),
+      {
+        label: t('objectSheet.riseAndSet'),
+        text: t(`objectSheet.${riseAndSet.status}.${duration}`),
+      },
+    ];
   }
   const { riseMs, setMs } = riseAndSet;
   const hasRisen = riseMs === null || riseMs <= timeMs;
   return [
-    createCrossingCell('rise', t(hasRisen ? 'objectSheet.rose' : 'objectSheet.rises'), riseMs, view),
+    createCrossingCell(
+      'rise',
+      t(hasRisen ? 'objectSheet.rose' : 'objectSheet.rises'),
+      riseMs,
+      view,
+    ),
     createDirectionCell(view),
     createCrossingCell('set', t('objectSheet.sets'), setMs, view),
   ];

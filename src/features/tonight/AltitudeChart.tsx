@@ -1,6 +1,16 @@
 import { type ReactElement, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, ClipPath, Defs, G, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  Line,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import { createSightPositionFigure } from '../../astronomy/figures/tonightFigures';
 import { computeSkyPoint } from '../../astronomy/tonight/tonightPlan';
@@ -11,7 +21,14 @@ import { describeAzimuth } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
 import { useTheme } from '../../theme';
 
-import { type ChartLayout, computeChartLayout, PLOT_BOTTOM, PLOT_LEFT, PLOT_TOP, TICK_LABEL_WIDTH } from './chartLayout';
+import {
+  type ChartLayout,
+  computeChartLayout,
+  PLOT_BOTTOM,
+  PLOT_LEFT,
+  PLOT_TOP,
+  TICK_LABEL_WIDTH,
+} from './chartLayout';
 import type { PlanViewProps } from './planView';
 import { useWordingContext } from './useWordingContext';
 
@@ -36,7 +53,13 @@ export function AltitudeChart(props: PlanViewProps): ReactElement {
           variant="micro"
           color="textBody"
           figure={createSightPositionFigure(plan.bestSight, peak)}
-          formatPhrase={(altitude) => t('tonight.peak', { altitude, direction: describeAzimuth(peak.azimuthDeg, language), time: formatTime(peak.timeMs, site.timeZone) })}
+          formatPhrase={(altitude) =>
+            t('tonight.peak', {
+              altitude,
+              direction: describeAzimuth(peak.azimuthDeg, language),
+              time: formatTime(peak.timeMs, site.timeZone),
+            })
+          }
         />
         <View style={{ flex: Math.max(width - peakX, 0) }} />
       </View>
@@ -45,12 +68,22 @@ export function AltitudeChart(props: PlanViewProps): ReactElement {
           <>
             <Curve {...props} layout={layout} width={width} />
             {layout.gridAltitudesDeg.map((altitudeDeg) => (
-              <AppText key={altitudeDeg} variant="micro" color="textCaption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={[styles.altitudeLabel, { top: layout.getY(altitudeDeg) - 7 }]}>
+              <AppText
+                key={altitudeDeg}
+                variant="micro"
+                color="textCaption"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={[styles.altitudeLabel, { top: layout.getY(altitudeDeg) - 7 }]}
+              >
                 {altitudeDeg}°
               </AppText>
             ))}
             {layout.tickTimesMs.map((timeMs) => (
-              <TickLabel key={timeMs} x={layout.getX(timeMs)} text={formatTime(timeMs, site.timeZone)} />
+              <TickLabel
+                key={timeMs}
+                x={layout.getX(timeMs)}
+                text={formatTime(timeMs, site.timeZone)}
+              />
             ))}
             {isDarkNow && <TickLabel isNow x={layout.getX(nowMs)} text={t('tonight.now')} />}
           </>
@@ -60,27 +93,54 @@ export function AltitudeChart(props: PlanViewProps): ReactElement {
   );
 }
 
-function Curve({ plan, nowMs, site, layout, width }: PlanViewProps & { layout: ChartLayout; width: number }): ReactElement {
+function Curve({
+  plan,
+  nowMs,
+  site,
+  layout,
+  width,
+}: PlanViewProps & { layout: ChartLayout; width: number }): ReactElement {
   const { colors } = useTheme();
   const id = useId();
   const { getX, getY, path } = layout;
   const { window, peak, objectId } = plan.bestSight;
   const object = getSkyObject(objectId);
-  const present = object && nowMs >= plan.night.startMs ? computeSkyPoint(object, nowMs, site) : null;
+  const present =
+    object && nowMs >= plan.night.startMs ? computeSkyPoint(object, nowMs, site) : null;
 
   return (
     <Svg width={width} height={PLOT_BOTTOM + 1}>
       <Defs>
-        <LinearGradient id={`${id}fill`} gradientUnits="userSpaceOnUse" x1={0} y1={PLOT_TOP} x2={0} y2={PLOT_BOTTOM}>
+        <LinearGradient
+          id={`${id}fill`}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={PLOT_TOP}
+          x2={0}
+          y2={PLOT_BOTTOM}
+        >
           <Stop offset={0} stopColor={colors.accent} stopOpacity={0.38} />
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0.04} />
         </LinearGradient>
         <ClipPath id={`${id}window`}>
-          <Rect x={getX(window.startMs)} width={getX(window.endMs) - getX(window.startMs)} y={0} height={PLOT_BOTTOM} />
+          <Rect
+            x={getX(window.startMs)}
+            width={getX(window.endMs) - getX(window.startMs)}
+            y={0}
+            height={PLOT_BOTTOM}
+          />
         </ClipPath>
       </Defs>
       {layout.gridAltitudesDeg.map((altitudeDeg) => (
-        <Line key={altitudeDeg} x1={PLOT_LEFT} x2={width} y1={getY(altitudeDeg)} y2={getY(altitudeDeg)} stroke={colors.fillStrong} strokeDasharray="2 4" />
+        <Line
+          key={altitudeDeg}
+          x1={PLOT_LEFT}
+          x2={width}
+          y1={getY(altitudeDeg)}
+          y2={getY(altitudeDeg)}
+          stroke={colors.fillStrong}
+          strokeDasharray="2 4"
+        />
       ))}
       <Line x1={0} x2={width} y1={PLOT_BOTTOM} y2={PLOT_BOTTOM} stroke={colors.fillStrong} />
       <Path d={path} fill="none" stroke={colors.accent} strokeOpacity={0.5} strokeWidth={1.2} />
@@ -101,7 +161,13 @@ function Curve({ plan, nowMs, site, layout, width }: PlanViewProps & { layout: C
 
 function TickLabel({ x, text, isNow }: { x: number; text: string; isNow?: boolean }): ReactElement {
   return (
-    <AppText variant="micro" color={isNow ? 'accentHighlight' : 'textCaption'} isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={[styles.tickLabel, { left: x - TICK_LABEL_WIDTH / 2 }]}>
+    <AppText
+      variant="micro"
+      color={isNow ? 'accentHighlight' : 'textCaption'}
+      isCentered
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={[styles.tickLabel, { left: x - TICK_LABEL_WIDTH / 2 }]}
+    >
       {text}
     </AppText>
   );

@@ -10,7 +10,8 @@ export function WeatherHelp(): ReactElement {
   const { t } = useTranslation();
   const forecast = useCloudForecast();
   if (forecast.status === 'off') return <LiveOffCard subject="weather" isCompact />;
-  if (forecast.status === 'loading') return <LoadingState message={t('tonight.skyState.loading')} />;
+  if (forecast.status === 'loading')
+    return <LoadingState message={t('tonight.skyState.loading')} />;
   return (
     <StateCard
       drawing="cloud-offline-outline"
@@ -23,7 +24,9 @@ export function WeatherHelp(): ReactElement {
 
 /** The credit and age of the live data that the plan shows. */
 export function LiveCredits({ plan }: { plan: NightPlan }): ReactElement {
-  const hasPass = [plan.bestSight, ...plan.otherSights, ...plan.laterSights].some((sight) => sight.kind === 'station');
+  const hasPass = [plan.bestSight, ...plan.otherSights, ...plan.laterSights].some(
+    (sight) => sight.kind === 'station',
+  );
   return (
     <>
       <LiveNote live={useCloudForecast()} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createChanceFigure, createMoonCrossingFigure } from '../../astronomy/figures/tonightFigures';
+import {
+  createChanceFigure,
+  createMoonCrossingFigure,
+} from '../../astronomy/figures/tonightFigures';
 import { METEOR_SHOWERS } from '../../catalog/showers';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -21,7 +24,9 @@ export function MeteorCard(props: PlanViewProps): ReactElement {
   const { t, language } = useWordingContext(props);
   const skyDarkness = useSkyDarkness(site);
   const [firstHour] = plan.meteorHours;
-  const showerNames = METEOR_SHOWERS.filter(({ id }) => plan.meteorHours.some((hour) => hour.showerIds.includes(id))).map(({ name }) => name[language]);
+  const showerNames = METEOR_SHOWERS.filter(({ id }) =>
+    plan.meteorHours.some((hour) => hour.showerIds.includes(id)),
+  ).map(({ name }) => name[language]);
 
   return (
     <Card style={styles.card} testID="tonight-meteors">
@@ -30,14 +35,27 @@ export function MeteorCard(props: PlanViewProps): ReactElement {
           <AppText variant="cardTitle" role="heading">
             {t('tonight.meteors.title')}
           </AppText>
-          {firstHour && <FigureValue figure={createChanceFigure(firstHour)} formatPhrase={() => ''} showsProvenanceWord testID="tonight-meteors-mark" />}
+          {firstHour && (
+            <FigureValue
+              figure={createChanceFigure(firstHour)}
+              formatPhrase={() => ''}
+              showsProvenanceWord
+              testID="tonight-meteors-mark"
+            />
+          )}
         </View>
         <AppText variant="caption" style={styles.subtitle}>
-          {firstHour ? t('tonight.meteors.subtitle', { sky: t(`tonight.meteors.sky.${skyDarkness}`) }) : t('tonight.meteors.tooBright')}
+          {firstHour
+            ? t('tonight.meteors.subtitle', { sky: t(`tonight.meteors.sky.${skyDarkness}`) })
+            : t('tonight.meteors.tooBright')}
         </AppText>
       </View>
       {firstHour && <MeteorBars hours={plan.meteorHours} nowMs={nowMs} timeZone={site.timeZone} />}
-      {showerNames.length > 0 && <AppText variant="caption">{t('tonight.meteors.showers', { names: showerNames.join(', ') })}</AppText>}
+      {showerNames.length > 0 && (
+        <AppText variant="caption">
+          {t('tonight.meteors.showers', { names: showerNames.join(', ') })}
+        </AppText>
+      )}
       <MoonlightNote {...props} />
     </Card>
   );
@@ -50,15 +68,37 @@ function MoonlightNote(props: PlanViewProps): ReactElement | null {
   const moonlessHours = plan.meteorHours.filter((hour) => !hour.isMoonUp);
   const crossing = plan.meteorHours[0]?.isMoonUp ? 'moonset' : 'moonrise';
   const crossingMs = crossing === 'moonset' ? plan.moonsetMs : plan.moonriseMs;
-  const chanceDifference = Math.max(...moonlessHours.map((hour) => hour.chance)) - Math.min(...moonlitHours.map((hour) => hour.chance));
-  const isBetterWithoutMoon = moonlitHours.every((moonlit) => moonlessHours.some((moonless) => moonless.chance > moonlit.chance));
-  if (crossingMs === null || crossingMs < nowMs || !isBetterWithoutMoon || chanceDifference < NOTABLE_CHANCE_DIFFERENCE) return null;
+  const chanceDifference =
+    Math.max(...moonlessHours.map((hour) => hour.chance)) -
+    Math.min(...moonlitHours.map((hour) => hour.chance));
+  const isBetterWithoutMoon = moonlitHours.every((moonlit) =>
+    moonlessHours.some((moonless) => moonless.chance > moonlit.chance),
+  );
+  if (
+    crossingMs === null ||
+    crossingMs < nowMs ||
+    !isBetterWithoutMoon ||
+    chanceDifference < NOTABLE_CHANCE_DIFFERENCE
+  )
+    return null;
 
-  return <FigureValue variant="caption" figure={createMoonCrossingFigure(crossing, crossingMs, site.timeZone)} formatPhrase={(time) => t(`tonight.meteors.${crossing}`, { time })} />;
+  return (
+    <FigureValue
+      variant="caption"
+      figure={createMoonCrossingFigure(crossing, crossingMs, site.timeZone)}
+      formatPhrase={(time) => t(`tonight.meteors.${crossing}`, { time })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   subtitle: { marginTop: 2 },
 });

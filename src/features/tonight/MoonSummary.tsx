@@ -16,7 +16,13 @@ import { ObjectPicture } from '../pictures';
 
 const PICTURE_SIZE = 56;
 
-export function MoonSummary({ timeMs, observer }: { timeMs: number; observer: Observer }): ReactElement {
+export function MoonSummary({
+  timeMs,
+  observer,
+}: {
+  timeMs: number;
+  observer: Observer;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { illuminatedFraction } = computeBodyState('moon', computeSkyFrame(timeMs, observer));
@@ -24,8 +30,14 @@ export function MoonSummary({ timeMs, observer }: { timeMs: number; observer: Ob
     <View style={styles.row}>
       <ObjectPicture objectId="moon" size={PICTURE_SIZE} timeMs={timeMs} observer={observer} />
       <View style={styles.text}>
-        <AppText variant="subheading">{MOON_PHASE_NAMES[getMoonPhaseName(timeMs)][language]}</AppText>
-        <FigureValue variant="label" figure={createIlluminationFigure('moon', illuminatedFraction)} formatPhrase={(value) => t('tonight.times.lit', { value })} />
+        <AppText variant="subheading">
+          {MOON_PHASE_NAMES[getMoonPhaseName(timeMs)][language]}
+        </AppText>
+        <FigureValue
+          variant="label"
+          figure={createIlluminationFigure('moon', illuminatedFraction)}
+          formatPhrase={(value) => t('tonight.times.lit', { value })}
+        />
       </View>
     </View>
   );

@@ -19,7 +19,11 @@ interface NoDarknessCardProps {
   site: Site;
 }
 
-export function NoDarknessCard({ plan: { nextDuskMs }, nowMs, site }: NoDarknessCardProps): ReactElement {
+export function NoDarknessCard({
+  plan: { nextDuskMs },
+  nowMs,
+  site,
+}: NoDarknessCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -27,12 +31,31 @@ export function NoDarknessCard({ plan: { nextDuskMs }, nowMs, site }: NoDarkness
         drawing="sunny-outline"
         overline={t('tonight.noDarkness.title')}
         message={t('tonight.noDarkness.message', { town: site.townName })}
-        action={nextDuskMs === null ? undefined : { label: t('tonight.noDarkness.preview'), icon: 'time-outline', onPress: () => setTimeTravel({ timeMs: nextDuskMs }) }}
+        action={
+          nextDuskMs === null
+            ? undefined
+            : {
+                label: t('tonight.noDarkness.preview'),
+                icon: 'time-outline',
+                onPress: () => setTimeTravel({ timeMs: nextDuskMs }),
+              }
+        }
         testID="tonight-no-darkness"
       />
       <Card style={styles.card}>
         <MoonSummary timeMs={nowMs} observer={site} />
-        {nextDuskMs !== null && <FigureGrid rows={[[{ label: t('tonight.noDarkness.returns'), figure: createNextDuskFigure(nextDuskMs, site.timeZone) }]]} />}
+        {nextDuskMs !== null && (
+          <FigureGrid
+            rows={[
+              [
+                {
+                  label: t('tonight.noDarkness.returns'),
+                  figure: createNextDuskFigure(nextDuskMs, site.timeZone),
+                },
+              ],
+            ]}
+          />
+        )}
       </Card>
     </>
   );

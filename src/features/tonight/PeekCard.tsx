@@ -33,7 +33,13 @@ interface PeekCardProps {
   onHeightChange: (height: number) => void;
 }
 
-export function PeekCard({ plan, nowMs, site, onOpen, onHeightChange }: PeekCardProps): ReactElement {
+export function PeekCard({
+  plan,
+  nowMs,
+  site,
+  onOpen,
+  onHeightChange,
+}: PeekCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useBottomInset() + BOTTOM_GAP;
@@ -41,10 +47,19 @@ export function PeekCard({ plan, nowMs, site, onOpen, onHeightChange }: PeekCard
 
   return (
     <GestureDetector gesture={pullUp}>
-      <View collapsable={false} style={[styles.anchor, { bottom }]} onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + BOTTOM_GAP)}>
+      <View
+        collapsable={false}
+        style={[styles.anchor, { bottom }]}
+        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + BOTTOM_GAP)}
+      >
         <GlassPanel testID="tonight-card">
           {/* The button lies under the content, since the provenance mark is a button of its own. */}
-          <Touchable accessibilityLabel={t('tonight.open')} onPress={onOpen} style={StyleSheet.absoluteFill} testID="tonight-open">
+          <Touchable
+            accessibilityLabel={t('tonight.open')}
+            onPress={onOpen}
+            style={StyleSheet.absoluteFill}
+            testID="tonight-open"
+          >
             <SheetGrip />
           </Touchable>
           {plan?.status === 'night' ? (
@@ -68,11 +83,25 @@ function SightSummary(props: PlanViewProps): ReactElement {
   const { bestSight } = plan;
   return (
     <Summary
-      picture={<ObjectPicture objectId={bestSight.objectId} size={PICTURE_SIZE} timeMs={bestSight.peak.timeMs} observer={site} />}
-      overline={wording.t(plan.isOvercast ? 'tonight.overcastOverline' : 'tonight.bestSightTonight')}
+      picture={
+        <ObjectPicture
+          objectId={bestSight.objectId}
+          size={PICTURE_SIZE}
+          timeMs={bestSight.peak.timeMs}
+          observer={site}
+        />
+      }
+      overline={wording.t(
+        plan.isOvercast ? 'tonight.overcastOverline' : 'tonight.bestSightTonight',
+      )}
       title={getSightName(bestSight, wording)}
       detail={summarizeSight(bestSight, findLookPoint(plan, nowMs, site), wording)}
-      mark={<FigureValue figure={createWindowFigure(bestSight, site.timeZone)} formatPhrase={() => ''} />}
+      mark={
+        <FigureValue
+          figure={createWindowFigure(bestSight, site.timeZone)}
+          formatPhrase={() => ''}
+        />
+      }
     />
   );
 }
@@ -138,8 +167,20 @@ const useStyles = defineStyles((colors) => ({
   },
   inert: { pointerEvents: 'none' },
   text: { pointerEvents: 'box-none', flex: 1 },
-  titleRow: { pointerEvents: 'box-none', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  detail: { pointerEvents: 'box-none', flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  titleRow: {
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  detail: {
+    pointerEvents: 'box-none',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+  },
   detailText: { flexShrink: 1 },
   iconDisc: {
     width: PICTURE_SIZE,

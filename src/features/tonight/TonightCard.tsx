@@ -26,6 +26,12 @@ export function TonightCard({ onPeekHeightChange }: TonightCardProps): ReactElem
   return isOpen ? (
     <PlanSheet plan={plan} nowMs={nowMs} site={site} onClose={close} />
   ) : (
-    <PeekCard plan={plan} nowMs={nowMs} site={site} onOpen={() => setIsOpen(true)} onHeightChange={onPeekHeightChange} />
+    <PeekCard
+      plan={plan}
+      nowMs={nowMs}
+      site={site}
+      onOpen={() => setIsOpen(true)}
+      onHeightChange={onPeekHeightChange}
+    />
   );
 }

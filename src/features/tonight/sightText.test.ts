@@ -21,7 +21,9 @@ test('says when to start looking for a sight that is not yet visible', () => {
 });
 
 test('says how long a sight past its peak stays good', () => {
-  expect(summarizeSight(sight, lookEast('22:30'), { ...wording, nowMs: at('22:30') })).toBe('East now, until 23:50');
+  expect(summarizeSight(sight, lookEast('22:30'), { ...wording, nowMs: at('22:30') })).toBe(
+    'East now, until 23:50',
+  );
 });
 
 test('gives both ends of a window that lies ahead', () => {
@@ -29,7 +31,9 @@ test('gives both ends of a window that lies ahead', () => {
 });
 
 test('names an eclipse rather than the Moon', () => {
-  expect(getSightName({ ...sight, kind: 'eclipse', objectId: 'moon' }, wording)).toBe('Lunar eclipse');
+  expect(getSightName({ ...sight, kind: 'eclipse', objectId: 'moon' }, wording)).toBe(
+    'Lunar eclipse',
+  );
 });
 
 test('gives the Moon its article', () => {

@@ -9,7 +9,10 @@ import { useSkyDarkness } from '../../state/useSkyDarkness';
 import { useCloudForecast, useStationPasses } from '../live';
 
 /** Outlives the card, which unmounts whenever an object is selected. */
-const useLatestPlanStore = create<{ townId: number | null; plan: TonightPlan | null }>(() => ({ townId: null, plan: null }));
+const useLatestPlanStore = create<{ townId: number | null; plan: TonightPlan | null }>(() => ({
+  townId: null,
+  plan: null,
+}));
 
 /** Null until the first plan for the site's town is ready. The previous plan stays while the next is computed. */
 export function useTonightPlan(nowMs: number, site: Site): TonightPlan | null {
@@ -21,7 +24,13 @@ export function useTonightPlan(nowMs: number, site: Site): TonightPlan | null {
   useEffect(() => {
     if (!isVisible) return undefined;
     const controller = new AbortController();
-    const task = planTonight({ nowMs, observer: site, skyDarkness, cloudForecast, stationPasses: stationPasses ?? [] });
+    const task = planTonight({
+      nowMs,
+      observer: site,
+      skyDarkness,
+      cloudForecast,
+      stationPasses: stationPasses ?? [],
+    });
     void runInSlices(task, controller.signal).then((plan) => {
       if (plan) useLatestPlanStore.setState({ townId: site.townId, plan });
     });

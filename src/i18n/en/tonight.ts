@@ -19,7 +19,11 @@ export const tonight = {
   also: 'Also tonight',
   later: 'Later tonight',
   limitingMagnitude: 'Tonight you can see stars to magnitude {{value}}',
-  window: { ahead: 'Best {{start}} to {{end}}', open: 'Best now, until {{end}}', pass: 'In view {{start}} to {{end}}' },
+  window: {
+    ahead: 'Best {{start}} to {{end}}',
+    open: 'Best now, until {{end}}',
+    pass: 'In view {{start}} to {{end}}',
+  },
   summary: {
     at: '{{direction}} at {{time}}',
     from: '{{direction}} from {{time}}',
@@ -62,7 +66,8 @@ export const tonight = {
   },
   noDarkness: {
     title: 'No darkness tonight',
-    message: 'In {{town}} the sky stays too bright for stars all night. They are still up there, and the sky view marks them.',
+    message:
+      'In {{town}} the sky stays too bright for stars all night. They are still up there, and the sky view marks them.',
     preview: 'See the first dark night',
     returns: 'Darkness returns',
   },

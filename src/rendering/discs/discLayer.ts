@@ -8,7 +8,6 @@ import { getDiscOpacity } from './discLayout';
 import { computeRollRad, createAppearanceCache, isJupiterSystemInView } from './discOrientation';
 import { DISC_STYLES } from './discStyles';
 
-
 /** How far from its centre a body's quad reaches, in points: its glow, corona or rings. */
 function getReach({ id, drawnRadius }: SkyBody): number {
   if (id === 'sun') return 4 * drawnRadius;

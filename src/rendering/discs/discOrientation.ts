@@ -41,7 +41,11 @@ export function createAppearanceCache(): (id: BodyId, scene: SkyScene) => BodyAp
 }
 
 /** The clockwise angle from the top of the view to the disc frame's y axis. */
-export function computeRollRad(body: SkyBody, appearance: BodyAppearance, frame: RenderFrame): number {
+export function computeRollRad(
+  body: SkyBody,
+  appearance: BodyAppearance,
+  frame: RenderFrame,
+): number {
   vec3.transformMat3(steppedDirection, appearance.upAxisJ2000, frame.skyFrame.j2000ToEnu);
   vec3.scaleAndAdd(steppedDirection, body.direction, steppedDirection, ROLL_STEP_RAD);
   projectDirection(centerPoint, frame.projection, body.direction);
@@ -49,7 +53,10 @@ export function computeRollRad(body: SkyBody, appearance: BodyAppearance, frame:
   return Math.atan2(steppedPoint[0] - centerPoint[0], centerPoint[1] - steppedPoint[1]);
 }
 
-export function isJupiterSystemInView({ screenPoint, drawnRadius }: SkyBody, frame: RenderFrame): boolean {
+export function isJupiterSystemInView(
+  { screenPoint, drawnRadius }: SkyBody,
+  frame: RenderFrame,
+): boolean {
   const margin = CALLISTO_ORBIT_RADII * drawnRadius;
   return isPointInView(frame.projection, screenPoint[0], screenPoint[1], margin);
 }
