@@ -16,6 +16,7 @@ import {
 import { findMaxGreenOrBlue } from '../support/pixels';
 import { emulateSafeArea } from '../support/screenshot';
 
+import { scaleText } from './scaleText';
 import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
@@ -33,22 +34,6 @@ const VARIANTS = {
 /** `SCENES` and `VARIANTS` are optional comma-separated lists of names. */
 function isSelected(name: string, selection?: string) {
   return selection?.split(',').includes(name) ?? true;
-}
-
-/** Scales every text element, as a phone's text size setting does. */
-function scaleText(scale: number) {
-  const scaledElements = new WeakSet<Element>();
-  new MutationObserver(() => {
-    const elements = [...document.querySelectorAll<HTMLElement>('div[dir], h1, input, textarea')]
-      .filter((element) => !scaledElements.has(element))
-      .map((element) => ({ element, style: getComputedStyle(element) }));
-    for (const { element, style } of elements) {
-      scaledElements.add(element);
-      if (style.fontFamily.includes('ionicons')) continue;
-      element.style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
-      element.style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
-    }
-  }).observe(document, { childList: true, subtree: true });
 }
 
 async function findSeriousViolations(page: Page) {
