@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { computeObjectPosition } from '../../src/astronomy/objectPosition';
 import { getSkyObject } from '../../src/catalog/objects';
@@ -60,9 +60,9 @@ export async function guideTo(page: Page, query: string) {
   await page.getByTestId('guide-card').waitFor();
 }
 
-/** Taps the middle of the centre ring, once it names something. */
-export async function tapCenteredObject(page: Page) {
-  await page.getByTestId('center-ring-label').waitFor();
+/** Taps the middle of the centre ring, once it names `name`, or by default anything. */
+export async function tapCenteredObject(page: Page, name: string | RegExp = /./) {
+  await expect(page.getByTestId('center-ring-label')).toHaveText(name, { ignoreCase: true });
   const ring = (await page.getByTestId('center-ring').boundingBox())!;
   await page.mouse.click(ring.x + ring.width / 2, ring.y + ring.height / 2);
 }

@@ -26,7 +26,7 @@ function getNameInSentence(object: SkyObject, language: Language): string {
 }
 
 function isTooFaint(object: SkyObject, timeMs: number, town: Town): boolean {
-  if (object.kind === 'invisible' || object.kind === 'spacecraft') return true;
+  if (['invisible', 'spacecraft', 'galileanMoon'].includes(object.kind)) return true;
   return (computeObjectPosition(object, timeMs, town).magnitude ?? 0) > NAKED_EYE_MAGNITUDE;
 }
 

@@ -17,6 +17,8 @@ import {
 } from 'astronomy-engine';
 import { type ReadonlyVec3, vec3 } from 'gl-matrix';
 
+import type { GalileanMoonId } from '../catalog/skyObject';
+
 import { BODIES, type BodyId } from './bodies';
 import { normalizeDegrees, normalizeSignedDegrees } from './directions';
 import { toEngineObserver, toEngineTime } from './engineInput';
@@ -28,7 +30,7 @@ import { RADIANS_PER_DEGREE } from './units';
 const EARTH_SHADOW_RADIUS_KM = 6378.137 * 1.01;
 const GALILEAN_MOON_IDS = ['io', 'europa', 'ganymede', 'callisto'] as const;
 
-export type GalileanMoonId = (typeof GALILEAN_MOON_IDS)[number];
+export type { GalileanMoonId };
 
 export interface GalileanMoon {
   id: GalileanMoonId;

@@ -1,11 +1,12 @@
 import type { vec3 } from 'gl-matrix';
 
-import type { SkyObject, SolarSystemBody } from '../catalog/skyObject';
+import type { GalileanMoonObject, SkyObject, SolarSystemBody } from '../catalog/skyObject';
 
 import { computeBodyState } from './bodies';
 import { findConstellationAt } from './constellationLookup';
 import { getAltitudeDeg, getAzimuthDeg, type HorizontalCoordinates } from './directions';
 import { computeSkyFrame, type SkyFrame } from './frames';
+import { computeGalileanMoonState } from './galileanMoons';
 import { computeRadiant } from './meteors';
 import type { MovingObject } from './movingObject';
 import type { Observer } from './observer';
@@ -16,15 +17,18 @@ import { type FixedPosition, writeFixedDirection } from './starPositions';
 /** Anything that can be selected or guided to. */
 export type SkyTarget = SkyObject | MovingObject;
 
+/** A catalogue object that moves too slowly for it to matter within a day. */
+export type FixedObject = Exclude<SkyObject, SolarSystemBody | GalileanMoonObject>;
+
 /** `altitudeDeg` includes refraction. */
 export interface ObjectPosition extends HorizontalCoordinates {
   /** Airless East-North-Up unit vector. */
   direction: vec3;
   /** Whether the upper limb is above the horizon. */
   isUp: boolean;
-  /** Null for a pattern, a radiant, the invisible layer, an aircraft or a satellite in shadow. */
+  /** Null for a pattern, a radiant, the invisible layer, an aircraft or an eclipsed object. */
   magnitude: number | null;
-  /** Only for the Sun, the Moon, planets and spacecraft, whose distance changes. */
+  /** Only for the Sun, moons, planets and spacecraft, whose distance changes. */
   distanceKm: number | null;
   /** IAU abbreviation, such as `Ori`. */
   constellation: string;
@@ -38,11 +42,8 @@ export function isSolarSystemBody(target: SkyTarget): target is SolarSystemBody 
   return target.kind === 'sun' || target.kind === 'moon' || target.kind === 'planet';
 }
 
-/** The J2000 position of an object that moves too slowly for it to matter within a day. */
-export function getFixedPosition(
-  object: Exclude<SkyObject, SolarSystemBody>,
-  timeMs: number,
-): FixedPosition {
+/** In J2000. */
+export function getFixedPosition(object: FixedObject, timeMs: number): FixedPosition {
   if (object.kind === 'spacecraft') return computeSpacecraftPosition(object, timeMs);
   return object.kind === 'shower' ? computeRadiant(object, timeMs) : object;
 }
@@ -71,6 +72,12 @@ export function computePositionInFrame(target: SkyTarget, frame: SkyFrame): Obje
       distanceKm,
       constellation,
     };
+  }
+
+  if (target.kind === 'galileanMoon') {
+    const { direction, magnitude, distanceKm } = computeGalileanMoonState(target, frame);
+    const constellation = findConstellationAt(direction, frame);
+    return { ...describeDirection(direction), magnitude, distanceKm, constellation };
   }
 
   const direction: vec3 = [0, 0, 0];

@@ -24,6 +24,8 @@ export type RiseAndSet =
 /** The engine searches for a fixed object through one of its star slots, valid until the next call. */
 function toEngineBody(object: SkyObject, timeMs: number): Body {
   if (isSolarSystemBody(object)) return BODIES[object.id].engineBody;
+  // No moon is more than 0.2° from Jupiter, which is about a minute at the horizon.
+  if (object.kind === 'galileanMoon') return Body.Jupiter;
   const { rightAscensionDeg, declinationDeg } = getFixedPosition(object, timeMs);
   DefineStar(Body.Star1, rightAscensionDeg / 15, declinationDeg, FIXED_OBJECT_DISTANCE_LY);
   return Body.Star1;

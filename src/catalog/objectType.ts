@@ -13,6 +13,7 @@ const TYPE_NAMES: Record<TypeKey, LocalizedText> = {
   sun: { en: 'Our star', tr: 'Yıldızımız' },
   moon: { en: 'Earth’s moon', tr: 'Dünya’nın uydusu' },
   planet: { en: 'Planet', tr: 'Gezegen' },
+  galileanMoon: { en: 'Moon of Jupiter', tr: 'Jüpiter’in uydusu' },
   constellation: { en: 'Constellation', tr: 'Takımyıldız' },
   asterism: { en: 'Star pattern', tr: 'Yıldız deseni' },
   spacecraft: { en: 'Spacecraft', tr: 'Uzay aracı' },
@@ -56,8 +57,8 @@ export function describeObjectCaption(
   if (!constellationCode || object.kind === 'constellation') return typeName;
   const { name } = getConstellation(constellationCode);
   if (language === 'en') return `${typeName} in ${name.en}`;
-  // The Turkish type names of the Sun and Moon are definite, so they cannot follow the locative.
-  return object.kind === 'sun' || object.kind === 'moon'
+  // The Turkish type names of the Sun and the moons are definite, so they cannot follow the locative.
+  return ['sun', 'moon', 'galileanMoon'].includes(object.kind)
     ? `${typeName}, ${name.tr} takımyıldızında`
     : `${name.tr} takımyıldızında ${typeName.toLowerCase()}`;
 }

@@ -3,12 +3,13 @@ import { DEEP_SKY_OBJECTS } from './deepSky';
 import { INVISIBLE_OBJECTS, SPACECRAFT } from './invisibleLayer';
 import { METEOR_SHOWERS } from './showers';
 import type { SkyObject } from './skyObject';
-import { SOLAR_SYSTEM_BODIES } from './solarSystem';
+import { GALILEAN_MOONS, SOLAR_SYSTEM_BODIES } from './solarSystem';
 import { getStarByHip } from './stars';
 
 /** Every catalogue object that is not a star. */
 export const NON_STELLAR_OBJECTS: readonly SkyObject[] = [
   ...SOLAR_SYSTEM_BODIES,
+  ...GALILEAN_MOONS,
   ...CONSTELLATIONS,
   ...ASTERISMS,
   ...DEEP_SKY_OBJECTS,

@@ -23,6 +23,17 @@ export interface SolarSystemBody extends NamedObject {
   radiusKm: number;
 }
 
+export type GalileanMoonId = 'io' | 'europa' | 'ganymede' | 'callisto';
+
+/** One of Jupiter's four large moons. */
+export interface GalileanMoonObject extends NamedObject {
+  kind: 'galileanMoon';
+  id: GalileanMoonId;
+  radiusKm: number;
+  geometricAlbedo: number;
+  orbitalPeriodDays: number;
+}
+
 export interface Star extends NamedObject, EquatorialPosition {
   kind: 'star';
   hip: number;
@@ -147,6 +158,7 @@ export interface MeteorShower extends NamedObject, EquatorialPosition {
 
 export type SkyObject =
   | SolarSystemBody
+  | GalileanMoonObject
   | Star
   | Constellation
   | Asterism

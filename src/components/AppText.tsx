@@ -5,7 +5,7 @@ import { useLanguage } from '../i18n';
 import { toUpperCase } from '../text/language';
 import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -4,6 +4,7 @@ import { createEphemeris, type Ephemeris, updateEphemeris } from './ephemeris';
 import { STILL_FADE_STEP } from './fade';
 import { type Annotations, createAnnotations } from './labels/annotations';
 import { findLabelledObject } from './labels/labelLayout';
+import { unprojectPoint } from './projection';
 import { createRenderFrame, updateRenderFrame } from './renderFrame';
 import type { RenderFrame } from './skyLayer';
 import type { SkyScene } from './skyScene';
@@ -32,6 +33,8 @@ export interface SkyQueries {
   findCenteredObject(previousId: string | null): string | null;
   /** Writes where any object is, in view or not. Returns false if `id` is not in this sky. */
   locateObject(id: string, out: ObjectLocation): boolean;
+  /** Like `locateObject`, for the direction that centres the object's drawn position. */
+  writeDrawnDirection(id: string, out: vec3): boolean;
 }
 
 /** All that the renderer computes on the CPU. It makes no GL call. */
@@ -82,6 +85,12 @@ export function createSkyModel(): SkyModel {
       return frame ? findCenteredObject(contents, frame, previousId) : null;
     },
 
+    writeDrawnDirection(id: string, out: vec3) {
+      const object = frame && locateById(contents, frame, id);
+      if (!frame || !object) return false;
+      unprojectPoint(out, frame.projection, object.x, object.y);
+      return true;
+    },
     locateObject(id: string, out: ObjectLocation) {
       const object = frame && locateById(contents, frame, id);
       if (!object) return false;

@@ -80,7 +80,9 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
     drawFrame(scene, frameTimeMs) {
       const elapsedMs =
         animationFrameTimeMs === null ? NOMINAL_FRAME_MS : frameTimeMs - animationFrameTimeMs;
-      const fadeStep = Math.min(Math.max(elapsedMs, 1) / FADE_DURATION_MS, 1);
+      const fadeStep = scene.isMotionReduced
+        ? 1
+        : Math.min(Math.max(elapsedMs, 1) / FADE_DURATION_MS, 1);
       const hasUploaded = textureLoader.uploadNextTile();
       const frame = model.update(scene, viewSize, LIVE_SKY_STYLE, fadeStep);
       const areLayersFading = updateLayers(frame);
@@ -107,6 +109,7 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
     findTappedObject: model.findTappedObject,
     findCenteredObject: model.findCenteredObject,
     locateObject: model.locateObject,
+    writeDrawnDirection: model.writeDrawnDirection,
 
     dispose() {
       layers.forEach((layer) => layer.dispose());

@@ -25,6 +25,10 @@ export interface SkyScene {
   isOverCamera: boolean;
   isNightVision: boolean;
   language: Language;
+  /** Multiplies the size of every label. */
+  textScale: number;
+  /** Completes every fade in one frame. */
+  isMotionReduced: boolean;
   showsInvisibleLayer: boolean;
   /** The object or constellation that the centre ring names; the renderer omits its label. */
   centeredObjectId: string | null;
@@ -52,6 +56,8 @@ export function createDefaultScene(
     isOverCamera: false,
     isNightVision: false,
     language: 'en',
+    textScale: 1,
+    isMotionReduced: false,
     showsInvisibleLayer: false,
     centeredObjectId: null,
     selectedObjectId: null,

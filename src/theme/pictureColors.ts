@@ -1,4 +1,5 @@
 import type { BodyId } from '../astronomy/bodies';
+import type { GalileanMoonId } from '../catalog/skyObject';
 
 // Pass each colour through the theme's `adaptColor`, so that night vision applies to it.
 
@@ -27,6 +28,16 @@ export const BODY_COLORS: Record<BodyId, string> = {
   saturn: '#E8CF9A',
   uranus: '#A8DDE3',
   neptune: '#78A7E6',
+};
+
+export const GALILEAN_MOON_COLORS: Record<
+  GalileanMoonId,
+  { surface: string; terrain: string; spot: string }
+> = {
+  io: { surface: '#EBD77E', terrain: '#D98A3D', spot: '#4A2A1C' },
+  europa: { surface: '#E9E2D3', terrain: '#B98F6A', spot: '#96583A' },
+  ganymede: { surface: '#B5AA9B', terrain: '#5E5245', spot: '#F4F1EA' },
+  callisto: { surface: '#6B6055', terrain: '#3C352F', spot: '#E4DED2' },
 };
 
 /** Stands in for the sky while a picture of it renders. */

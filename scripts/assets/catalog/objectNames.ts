@@ -43,7 +43,14 @@ const ALIASES: Record<string, string[]> = {
 };
 
 /** Where an object without a comparable magnitude ranks among the stars. */
-const RANK_MAGNITUDES = { body: -30, asterism: 1.5, invisible: 2, shower: 2.5, namedDeepSky: 2 };
+const RANK_MAGNITUDES = {
+  body: -30,
+  asterism: 1.5,
+  invisible: 2,
+  shower: 2.5,
+  namedDeepSky: 2,
+  galileanMoon: 2,
+};
 
 const starNames = readStarNames();
 
@@ -74,6 +81,8 @@ function listOtherNames(object: SkyObject): string[] {
       return listStarNames(object);
     case 'planet':
       return ['Planets', 'Gezegenler'];
+    case 'galileanMoon':
+      return ['Galilean moons', 'Jupiter’s moons', 'Galilei uyduları', 'Jüpiter’in uyduları'];
     case 'constellation':
       return [object.meaning, object.code, `${object.name.tr} takımyıldızı`];
     case 'deepSky':
@@ -106,6 +115,8 @@ function getRankMagnitude(object: SkyObject): number {
       return RANK_MAGNITUDES.asterism;
     case 'shower':
       return RANK_MAGNITUDES.shower + 10 / object.peakZhr;
+    case 'galileanMoon':
+      return RANK_MAGNITUDES.galileanMoon;
     case 'spacecraft':
     case 'invisible':
       return RANK_MAGNITUDES.invisible;

@@ -5,7 +5,12 @@ import type { ObjectPosition, SkyTarget } from '../objectPosition';
 import { computePhotonsPerSecond, PUPIL_AREA_CM2 } from '../photons';
 
 import { getSentenceName } from './sentenceName';
-import { BESSELL_1998, DEEP_SKY_CATALOGS, ORBITAL_ELEMENTS } from './sources';
+import {
+  BESSELL_1998,
+  DEEP_SKY_CATALOGS,
+  JOVIAN_SATELLITE_FACT_SHEET,
+  ORBITAL_ELEMENTS,
+} from './sources';
 
 const BODY_MAGNITUDE_METHOD: Method = {
   provenance: 'computed',
@@ -19,6 +24,20 @@ const BODY_MAGNITUDE_METHOD: Method = {
     tr: 'Ufka yakınken hava onu biraz daha soldurur.',
   },
   sources: [ASTRONOMY_ENGINE],
+};
+
+const GALILEAN_MOON_MAGNITUDE_METHOD: Method = {
+  provenance: 'estimated',
+  description: {
+    en: 'Jupiter’s brightness, scaled by the moon’s size and by how much light its surface reflects.',
+    tr: 'Jüpiter’in parlaklığı, uydunun boyutuna ve yüzeyinin ne kadar ışık yansıttığına göre ölçeklenir.',
+  },
+  certainty: { en: 'Within about one magnitude', tr: 'Hata payı yaklaşık bir kadir' },
+  caveat: {
+    en: 'Jupiter’s glare hides it from the bare eye.',
+    tr: 'Jüpiter’in parıltısı onu çıplak gözden gizler.',
+  },
+  sources: [JOVIAN_SATELLITE_FACT_SHEET, ASTRONOMY_ENGINE],
 };
 
 const STAR_MAGNITUDE_METHOD: Method = {
@@ -78,6 +97,7 @@ const PHOTON_METHOD: Method = {
 };
 
 const MAGNITUDE_METHODS: Partial<Record<SkyTarget['kind'], Method>> = {
+  galileanMoon: GALILEAN_MOON_MAGNITUDE_METHOD,
   star: STAR_MAGNITUDE_METHOD,
   deepSky: DEEP_SKY_MAGNITUDE_METHOD,
   satellite: SATELLITE_MAGNITUDE_METHOD,

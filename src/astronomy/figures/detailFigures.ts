@@ -1,11 +1,11 @@
 import type { Figure, Method } from '../../catalog/figure';
-import type { DeepSkyObject, MeteorShower } from '../../catalog/skyObject';
+import type { DeepSkyObject, GalileanMoonObject, MeteorShower } from '../../catalog/skyObject';
 import { computeSaturnRings } from '../appearance';
 import { findNextShowerPeakMs } from '../meteors';
 import { DAY_MS, SPEED_OF_LIGHT_KM_PER_S } from '../units';
 
 import { GEOMETRY_METHOD } from './positionFigures';
-import { DEEP_SKY_CATALOGS } from './sources';
+import { DEEP_SKY_CATALOGS, JOVIAN_SATELLITE_FACT_SHEET } from './sources';
 import { SHOWER_METHOD } from './tonightFigures';
 
 const APPARENT_SIZE_METHOD: Method = {
@@ -21,6 +21,27 @@ const APPARENT_SIZE_METHOD: Method = {
   },
   sources: [DEEP_SKY_CATALOGS],
 };
+
+const ORBITAL_PERIOD_METHOD: Method = {
+  provenance: 'measured',
+  description: {
+    en: 'Its eclipses in Jupiter’s shadow have been timed for four centuries.',
+    tr: 'Jüpiter’in gölgesindeki tutulmalarının zamanı dört yüzyıldır ölçülüyor.',
+  },
+  certainty: { en: 'To the last digit shown', tr: 'Gösterilen son basamağa kadar' },
+  sources: [JOVIAN_SATELLITE_FACT_SHEET],
+};
+
+export function createOrbitalPeriodFigure(moon: GalileanMoonObject): Figure {
+  return {
+    unit: 'count',
+    value: moon.orbitalPeriodDays,
+    fractionDigits: 1,
+    caption: { en: 'days to circle Jupiter', tr: 'günde Jüpiter’in çevresini dolanır' },
+    method: ORBITAL_PERIOD_METHOD,
+    objectId: moon.id,
+  };
+}
 
 export function createRingTiltFigure(timeMs: number): Figure {
   return {

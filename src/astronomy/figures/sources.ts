@@ -65,3 +65,12 @@ export const ORBITAL_ELEMENTS: Source = {
   contribution: { en: 'The orbit of the satellite', tr: 'Uydunun yörüngesi' },
   url: 'https://celestrak.org/',
 };
+
+export const JOVIAN_SATELLITE_FACT_SHEET: Source = {
+  title: 'NASA Jovian Satellite Fact Sheet',
+  contribution: {
+    en: 'The size, reflectivity and orbit of Jupiter’s moons',
+    tr: 'Jüpiter uydularının boyutu, yansıtıcılığı ve yörüngesi',
+  },
+  url: 'https://nssdc.gsfc.nasa.gov/planetary/factsheet/joviansatfact.html',
+};

@@ -71,7 +71,6 @@ const scoreClearSky: Scorer = (candidate) => candidate.clearSkyScore;
 const scoreWithCloud: Scorer = (candidate) =>
   candidate.clearSkyScore * (1 - (candidate.cloudFraction ?? 0));
 
-/** The first of the elements with the greatest value. `elements` must not be empty. */
 /** The unbroken run of samples around `best` that score nearly as well. */
 function findRunAround(
   best: Candidate,

@@ -15,6 +15,7 @@ import {
   RIDPATH_STAR_TALES,
   SEDS_MESSIER,
 } from './factSources';
+import { GALILEAN_MOON_FACTS } from './galileanMoonFacts';
 import { BLACK_HOLE_FACTS, MISSION_FACTS, VARIABLE_STAR_FACTS } from './invisibleFacts';
 import { SOLAR_SYSTEM_FACTS } from './solarSystemFacts';
 import { STAR_FACTS } from './starFacts';
@@ -24,6 +25,7 @@ type LiveObject = { id: string; kind: 'satellite' } | { id: string; kind: 'aircr
 
 const WRITTEN_FACTS: readonly (readonly [FactTable, Source])[] = [
   [SOLAR_SYSTEM_FACTS, NASA_SOLAR_SYSTEM],
+  [GALILEAN_MOON_FACTS, NASA_SOLAR_SYSTEM],
   [STAR_FACTS, KALER_STARS],
   [VARIABLE_STAR_FACTS, AAVSO],
   [CONSTELLATION_FACTS, RIDPATH_STAR_TALES],

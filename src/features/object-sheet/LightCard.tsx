@@ -47,6 +47,8 @@ export function LightCard({ view }: { view: ObjectView }): ReactElement | null {
     return <Notice icon="earth-outline" message={t('objectSheet.belowHorizon')} />;
   if (position.isUp && target.kind === 'satellite')
     return <Notice icon="moon-outline" message={t('objectSheet.inShadow')} />;
+  if (target.kind === 'galileanMoon')
+    return <Notice icon="moon-outline" message={t('objectSheet.hiddenByJupiter')} />;
   return null;
 }
 

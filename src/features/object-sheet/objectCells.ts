@@ -5,6 +5,7 @@ import { createMagnitudeFigure } from '../../astronomy/figures/brightnessFigures
 import {
   createApparentSizeFigure,
   createLightTimeFigure,
+  createOrbitalPeriodFigure,
   createPeakRateFigure,
   createRingTiltFigure,
   createShowerPeakFigure,
@@ -65,6 +66,8 @@ function createSpecificCells(view: ObjectView): FigureCell[] {
   }
 
   switch (target.kind) {
+    case 'galileanMoon':
+      return [{ label: t('objectSheet.daysPerOrbit'), figure: createOrbitalPeriodFigure(target) }];
     case 'star':
       return [{ label: t('objectSheet.designation'), text: target.designation }];
     case 'deepSky':

@@ -55,7 +55,8 @@ export function createPositionCells(view: ObjectView): FigureCell[] {
 
   const riseAndSet = findRiseAndSet(target, timeMs, site);
   if (riseAndSet.status !== 'crossesHorizon') {
-    const duration = isSolarSystemBody(target) ? 'today' : 'always';
+    const duration =
+      isSolarSystemBody(target) || target.kind === 'galileanMoon' ? 'today' : 'always';
     return [
       createDirectionCell(view),
       {

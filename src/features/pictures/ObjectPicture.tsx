@@ -10,6 +10,7 @@ import { DiscPicture } from './DiscPicture';
 import { AircraftDrawing, SatelliteDrawing, SpacecraftDrawing } from './drawings/CraftDrawings';
 import { DeepSkyDrawing } from './drawings/DeepSkyDrawing';
 import { FigureDrawing } from './drawings/FigureDrawing';
+import { GalileanMoonDrawing } from './drawings/GalileanMoonDrawing';
 import { ShowerDrawing } from './drawings/ShowerDrawing';
 import { StarDrawing } from './drawings/StarDrawing';
 import { OBJECT_PHOTOS } from './objectPhotos';
@@ -51,6 +52,8 @@ function PictureContent({ objectId, size, timeMs, observer }: ObjectPictureProps
     case 'moon':
     case 'planet':
       return <DiscPicture bodyId={object.id} size={size} timeMs={timeMs} observer={observer} />;
+    case 'galileanMoon':
+      return <GalileanMoonDrawing moonId={object.id} />;
     case 'constellation':
     case 'asterism':
       return <FigureDrawing figure={object} size={size} />;

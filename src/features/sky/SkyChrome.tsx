@@ -25,6 +25,7 @@ import { TopBar } from './TopBar';
 import { ViewControls } from './ViewControls';
 import type { SkyController } from './skyController';
 import { closePanel, useSkyViewStore } from './skyViewStore';
+import { useTextScale } from './useTextScale';
 
 /** The ring's resting height: the middle of the sky that the top row and bottom card leave free. */
 const RESTING_CENTER_FRACTION = 0.462;
@@ -47,6 +48,7 @@ export function SkyChrome({
 }: SkyChromeProps): ReactElement {
   const topInset = useSafeAreaInsets().top + spacing.xs;
   const bottomInset = useBottomInset();
+  const ringNameHeight = RING_NAME_HEIGHT * useTextScale();
   const openPanel = useSkyViewStore((view) => view.openPanel);
   const aligningObject = useObject(useSkyViewStore((view) => view.aligningObjectId));
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
@@ -86,7 +88,7 @@ export function SkyChrome({
     if (!hasSelection)
       return Math.min(
         height * RESTING_CENTER_FRACTION,
-        freeBottom - RING_NAME_HEIGHT - computeRingRadius(0),
+        freeBottom - ringNameHeight - computeRingRadius(0),
       );
     return (topInset + sizes.touchTarget + height - sheetHeight - spacing.xl) / 2;
   }
@@ -111,7 +113,7 @@ export function SkyChrome({
           freeArea={{ x: 0, y: freeTop, width, height: freeBottom - freeTop }}
         />
       )}
-      <CenterRing initialCenterY={centerY} maxLabelY={freeBottom - RING_NAME_HEIGHT} />
+      <CenterRing initialCenterY={centerY} maxLabelY={freeBottom - ringNameHeight} />
       <View
         style={[styles.column, { top: topInset }]}
         onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}

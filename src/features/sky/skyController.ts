@@ -1,6 +1,10 @@
-import type { vec3 } from 'gl-matrix';
+import { vec3 } from 'gl-matrix';
 
-import { computeObjectPosition, isMovingObject } from '../../astronomy/objectPosition';
+import {
+  computeObjectPosition,
+  isMovingObject,
+  type SkyTarget,
+} from '../../astronomy/objectPosition';
 import type { Observer } from '../../astronomy/observer';
 import { applyRefraction } from '../../astronomy/refraction';
 import type { OrientationTracker } from '../../orientation/orientationTracker';
@@ -61,9 +65,11 @@ export function createSkyController(options: SkyControllerOptions): SkyControlle
   const { clock, tracker, observer, isMotionReduced } = options;
   const pointing = createPointing(tracker.orientation, isMotionReduced);
   const scene = createDefaultScene(clock.getTimeMs(), observer, pointing.orientation);
+  scene.isMotionReduced = isMotionReduced;
   const zoom = { value: 1, target: 1 };
   const centerY = { value: 0, target: 0 };
   const heldDirection: vec3 = [0, 0, 0];
+  const drawnDirection: vec3 = [0, 0, 0];
   const loop = createFrameLoop(drawFrame);
   let surface: SkySurface | null = null;
   let fixedTimeMs: number | null = null;
@@ -71,10 +77,11 @@ export function createSkyController(options: SkyControllerOptions): SkyControlle
   let heldDirectionTimeMs = -Infinity;
   let idleTimer: ReturnType<typeof setInterval> | undefined;
 
-  function aimAtHeldObject(): void {
-    const object = heldObjectId === null ? undefined : findObject(heldObjectId);
-    if (!object) return;
-    if (isMovingObject(object)) {
+  function aimAtObject(object: SkyTarget, renderer: SkyRenderer): void {
+    if (object.kind === 'galileanMoon') {
+      // Its orbit is drawn enlarged, so its true direction would leave it off the screen.
+      if (!renderer.writeDrawnDirection(object.id, heldDirection)) return;
+    } else if (isMovingObject(object)) {
       object.writeDirection(heldDirection, scene.timeMs);
       applyRefraction(heldDirection, heldDirection);
     } else if (Math.abs(scene.timeMs - heldDirectionTimeMs) > HELD_OBJECT_REFRESH_MS) {
@@ -85,10 +92,18 @@ export function createSkyController(options: SkyControllerOptions): SkyControlle
     pointing.aimAt(heldDirection);
   }
 
+  /** A Galilean moon is aimed at where the previous frame drew it, which a zoom changes. */
+  function isAimOutdated(object: SkyTarget | undefined, renderer: SkyRenderer): boolean {
+    if (object?.kind !== 'galileanMoon') return false;
+    renderer.writeDrawnDirection(object.id, drawnDirection);
+    return vec3.distance(drawnDirection, heldDirection) * scene.zoom > REDRAW_ANGLE_RAD;
+  }
+
   function drawFrame(frameTimeMs: number, elapsedMs: number): boolean {
     if (!surface) return false;
     scene.timeMs = fixedTimeMs ?? clock.getTimeMs();
-    aimAtHeldObject();
+    const heldObject = heldObjectId === null ? undefined : findObject(heldObjectId);
+    if (heldObject) aimAtObject(heldObject, surface.renderer);
     const easingMs = isMotionReduced ? Infinity : elapsedMs;
     const isTurning = pointing.advance(elapsedMs);
     const isZooming = advanceEasedValue(zoom, easingMs, 0.002);
@@ -99,7 +114,13 @@ export function createSkyController(options: SkyControllerOptions): SkyControlle
     const isRendererAnimating = surface.renderer.drawFrame(scene, frameTimeMs);
     surface.present();
     publishSkyFrame(scene, surface.renderer);
-    return isTurning || isZooming || isShifting || isRendererAnimating;
+    return (
+      isTurning ||
+      isZooming ||
+      isShifting ||
+      isRendererAnimating ||
+      isAimOutdated(heldObject, surface.renderer)
+    );
   }
 
   function setZoom(requestedZoom: number, transition: 'eased' | 'immediate'): void {

@@ -11,6 +11,7 @@ import { useSite } from '../../state/siteStore';
 import { useSkyStore } from '../../state/skyStore';
 
 import { createSkyController, type SkyController } from './skyController';
+import { useTextScale } from './useTextScale';
 
 const NO_LIVE_OBJECTS = { movingObjects: [], planetHostIds: [] };
 
@@ -19,6 +20,7 @@ export function useSkyController(isVisible: boolean, isOverCamera: boolean): Sky
   const { clock, orientationSensor } = useServices();
   const site = useSite();
   const language = useLanguage();
+  const textScale = useTextScale();
   const isMotionReduced = useReducedMotion();
   const isNightVision = useSettings((settings) => settings.nightVision);
   const showsInvisibleLayer = useSettings((settings) => settings.invisibleLayer);
@@ -34,8 +36,14 @@ export function useSkyController(isVisible: boolean, isOverCamera: boolean): Sky
   }, [controller, site, clock]);
 
   useEffect(() => {
-    controller.updateScene({ language, isNightVision, showsInvisibleLayer, isOverCamera });
-  }, [controller, language, isNightVision, showsInvisibleLayer, isOverCamera]);
+    controller.updateScene({
+      language,
+      textScale,
+      isNightVision,
+      showsInvisibleLayer,
+      isOverCamera,
+    });
+  }, [controller, language, textScale, isNightVision, showsInvisibleLayer, isOverCamera]);
 
   useEffect(() => {
     function copyObjectsToScene(): void {

@@ -6,6 +6,7 @@ export const objectSheet = {
   photonsThen: 'of its photons for an eye, each second',
   belowHorizon: 'It is below the horizon, so none of its light reaches you.',
   inShadow: 'It is in Earth’s shadow, so it cannot be seen just now.',
+  hiddenByJupiter: 'It is behind Jupiter or in its shadow, so it cannot be seen just now.',
   invisible: 'No eye can see it, but the ring marks exactly where it lies.',
   sunWarning:
     'Never look at the Sun, even in an eclipse or through sunglasses. It can blind you in seconds.',
@@ -16,6 +17,7 @@ export const objectSheet = {
   lightYearsAway: 'Light-years away',
   unknown: 'Unknown',
   ringTilt: 'Ring tilt',
+  daysPerOrbit: 'Days an orbit',
   lit: 'Lit',
   lightTime: 'Light time',
   designation: 'Listed as',

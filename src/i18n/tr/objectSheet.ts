@@ -8,6 +8,7 @@ export const objectSheet: typeof english = {
   photonsThen: 'fotonu her saniye bakan bir göze ulaşır',
   belowHorizon: 'Ufkun altında olduğu için ışığı sana ulaşmıyor.',
   inShadow: 'Dünya’nın gölgesinde olduğu için şu an görünmüyor.',
+  hiddenByJupiter: 'Jüpiter’in arkasında ya da gölgesinde olduğu için şu an görünmüyor.',
   invisible: 'Hiçbir göz onu göremez, ama halka tam yerini gösteriyor.',
   sunWarning:
     'Tutulmada ya da güneş gözlüğüyle bile Güneş’e asla bakma. Saniyeler içinde kör edebilir.',
@@ -17,6 +18,7 @@ export const objectSheet: typeof english = {
   lightYearsAway: 'Işık yılı uzakta',
   unknown: 'Bilinmiyor',
   ringTilt: 'Halka eğimi',
+  daysPerOrbit: 'Bir tur, gün',
   lit: 'Aydınlık',
   lightTime: 'Işık süresi',
   designation: 'Katalog adı',

@@ -10,7 +10,6 @@ import type { SkyContents } from '../tracking/skyContents';
 import { isFigure } from '../tracking/trackedObject';
 
 import { addCompass } from './compass';
-import { createGalileanMoonLabels } from './galileanMoonLabels';
 import { createLabelLayout, type LabelLayout } from './labelLayout';
 import type { Label } from './labelPlacement';
 import { addLabelRing, addMarkers } from './markers';
@@ -48,9 +47,10 @@ function reserveCenterRing(
   const { centeredObject } = contents;
   if (centeredObject) {
     const radius = computeRingRadius(centeredObject.drawnRadius);
-    const nameY = projection.centerY + radius + RING_NAME_HEIGHT / 2;
+    const { textScale } = frame.scene;
+    const nameY = projection.centerY + radius + (RING_NAME_HEIGHT * textScale) / 2;
     areas.add(projection.centerX, projection.centerY, 2 * radius, 2 * radius);
-    areas.add(projection.centerX, nameY, RING_NAME_WIDTH, RING_NAME_HEIGHT);
+    areas.add(projection.centerX, nameY, RING_NAME_WIDTH * textScale, RING_NAME_HEIGHT * textScale);
     vec2.set(uniforms.ringNameCenter, projection.centerX, nameY);
   }
   const opacity = centeredObject ? 1 : 0;
@@ -97,7 +97,6 @@ export function createAnnotations(contents: SkyContents): Annotations {
   const labelLayout = createLabelLayout();
   const areas = createOccupiedAreas();
   const addPlanetHostMarks = createPlanetHostMarks();
-  const addGalileanMoonLabels = createGalileanMoonLabels(contents);
 
   return {
     sprites,
@@ -120,8 +119,7 @@ export function createAnnotations(contents: SkyContents): Annotations {
       for (let index = 0; index < labelLayout.labelCount; index++) {
         addLabel(sprites, labelLayout.labels[index]!, contents, frame);
       }
-      const areMoonLabelsFading = addGalileanMoonLabels(sprites, frame, areas);
-      return isRingNameFading || areLabelsFading || areMoonLabelsFading;
+      return isRingNameFading || areLabelsFading;
     },
   };
 }

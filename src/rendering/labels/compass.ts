@@ -1,7 +1,7 @@
+import { memoize } from 'es-toolkit';
 import { vec2, vec3 } from 'gl-matrix';
 
 import { toDirection } from '../../astronomy/directions';
-import { createLazyGetter } from '../../catalog/lookup';
 import { abbreviateAzimuth } from '../../text/describeDirection';
 import type { Language } from '../../text/language';
 import { isPointInView, projectDirection } from '../projection';
@@ -18,21 +18,28 @@ const LETTER_DISTANCE = 15;
 const DIAMOND = createIconRun('diamond', 8);
 const DOWNWARD_STEP = vec3.fromValues(0, 0, -0.01);
 
-function createLetters(azimuthDeg: number, language: Language): TextRun {
+function createLetters(azimuthDeg: number, language: Language, textScale: number): TextRun {
   const size = azimuthDeg % 90 === 0 ? 15 : 12;
-  return createTextRun(abbreviateAzimuth(azimuthDeg, language), {
-    font: 'cinzel',
-    size,
-    tracking: 1,
-  });
+  return createTextRun(
+    abbreviateAzimuth(azimuthDeg, language),
+    {
+      font: 'cinzel',
+      size,
+      tracking: 1,
+    },
+    textScale,
+  );
 }
 
-const getTicks = createLazyGetter(() =>
+const getTicks = memoize((textScale: number) =>
   Array.from({ length: 360 / TICK_INTERVAL_DEG }, (_, index) => {
     const azimuthDeg = index * TICK_INTERVAL_DEG;
     const letters =
       azimuthDeg % 45 === 0
-        ? { en: createLetters(azimuthDeg, 'en'), tr: createLetters(azimuthDeg, 'tr') }
+        ? {
+            en: createLetters(azimuthDeg, 'en', textScale),
+            tr: createLetters(azimuthDeg, 'tr', textScale),
+          }
         : null;
     return { direction: toDirection({ azimuthDeg, altitudeDeg: 0 }), letters };
   }),
@@ -44,7 +51,7 @@ const downward = vec2.create();
 
 /** Adds a dot every 5° of the horizon, and a diamond with upright letters every 45°. */
 export function addCompass(sprites: SpriteList, frame: RenderFrame, areas: OccupiedAreas): void {
-  const ticks = getTicks();
+  const ticks = getTicks(frame.scene.textScale);
   for (let index = 0; index < ticks.length; index++) {
     const { direction, letters } = ticks[index]!;
     if (vec3.dot(direction, frame.viewAxis) < frame.viewCosRadius) continue;
@@ -64,7 +71,7 @@ export function addCompass(sprites: SpriteList, frame: RenderFrame, areas: Occup
     sprites.addRun(DIAMOND, point[0], point[1], angleRad);
 
     const run = letters[frame.scene.language];
-    vec2.scaleAndAdd(point, point, downward, LETTER_DISTANCE);
+    vec2.scaleAndAdd(point, point, downward, LETTER_DISTANCE * frame.scene.textScale);
     if (!areas.isFree(point[0], point[1], run.width, run.height)) continue;
     areas.add(point[0], point[1], run.width, run.height);
     sprites.setColor(SKY_COLORS.highlight, 1);

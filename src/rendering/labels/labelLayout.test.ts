@@ -55,6 +55,7 @@ const scenes = fc
     azimuthDeg: fc.integer({ min: 0, max: 359 }),
     altitudeDeg: fc.integer({ min: -90, max: 90 }),
     zoom: fc.constantFrom(1, 1.5, 2, 4, 8, 16),
+    textScale: fc.constantFrom(1, 1.3, 1.6),
     language: fc.constantFrom('en', 'tr'),
     timeMs: fc.integer({ min: Date.UTC(1900, 0), max: Date.UTC(2100, 11) }),
   })
@@ -133,4 +134,40 @@ test('does not name a star behind opaque ground', () => {
   const time = '2027-01-15T21:30:00Z';
   expect(getTexts(createSceneAt('hip-65474', { time, offsetDeg: 20 }))).not.toContain('Spica');
   expect(getTexts(createSceneAt('hip-65474', { time, offsetDeg: -10 }))).toContain('Spica');
+});
+
+test('enlarges a label with the text size', () => {
+  const model = createSkyModel();
+  const measureLabel = (textScale) => {
+    settle(model, createScene({ textScale }));
+    return getLabels(model).find(({ text }) => text === 'Rigel').width;
+  };
+  expect(measureLabel(1.3) / measureLabel(1)).toBeCloseTo(1.3);
+});
+
+test.each([-8, -4, 0, 4, 6, 8, 10, 12])(
+  'names a planet %d° below the centre ring, while the ring names something else',
+  (offsetDeg) => {
+    const scene = createSceneAt('jupiter', { offsetDeg, centeredObjectId: 'constellation-Leo' });
+    expect(getTexts(scene)).toContain('Jupiter');
+  },
+);
+
+test('brings the label of a planet back to it once the ring has moved on', () => {
+  const model = createSkyModel();
+  const centeredObjectId = 'constellation-Leo';
+  settle(model, createSceneAt('jupiter', { offsetDeg: 9, centeredObjectId }));
+  settle(model, createSceneAt('jupiter', { offsetDeg: -15, centeredObjectId }));
+  const label = model.annotations.labelLayout.labels.find(({ text }) => text === 'Jupiter');
+  expect(label.placementIndex).toBeLessThan(8);
+});
+
+test('names the four Galilean moons once Jupiter is a disc', () => {
+  expect(getTexts(createSceneAt('jupiter', { zoom: 3 }))).toEqual(
+    expect.arrayContaining(['Io', 'Europa', 'Ganymede', 'Callisto']),
+  );
+});
+
+test('names no Galilean moon while Jupiter is a point', () => {
+  expect(getTexts(createSceneAt('jupiter'))).not.toContain('Callisto');
 });

@@ -39,10 +39,15 @@ export function createLabelLayout(): LabelLayout {
   const waitingLabels: Label[] = [];
   let placementAllowance = 0;
 
-  function getLabel(object: TrackedObject, { scene: { language } }: RenderFrame): Label {
+  function getLabel(object: TrackedObject, { scene }: RenderFrame): Label {
+    const { language, textScale } = scene;
     let label = labelsByObject.get(object);
-    if (label?.text !== object.source.name[language] || label.language !== language) {
-      label = createLabel(object, language);
+    if (
+      label?.text !== object.source.name[language] ||
+      label.language !== language ||
+      label.textScale !== textScale
+    ) {
+      label = createLabel(object, scene);
       labelsByObject.set(object, label);
     }
     return label;

@@ -1,8 +1,11 @@
 import { clamp } from 'es-toolkit';
 import type { ReadonlyVec3 } from 'gl-matrix';
 
+import { isSolarSystemBody } from '../../astronomy/objectPosition';
 import type { Language } from '../../text/language';
+import { isPointInView } from '../projection';
 import type { RenderFrame } from '../skyLayer';
+import type { SkyScene } from '../skyScene';
 import type { SkyContents } from '../tracking/skyContents';
 import { isFigure, type TrackedObject } from '../tracking/trackedObject';
 
@@ -24,15 +27,21 @@ const MAX_FIGURE_RADIUS = 80;
 /** In line crossings. It keeps a name from straying far just to avoid one line. */
 const COST_PER_PLACEMENT = 0.14;
 const OBJECT_GAP = 6;
+const SIDE_COUNT = SIDES.length / 2;
+/** The label of a body that the centre ring or its name hems in moves outward by these steps. */
+const DISTANCE_STEP = 12;
+const BODY_DISTANCE_COUNT = 5;
 /** A label needs more room to appear than to stay, so that it does not flicker. */
 const APPEAR_CLEARANCE = 5;
 const STAY_CLEARANCE = 1;
+const RETURN_CLEARANCE = 8;
 
 export interface Label {
   readonly object: TrackedObject;
   readonly color: ReadonlyVec3;
   readonly text: string;
   readonly language: Language;
+  readonly textScale: number;
   readonly run: TextRun;
   /** 0 unless the object is a constellation or an asterism. */
   readonly figureRadiusRad: number;
@@ -44,14 +53,15 @@ export interface Label {
   frameNumber: number;
 }
 
-export function createLabel(object: TrackedObject, language: Language): Label {
+export function createLabel(object: TrackedObject, { language, textScale }: SkyScene): Label {
   const { source } = object;
   return {
     object,
     color: getObjectColor(source),
     text: source.name[language],
     language,
-    run: createLabelRun(source, language),
+    textScale,
+    run: createLabelRun(source, language, textScale),
     figureRadiusRad: isFigure(source) ? computeFigureRadiusRad(source) : 0,
     x: 0,
     y: 0,
@@ -76,9 +86,10 @@ function moveLabel(
     label.y = object.y + radius * FIGURE_OFFSETS[2 * placementIndex + 1]!;
     return;
   }
-  const distance = getMarkedRadius(object, contents, frame) + OBJECT_GAP;
-  const sideX = SIDES[2 * placementIndex]!;
-  const sideY = SIDES[2 * placementIndex + 1]!;
+  const gap = OBJECT_GAP + DISTANCE_STEP * Math.floor(placementIndex / SIDE_COUNT);
+  const distance = getMarkedRadius(object, contents, frame) + gap;
+  const sideX = SIDES[2 * (placementIndex % SIDE_COUNT)]!;
+  const sideY = SIDES[2 * (placementIndex % SIDE_COUNT) + 1]!;
   label.x = object.x + sideX * distance + (Math.sign(sideX) * run.width) / 2;
   label.y = object.y + sideY * distance + (Math.sign(sideY) * run.height) / 2;
 }
@@ -99,6 +110,15 @@ function hasRoom(
   );
 }
 
+function countPlacements({ object }: Label, frame: RenderFrame): number {
+  if (isFigure(object.source)) return FIGURE_OFFSETS.length / 2;
+  const canMoveOutward =
+    isSolarSystemBody(object.source) &&
+    frame.scene.centeredObjectId !== null &&
+    isPointInView(frame.projection, object.x, object.y, 0);
+  return canMoveOutward ? SIDE_COUNT * BODY_DISTANCE_COUNT : SIDE_COUNT;
+}
+
 /** Moves `label` to the free position that crosses the fewest lines. Returns false if none is free. */
 export function choosePlacement(
   label: Label,
@@ -106,10 +126,12 @@ export function choosePlacement(
   frame: RenderFrame,
   areas: OccupiedAreas,
 ): boolean {
-  const placementCount = (isFigure(label.object.source) ? FIGURE_OFFSETS : SIDES).length / 2;
+  const placementCount = countPlacements(label, frame);
   let bestIndex = -1;
   let bestCost = Infinity;
   for (let index = 0; index < placementCount && index * COST_PER_PLACEMENT < bestCost; index++) {
+    // A farther position is a last resort, however many lines a nearer one crosses.
+    if (bestIndex >= 0 && index % SIDE_COUNT === 0 && !isFigure(label.object.source)) break;
     moveLabel(label, index, contents, frame);
     if (!hasRoom(label, APPEAR_CLEARANCE, frame, areas)) continue;
     if (bestIndex < 0) collectSegments(label.object.direction, contents, frame);
@@ -125,13 +147,22 @@ export function choosePlacement(
   return bestIndex >= 0;
 }
 
-/** Moves `label` along with its object. Returns whether it still has room there. */
+/**
+ * Moves `label` along with its object. Returns whether it should stay: it has room there, and, if it
+ * had moved outward, none a step nearer.
+ */
 export function keepPlacement(
   label: Label,
   contents: SkyContents,
   frame: RenderFrame,
   areas: OccupiedAreas,
 ): boolean {
-  moveLabel(label, label.placementIndex, contents, frame);
-  return hasRoom(label, STAY_CLEARANCE, frame, areas);
+  const { placementIndex } = label;
+  let hasRoomNearer = false;
+  if (placementIndex >= SIDE_COUNT && !isFigure(label.object.source)) {
+    moveLabel(label, placementIndex - SIDE_COUNT, contents, frame);
+    hasRoomNearer = hasRoom(label, RETURN_CLEARANCE, frame, areas);
+  }
+  moveLabel(label, placementIndex, contents, frame);
+  return !hasRoomNearer && hasRoom(label, STAY_CLEARANCE, frame, areas);
 }

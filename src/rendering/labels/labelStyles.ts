@@ -8,24 +8,27 @@ import { createTextRun, type TextRun, type TextStyle } from './textRun';
 
 const BODY_TEXT: TextStyle = { font: 'interSemiBold', size: 13, tracking: 0.1 };
 const OBJECT_TEXT: TextStyle = { font: 'interMedium', size: 11, tracking: 0.25 };
-export const GALILEAN_MOON_TEXT: TextStyle = { font: 'interMedium', size: 10, tracking: 0.25 };
 const FIGURE_TEXT: TextStyle = { font: 'cinzel', size: 12, tracking: 2 };
 
-export function createLabelRun(source: SkyTarget, language: Language): TextRun {
+export function createLabelRun(source: SkyTarget, language: Language, textScale: number): TextRun {
   const name = source.name[language];
   switch (source.kind) {
     case 'sun':
     case 'moon':
     case 'planet':
-      return createTextRun(name, BODY_TEXT);
+      return createTextRun(name, BODY_TEXT, textScale);
     case 'constellation':
     case 'asterism':
       // Cinzel's lower case is small capitals, in which the Turkish i and ı look alike.
-      return createTextRun(toUpperCase(name, language), FIGURE_TEXT);
+      return createTextRun(toUpperCase(name, language), FIGURE_TEXT, textScale);
     case 'star':
-      return createTextRun(source.hasProperName ? name : source.designation, OBJECT_TEXT);
+      return createTextRun(
+        source.hasProperName ? name : source.designation,
+        OBJECT_TEXT,
+        textScale,
+      );
     default:
-      return createTextRun(name, OBJECT_TEXT);
+      return createTextRun(name, OBJECT_TEXT, textScale);
   }
 }
 

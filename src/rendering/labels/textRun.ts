@@ -39,7 +39,10 @@ function getGlyphMetrics(font: TextStyle['font'], character: string): GlyphMetri
     glyphs[' ']) as GlyphMetrics;
 }
 
-export function createTextRun(text: string, { font, size, tracking }: TextStyle): TextRun {
+export function createTextRun(text: string, style: TextStyle, scale = 1): TextRun {
+  const { font } = style;
+  const size = style.size * scale;
+  const tracking = style.tracking * scale;
   const metrics = [...text].map((character) => getGlyphMetrics(font, character));
   const width = metrics.reduce((sum, glyph) => sum + glyph[6] * size + tracking, -tracking);
   const pointsPerTexel = size / atlas.glyphTexelsPerEm;

@@ -7,7 +7,7 @@ import { DEEP_SKY_OBJECTS } from '../../catalog/deepSky';
 import { INVISIBLE_OBJECTS, SPACECRAFT } from '../../catalog/invisibleLayer';
 import { getSkyObject } from '../../catalog/objects';
 import type { Constellation, DeepSkyObject, SkyObject } from '../../catalog/skyObject';
-import { SOLAR_SYSTEM_BODIES } from '../../catalog/solarSystem';
+import { GALILEAN_MOONS, SOLAR_SYSTEM_BODIES } from '../../catalog/solarSystem';
 import { getStar } from '../../catalog/stars';
 
 import { createTrackedObject, type TrackedObject } from './trackedObject';
@@ -22,6 +22,7 @@ export interface CatalogEntry<Source> {
 /** Holds one `TrackedObject` per id. A star gets one when it is first needed. */
 export interface ObjectRegistry {
   readonly bodies: readonly TrackedObject[];
+  readonly galileanMoons: readonly TrackedObject[];
   readonly invisibleObjects: readonly TrackedObject[];
   /** Most prominent first. */
   readonly constellations: readonly CatalogEntry<Constellation>[];
@@ -68,6 +69,7 @@ export function createObjectRegistry(): ObjectRegistry {
 
   const registry = {
     bodies: SOLAR_SYSTEM_BODIES.map(registerObject),
+    galileanMoons: GALILEAN_MOONS.map(registerObject),
     invisibleObjects: [...SPACECRAFT, ...INVISIBLE_OBJECTS].map(registerObject),
     constellations: [...CONSTELLATIONS]
       .sort((first, second) => first.rank - second.rank)

@@ -5,6 +5,8 @@ import type { MovingObject } from '../../astronomy/movingObject';
 import { isSolarSystemBody } from '../../astronomy/objectPosition';
 import { isSpacecraftShown } from '../../astronomy/spacecraft';
 import type { Asterism, Constellation } from '../../catalog/skyObject';
+import { getDiscOpacity } from '../discs/discLayout';
+import { isJupiterSystemInView } from '../discs/discOrientation';
 import { ALL_SKY_ZOOM, isPointInView } from '../projection';
 import { VIEW_MARGIN } from '../renderFrame';
 import type { RenderFrame } from '../skyLayer';
@@ -14,7 +16,13 @@ import { findStarsInCone } from '../starField';
 import { findHighlightedFigure } from './highlightedFigure';
 import { locateIfNearView } from './movingObjectCulling';
 import { type CatalogEntry, createObjectRegistry, type ObjectRegistry } from './objectRegistry';
-import { isBehindGround, isFigure, type TrackedObject, updateLocation } from './trackedObject';
+import {
+  isBehindGround,
+  isFigure,
+  JUPITER_INDEX,
+  type TrackedObject,
+  updateLocation,
+} from './trackedObject';
 
 const SEE_THROUGH_GROUND_OPACITY = 0.45;
 const OPAQUE_GROUND_THRESHOLD = 0.75;
@@ -142,6 +150,18 @@ function addBodies(contents: SkyContents, frame: RenderFrame): void {
   }
 }
 
+function addGalileanMoons(contents: SkyContents, frame: RenderFrame): void {
+  const jupiter = frame.bodies[JUPITER_INDEX]!;
+  const discOpacity = getDiscOpacity(jupiter);
+  if (discOpacity === 0 || !isJupiterSystemInView(jupiter, frame)) return;
+  const { galileanMoons } = contents.registry;
+  for (let index = 0; index < galileanMoons.length; index++) {
+    const moon = galileanMoons[index]!;
+    updateLocation(moon, frame);
+    if (moon.magnitude < Infinity) addLocated(contents, frame, moon, discOpacity > 0.5);
+  }
+}
+
 function addMovingObjects(contents: SkyContents, frame: RenderFrame): void {
   const { movingObjects } = contents.registry;
   for (let index = 0; index < movingObjects.length; index++) {
@@ -241,6 +261,7 @@ export function updateSkyContents(contents: SkyContents, frame: RenderFrame): vo
   addLocated(contents, frame, contents.selectedObject, true);
   addLocated(contents, frame, contents.guideTarget, true);
   addBodies(contents, frame);
+  addGalileanMoons(contents, frame);
   addMovingObjects(contents, frame);
   if (scene.showsInvisibleLayer) addInvisibleObjects(contents, frame);
   addStars(contents, frame);

@@ -5,7 +5,9 @@ import skylineDeg from '../../../assets/sky/skyline.json';
 import { BODY_IDS } from '../../astronomy/bodies';
 import { getAltitudeDeg, getAzimuthDeg } from '../../astronomy/directions';
 import { rotateEnuToJ2000, type SkyFrame } from '../../astronomy/frames';
+import { estimateGalileanMoonMagnitude, findGalileanMoon } from '../../astronomy/galileanMoons';
 import {
+  type FixedObject,
   getFixedPosition,
   isMovingObject,
   isSolarSystemBody,
@@ -14,8 +16,18 @@ import {
 import { applyRefraction } from '../../astronomy/refraction';
 import { writeFixedDirection } from '../../astronomy/starPositions';
 import { DAY_MS, RADIANS_PER_DEGREE } from '../../astronomy/units';
-import type { Asterism, Constellation, SkyObject, SolarSystemBody } from '../../catalog/skyObject';
+import type {
+  Asterism,
+  Constellation,
+  GalileanMoonObject,
+  SolarSystemBody,
+} from '../../catalog/skyObject';
 import { getDiscOpacity } from '../discs/discLayout';
+import {
+  computeRollRad,
+  createAppearanceCache,
+  writeGalileanMoonPoint,
+} from '../discs/discOrientation';
 import { DISC_STYLES } from '../discs/discStyles';
 import { HIGHEST_CREST_DEG } from '../layers/groundLayout';
 import { projectDirection } from '../projection';
@@ -29,6 +41,8 @@ const MOVING_POINT_RADIUS = 4.5;
 const MIN_DEEP_SKY_RADIUS = 5;
 const MAX_DEEP_SKY_RADIUS = 20;
 const MIN_PLANET_RADIUS = 3;
+const GALILEAN_MOON_RADIUS = 4;
+export const JUPITER_INDEX = BODY_IDS.indexOf('jupiter');
 const HIGHEST_CREST_SINE = Math.sin(HIGHEST_CREST_DEG * RADIANS_PER_DEGREE);
 
 /** Where an object is drawn in the current frame. */
@@ -65,6 +79,8 @@ export interface TrackedObject extends ObjectLocation {
 }
 
 const screenPoint = vec2.create();
+const jupiterPlacement = { x: 0, y: 0, radius: 0, rollRad: 0 };
+const getAppearance = createAppearanceCache();
 
 export function createObjectLocation(): ObjectLocation {
   return { direction: vec3.create(), x: 0, y: 0, drawnRadius: 0, isEnlarged: false };
@@ -139,10 +155,36 @@ function locateBody(object: TrackedObject, source: SolarSystemBody, frame: Rende
   );
 }
 
+/**
+ * The orbits are enlarged with Jupiter's disc, so `x` and `y` can be far from `direction`, which is
+ * Jupiter's and within 0.2° of the moon's. Until the disc shows, the moon is at Jupiter's point.
+ */
+function locateGalileanMoon(
+  object: TrackedObject,
+  source: GalileanMoonObject,
+  frame: RenderFrame,
+): void {
+  const jupiter = frame.bodies[JUPITER_INDEX]!;
+  const appearance = getAppearance('jupiter', frame.scene);
+  const moon = findGalileanMoon(appearance, source);
+  const isDiscShown = getDiscOpacity(jupiter) > 0;
+  jupiterPlacement.x = jupiter.screenPoint[0];
+  jupiterPlacement.y = jupiter.screenPoint[1];
+  jupiterPlacement.radius = isDiscShown ? jupiter.drawnRadius : 0;
+  jupiterPlacement.rollRad = computeRollRad(jupiter, appearance, frame);
+  writeGalileanMoonPoint(object, moon, jupiterPlacement);
+  vec3.copy(object.direction, jupiter.direction);
+  object.magnitude = moon.isVisible
+    ? estimateGalileanMoonMagnitude(source, jupiter.magnitude)
+    : Infinity;
+  object.drawnRadius = GALILEAN_MOON_RADIUS;
+  object.isEnlarged = isDiscShown && jupiter.isEnlarged;
+}
+
 /** Proper motion and aberration change too slowly to be worth applying in every frame. */
 function writeCatalogDirection(
   object: TrackedObject,
-  source: Exclude<SkyObject, SolarSystemBody>,
+  source: FixedObject,
   skyFrame: SkyFrame,
 ): void {
   if (Math.abs(skyFrame.timeMs - object.refreshTimeMs) > DAY_MS) {
@@ -170,6 +212,10 @@ export function updateLocation(object: TrackedObject, frame: RenderFrame): void 
   const { source } = object;
   if (isSolarSystemBody(source)) {
     locateBody(object, source, frame);
+    return;
+  }
+  if (source.kind === 'galileanMoon') {
+    locateGalileanMoon(object, source, frame);
     return;
   }
   if (isMovingObject(source)) {
