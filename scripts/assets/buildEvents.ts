@@ -3,9 +3,9 @@ import { writeFileSync } from 'node:fs';
 
 import { SearchGlobalSolarEclipse, SearchLunarEclipse } from 'astronomy-engine';
 
+import { MAJOR_SHOWERS } from '../../src/astronomy/events/showerPeaks';
 import { findNextShowerPeakMs } from '../../src/astronomy/meteors';
 import type { GlobalEclipse, GlobalShowerPeak } from '../../src/catalog/globalEvents';
-import { METEOR_SHOWERS } from '../../src/catalog/showers';
 
 import { computeCentralPath } from './events/centralPath';
 import { findPlanetEvents } from './events/planetEvents';
@@ -13,7 +13,6 @@ import { collectSeries } from './events/series';
 import { resolveOutputFile } from './sourcePackages';
 
 const INTERVAL = { startMs: Date.UTC(2026, 0, 1), endMs: Date.UTC(2031, 0, 1) };
-const MIN_PEAK_ZHR = 10;
 
 const solarEclipses = collectSeries<GlobalEclipse>(INTERVAL, (start) => {
   const { peak, kind } = SearchGlobalSolarEclipse(start);
@@ -25,13 +24,12 @@ const lunarEclipses = collectSeries<GlobalEclipse>(INTERVAL, (start) => {
   return { kind: 'lunarEclipse', timeMs: peak.date.getTime(), eclipseKind: kind };
 });
 
-const showerPeaks = METEOR_SHOWERS.filter(({ peakZhr }) => peakZhr >= MIN_PEAK_ZHR).flatMap(
-  (shower) =>
-    collectSeries<GlobalShowerPeak>(INTERVAL, (start) => ({
-      kind: 'shower',
-      timeMs: findNextShowerPeakMs(shower, start.date.getTime()),
-      showerId: shower.id,
-    })),
+const showerPeaks = MAJOR_SHOWERS.flatMap((shower) =>
+  collectSeries<GlobalShowerPeak>(INTERVAL, (start) => ({
+    kind: 'shower',
+    timeMs: findNextShowerPeakMs(shower, start.date.getTime()),
+    showerId: shower.id,
+  })),
 );
 
 const events = [...solarEclipses, ...lunarEclipses, ...showerPeaks, ...findPlanetEvents(INTERVAL)];

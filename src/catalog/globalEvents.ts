@@ -50,9 +50,3 @@ export function getGlobalEvent(timeMs: number): GlobalEvent {
   if (!event) throw new RangeError(`No event has timeMs ${timeMs}.`);
   return event;
 }
-
-export function findNearestGlobalEvent(timeMs: number): GlobalEvent {
-  return GLOBAL_EVENTS.reduce((nearest, event) =>
-    Math.abs(event.timeMs - timeMs) < Math.abs(nearest.timeMs - timeMs) ? event : nearest,
-  );
-}

@@ -5,13 +5,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 
-import { findNearestGlobalEvent } from '../catalog/globalEvents';
 import { APP_URL_PREFIX } from '../services/links';
-
-/** A link can come from anywhere, so its instant need not be that of an event. */
-function parseEventTime(text: string): number {
-  return findNearestGlobalEvent(Number(text)).timeMs;
-}
 
 /** The routes that a link or a notification can open, by URL path. */
 const LINKING_CONFIG: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
@@ -20,7 +14,7 @@ const LINKING_CONFIG: LinkingOptions<ReactNavigation.RootParamList>['config'] = 
     Moment: 'moment/:momentId',
     Passes: 'passes',
     Sun: 'sun',
-    EventDetail: { path: 'event/:eventTimeMs', parse: { eventTimeMs: parseEventTime } },
+    EventDetail: { path: 'event/:eventTimeMs', parse: { eventTimeMs: Number } },
     Tabs: { screens: { Sky: 'guide/:guideTargetId' } },
   },
 };

@@ -2,11 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_KP } from '../../api/liveSchemas';
-import { estimateAuroraKp } from '../../astronomy/aurora';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { FigureValue } from '../../components/FigureValue';
 import { SwitchRow } from '../../components/Row';
 import { useLanguage } from '../../i18n';
 import { useSettings } from '../../state/settingsStore';
@@ -14,10 +11,10 @@ import { useSite } from '../../state/siteStore';
 import type { AlertKind, AlertRule } from '../../storage/schema/alertRules';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
+import { AuroraReach } from '../live';
 
 import { AlertDrawing } from './AlertDrawing';
 import { needsLiveData } from './alertKinds';
-import { createAuroraKpFigure } from './auroraFigure';
 
 interface AlertCardProps {
   kind: AlertKind;
@@ -32,7 +29,6 @@ export function AlertCard({ kind, rule, isPermitted, onChange }: AlertCardProps)
   const site = useSite();
   const isAvailable = useSettings((settings) => settings.liveOn) || !needsLiveData(kind);
   const isOn = isAvailable && isPermitted && rule?.isEnabled === true;
-  const auroraKp = estimateAuroraKp(site);
 
   const formatInstant = (timeMs: number) =>
     `${formatDate(timeMs, site.timeZone, language, 'dayMonth')} ${formatTime(timeMs, site.timeZone)}`;
@@ -56,16 +52,7 @@ export function AlertCard({ kind, rule, isPermitted, onChange }: AlertCardProps)
       />
       {(isOn || kind === 'aurora') && (
         <View style={styles.notes}>
-          {kind === 'aurora' && auroraKp > MAX_KP && (
-            <AppText variant="caption">{t('alerts.aurora.outOfReach')}</AppText>
-          )}
-          {kind === 'aurora' && auroraKp <= MAX_KP && (
-            <FigureValue
-              figure={createAuroraKpFigure(auroraKp)}
-              formatPhrase={(value) => t('alerts.aurora.reach', { value })}
-              variant="caption"
-            />
-          )}
+          {kind === 'aurora' && <AuroraReach />}
           {isOn && (
             <AppText variant="caption" color="accent" testID={`alert-${kind}-status`}>
               {status.filter(Boolean).join(' · ')}

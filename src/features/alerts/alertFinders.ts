@@ -1,11 +1,8 @@
 import { KP_REQUEST, NOVA_REQUEST } from '../../api/liveRequests';
-import { KP_INTERVAL_MS } from '../../api/liveSchemas';
-import { estimateAuroraKp } from '../../astronomy/aurora';
 import { findShowerEvent } from '../../astronomy/events/showerEvent';
+import { listNextShowerPeaks } from '../../astronomy/events/showerPeaks';
 import type { SlicedTask } from '../../astronomy/slices';
-import { computeSunAltitudeDeg, NAUTICAL_TWILIGHT_DEG } from '../../astronomy/twilight';
-import { HOUR_MS, MINUTE_MS, YEAR_MS } from '../../astronomy/units';
-import { GLOBAL_EVENTS } from '../../catalog/globalEvents';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../astronomy/units';
 import { getSkyObject } from '../../catalog/objects';
 import { T_CORONAE_BOREALIS } from '../../catalog/stars';
 import { i18n } from '../../i18n';
@@ -13,6 +10,7 @@ import { forecastStationPasses, type SkyOutlook } from '../../state/skyOutlook';
 import type { AlertKind } from '../../storage/schema/alertRules';
 import { describeWhereToLook } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
+import { isAuroraPossible } from '../live';
 
 /** Android can deliver late, so the lead is generous and the text gives the clock time. */
 const PASS_LEAD_MS = 15 * MINUTE_MS;
@@ -50,13 +48,8 @@ function* findShowerAlerts({
   language,
 }: SkyOutlook): SlicedTask<Alert[]> {
   const alerts: Alert[] = [];
-  for (const peak of GLOBAL_EVENTS) {
-    if (
-      peak.kind !== 'shower' ||
-      peak.timeMs < nowMs - 24 * HOUR_MS ||
-      peak.timeMs > nowMs + YEAR_MS
-    )
-      continue;
+  // The best night of a shower can follow its peak.
+  for (const peak of listNextShowerPeaks(nowMs - DAY_MS)) {
     const event = yield* findShowerEvent(peak, { observer: site, skyDarkness });
     const firstDarkHour = event?.hours[0];
     if (!firstDarkHour || event.darkSiteRate < MIN_DARK_SITE_RATE || event.viewing.timeMs < nowMs)
@@ -74,13 +67,7 @@ function* findShowerAlerts({
 async function findAuroraAlerts({ liveGuard, site, nowMs }: SkyOutlook): Promise<Alert[] | null> {
   const live = await liveGuard.load(KP_REQUEST);
   if (live.status !== 'fresh') return null;
-  // A storm is under way if the interval that just ended, or the present one, is strong enough.
-  const isStrongEnough = live.data.intervals.some(
-    ({ startMs, kp }) =>
-      startMs <= nowMs && nowMs < startMs + 2 * KP_INTERVAL_MS && kp >= estimateAuroraKp(site),
-  );
-  const isDark = computeSunAltitudeDeg(nowMs, site) < NAUTICAL_TWILIGHT_DEG;
-  if (!isStrongEnough || !isDark) return [];
+  if (!isAuroraPossible(live.data, site, nowMs)) return [];
   const body = i18n.t(site.latitudeDeg >= 0 ? 'alerts.aurora.north' : 'alerts.aurora.south');
   return [{ timeMs: nowMs, title: i18n.t('alerts.aurora.title'), body, path: 'sun' }];
 }

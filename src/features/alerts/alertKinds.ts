@@ -9,10 +9,15 @@ import type { AlertKind } from '../../storage/schema/alertRules';
  */
 export const QUIET_PERIOD_MS: Record<AlertKind, number> = {
   iss: 45 * MINUTE_MS,
-  aurora: 14 * HOUR_MS,
+  aurora: 18 * HOUR_MS,
   meteor: 36 * HOUR_MS,
   nova: 180 * DAY_MS,
 };
+
+/** The other kinds are shown as soon as they are found. */
+export function isScheduledAhead(kind: AlertKind): boolean {
+  return kind === 'iss' || kind === 'meteor';
+}
 
 export function needsLiveData(kind: AlertKind): boolean {
   return kind !== 'meteor';

@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { APP_URL_PREFIX } from '../../services/links';
 import type { Notifications } from '../../services/notifications';
 import {
@@ -9,7 +11,7 @@ import type { AlertKind } from '../../storage/schema/alertRules';
 import type { Storage } from '../../storage/storage';
 
 import type { Alert } from './alertFinders';
-import { createAlertChannel, QUIET_PERIOD_MS } from './alertKinds';
+import { createAlertChannel, isScheduledAhead, QUIET_PERIOD_MS } from './alertKinds';
 
 interface Delivery {
   notifications: Notifications;
@@ -23,11 +25,13 @@ export async function deliverAlerts(
   alerts: readonly Alert[],
   { notifications, storage, nowMs }: Delivery,
 ): Promise<void> {
-  const records = await listFiredAlerts(storage, kind);
-  const scheduledRecords = records.filter(({ firedAtMs }) => firedAtMs > nowMs);
-  const pastRecords = records.filter(({ firedAtMs }) => firedAtMs <= nowMs);
+  // An alert that was shown at once has a future time only if the clock was set back since.
+  const [scheduledRecords, pastRecords] = partition(
+    await listFiredAlerts(storage, kind),
+    ({ firedAtMs }) => isScheduledAhead(kind) && firedAtMs > nowMs,
+  );
   const recentRecords = pastRecords.filter(
-    ({ firedAtMs }) => nowMs - firedAtMs < QUIET_PERIOD_MS[kind],
+    ({ firedAtMs }) => Math.abs(nowMs - firedAtMs) < QUIET_PERIOD_MS[kind],
   );
   const dueAlerts = alerts
     .map((alert) => ({
@@ -39,7 +43,10 @@ export async function deliverAlerts(
       recentRecords.every(({ firedAtMs }) => timeMs - firedAtMs >= QUIET_PERIOD_MS[kind]),
     );
 
-  for (const { eventKey } of scheduledRecords) await notifications.cancel(eventKey);
+  // Those that are still due are replaced by id below, so a failed write leaves them scheduled.
+  for (const { eventKey } of scheduledRecords) {
+    if (!dueAlerts.some(({ id }) => id === eventKey)) await notifications.cancel(eventKey);
+  }
   // Recorded before they are sent, so that an interruption cannot make one fire twice.
   const dueRecords = dueAlerts.map(({ id, timeMs }) => ({ eventKey: id, kind, firedAtMs: timeMs }));
   await replaceFiredAlerts(storage, kind, [...recentRecords, ...dueRecords]);

@@ -7,10 +7,11 @@ import type { GlobalEclipse } from '../../catalog/globalEvents';
 import { AppText } from '../../components/AppText';
 import { FigureValue } from '../../components/FigureValue';
 import { MarkerSummary } from '../../components/MarkerSummary';
+import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 
 import { EventPicture } from './EventPicture';
-import { describeGlobalEclipse } from './describeEvent';
+import { describeGlobalEvent } from './describeEvent';
 import { createCoverageFigure } from './eventFigures';
 import { useEventDateline } from './useEventDateline';
 import { useSkyEvent } from './useSkyEvents';
@@ -18,13 +19,14 @@ import { useSkyEvent } from './useSkyEvents';
 /** The map's card for the path of a solar eclipse, with what the user will see of it. */
 export function EclipsePathCard({ eclipse }: { eclipse: GlobalEclipse }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const { townName: town } = useSite();
   const event = useSkyEvent(eclipse);
   return (
     <MarkerSummary
       overline={useEventDateline(eclipse.timeMs)}
-      title={describeGlobalEclipse(eclipse, t)}
+      title={describeGlobalEvent(eclipse, t, language)}
       picture={event && <EventPicture event={event} size={44} />}
       action={{
         label: t('events.details'),

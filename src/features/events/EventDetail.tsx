@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isEclipseEvent } from '../../astronomy/events/localEvents';
 import type { SkyEvent } from '../../astronomy/events/skyEvent';
-import type { GlobalEvent } from '../../catalog/globalEvents';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { LoadingState, StateCard } from '../../components/StateCard';
@@ -16,7 +15,8 @@ import { CentralPathSection } from './CentralPathSection';
 import { EclipseDetails } from './EclipseDetails';
 import { PlanetDetails } from './PlanetDetails';
 import { ShowerDetails } from './ShowerDetails';
-import { describeEventTitle, describeGlobalEclipse } from './describeEvent';
+import { describeEventTitle, describeGlobalEvent } from './describeEvent';
+import { findNearestEvent } from './findNearestEvent';
 import { useEventDateline } from './useEventDateline';
 import { useSkyEvent } from './useSkyEvents';
 
@@ -30,11 +30,12 @@ const SKY_ZOOMS: Record<SkyEvent['kind'], number> = {
 };
 
 /** The screen of one event, as seen from the user's site. */
-export function EventDetail({ globalEvent }: { globalEvent: GlobalEvent }): ReactElement {
+export function EventDetail({ eventTimeMs }: { eventTimeMs: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const openSky = useOpenSky();
   const { townName } = useSite();
+  const globalEvent = useMemo(() => findNearestEvent(eventTimeMs), [eventTimeMs]);
   const event = useSkyEvent(globalEvent);
   const dateline = useEventDateline((event?.viewing ?? globalEvent).timeMs);
 
@@ -46,16 +47,15 @@ export function EventDetail({ globalEvent }: { globalEvent: GlobalEvent }): Reac
     );
   }
   if (event === null) {
-    const eclipse = 'eclipseKind' in globalEvent ? globalEvent : undefined;
     return (
-      <Screen overline={dateline} title={eclipse && describeGlobalEclipse(eclipse, t)}>
+      <Screen overline={dateline} title={describeGlobalEvent(globalEvent, t, language)}>
         <StateCard
           drawing="earth-outline"
           overline={t('events.notVisible.overline')}
           message={t('events.notVisible.message', { town: townName })}
           testID="event-not-visible"
         />
-        {eclipse && <CentralPathSection eclipse={eclipse} />}
+        {globalEvent.kind === 'solarEclipse' && <CentralPathSection eclipse={globalEvent} />}
       </Screen>
     );
   }

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { KP_REQUEST } from '../../api/liveRequests';
-import { MAX_KP } from '../../api/liveSchemas';
-import type { Kp } from '../../api/liveSchemas';
+import { type Kp, MAX_KP } from '../../api/liveSchemas';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FigureValue } from '../../components/FigureValue';
@@ -13,10 +11,11 @@ import { useLanguage } from '../../i18n';
 import { formatNumber } from '../../text/formatNumber';
 import { defineStyles, spacing } from '../../theme';
 
+import { AuroraReach } from './AuroraReach';
 import { LiveNote } from './LiveNote';
 import { describeMissingData } from './describeMissingData';
 import { KP_METHOD } from './liveMethods';
-import { useLiveData } from './useLiveData';
+import type { LiveQuery } from './useLiveData';
 
 const INTERVALS_PER_DAY = 8;
 const CHART_HEIGHT = 72;
@@ -27,11 +26,18 @@ function classifyKp(kp: number): 'quiet' | 'unsettled' | 'storm' {
   return Math.round(kp) >= 3 ? 'unsettled' : 'quiet';
 }
 
+interface GeomagneticActivityProps {
+  live: LiveQuery<Kp>;
+  isAuroraPossible?: boolean;
+}
+
 /** The last measured Kp, with the past day and the forecast as bars. */
-export function GeomagneticActivity(): ReactElement {
+export function GeomagneticActivity({
+  live,
+  isAuroraPossible,
+}: GeomagneticActivityProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const live = useLiveData(KP_REQUEST);
   const intervals = live.data?.intervals ?? [];
   const observed = intervals.filter(({ kind }) => kind === 'observed').slice(-INTERVALS_PER_DAY);
   const forecast = intervals
@@ -42,7 +48,8 @@ export function GeomagneticActivity(): ReactElement {
   return (
     <Section title={t('live.sun.activity')}>
       {latest ? (
-        <Card style={styles.card} testID="geomagnetic-activity">
+        <Card isLead={isAuroraPossible} style={styles.card} testID="geomagnetic-activity">
+          {isAuroraPossible && <AppText variant="overline">{t('alerts.aurora.title')}</AppText>}
           <View style={styles.spread}>
             <AppText variant="subheading">{t(`live.sun.levels.${classifyKp(latest.kp)}`)}</AppText>
             <FigureValue
@@ -65,10 +72,13 @@ export function GeomagneticActivity(): ReactElement {
             <AppText variant="caption">{t('live.sun.forecast')}</AppText>
           </View>
           <AppText variant="label">{t('live.sun.activityHint')}</AppText>
+          <AuroraReach />
           <LiveNote live={live} />
         </Card>
       ) : (
-        <AppText variant="label">{describeMissingData(live.status, t)}</AppText>
+        <AppText variant="label">
+          {describeMissingData(live.status, t) ?? t('live.unavailable.overline')}
+        </AppText>
       )}
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KP_REQUEST } from '../../api/liveRequests';
 import type { SunImage } from '../../api/liveSchemas';
 import { computeBodyState } from '../../astronomy/bodies';
 import { createTimeFigure, GEOMETRY_METHOD } from '../../astronomy/figures/positionFigures';
@@ -14,24 +15,32 @@ import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import type { AvailableLiveData } from '../../state/liveGuard';
 import { useSite } from '../../state/siteStore';
+import { useCurrentTime } from '../../state/useCurrentTime';
 import { spacing } from '../../theme';
 import { LIVE_COLORS } from '../../theme/liveColors';
 
 import { GeomagneticActivity } from './GeomagneticActivity';
 import { LiveContent } from './LiveContent';
 import { LiveNote } from './LiveNote';
+import { isAuroraPossible } from './auroraOutlook';
 import { useSunImage } from './liveHooks';
 import { SUN_CAMERA_METHOD } from './liveMethods';
 import { useDayFormatter } from './useDayFormatter';
+import { useLiveData } from './useLiveData';
 
-/** The content of the Sun screen. */
+/** The content of the Sun screen. The aurora alert opens it, so during an aurora Kp comes first. */
 export function RecentSun(): ReactElement {
+  const site = useSite();
+  const nowMs = useCurrentTime();
+  const sun = useSunImage();
+  const kp = useLiveData(KP_REQUEST);
+  const isAuroraFirst = kp.data !== undefined && isAuroraPossible(kp.data, site, nowMs);
   return (
-    <LiveContent
-      live={useSunImage()}
-      subject="sun"
-      renderData={(live) => <SunDetails live={live} />}
-    />
+    <>
+      {isAuroraFirst && <GeomagneticActivity live={kp} isAuroraPossible />}
+      <LiveContent live={sun} subject="sun" renderData={(live) => <SunDetails live={live} />} />
+      {!isAuroraFirst && (sun.data ?? kp.data) && <GeomagneticActivity live={kp} />}
+    </>
   );
 }
 
@@ -116,7 +125,6 @@ function SunDetails({
           {t('live.sun.safety')}
         </AppText>
       </View>
-      <GeomagneticActivity />
     </>
   );
 }

@@ -1,4 +1,6 @@
 export { AircraftDetails } from './AircraftDetails';
+export { isAuroraPossible } from './auroraOutlook';
+export { AuroraReach } from './AuroraReach';
 export { DeepSpaceLinks } from './DeepSpaceLinks';
 export { DEEP_SPACE_STATIONS } from './deepSpaceStations';
 export { DeepSpaceLinkCard, PassesCard, SunCard } from './LiveCards';

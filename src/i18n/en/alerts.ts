@@ -28,8 +28,6 @@ export const alerts = {
     title: 'Aurora is possible now',
     north: 'Find a dark place and look north.',
     south: 'Find a dark place and look south.',
-    reach: 'It reaches you from about Kp {{value}}',
-    outOfReach: 'You are too far from the poles for this alert to sound.',
   },
   nova: {
     title: 'The Blaze Star has erupted',

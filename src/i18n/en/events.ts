@@ -17,6 +17,7 @@ export const events = {
     planets: 'Planets',
   },
   countdown: {
+    past: 'already over',
     today: 'today',
     tomorrow: 'tomorrow',
     days: 'in {{amount}} days',
@@ -28,6 +29,7 @@ export const events = {
     lunarEclipse: '{{kind}} lunar eclipse',
     shower: '{{name}} at their peak',
     opposition: '{{name}} at its brightest',
+    elongation: '{{name}} farthest from the Sun’s glare',
     morning: '{{name}} in the morning sky',
     evening: '{{name}} in the evening sky',
     conjunction: '{{name}} meets {{otherName}}',

@@ -114,6 +114,11 @@ export const live = {
     signalTime: '{{value}} one way',
     dataRate: '{{value}} bit/s',
   },
+  aurora: {
+    reach: 'The aurora reaches you from about Kp {{value}}',
+    frequent: 'The aurora often reaches you. From Kp {{kp}} it is worth going out.',
+    outOfReach: 'You are too far from the poles to expect the aurora.',
+  },
   sun: {
     overline: 'Seen from orbit',
     title: 'The Sun today',

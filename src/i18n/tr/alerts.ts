@@ -33,8 +33,6 @@ export const alerts: typeof english = {
     title: 'Şu an kutup ışıkları görülebilir',
     north: 'Karanlık bir yer bul ve kuzeye bak.',
     south: 'Karanlık bir yer bul ve güneye bak.',
-    reach: 'Yaklaşık Kp {{value}} ve üzerinde sana ulaşır',
-    outOfReach: 'Kutuplardan çok uzaktasın; bu uyarı burada çalmaz.',
   },
   nova: {
     title: 'Alev Yıldızı patladı',

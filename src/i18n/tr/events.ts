@@ -14,6 +14,7 @@ export const events: typeof english = {
   notVisible: { overline: 'Buradan görünmüyor', message: '{{town}} göğünde görünmeyecek.' },
   filter: { highlights: 'Seçmeler', eclipses: 'Tutulma', meteors: 'Göktaşı', planets: 'Gezegen' },
   countdown: {
+    past: 'geçti',
     today: 'bugün',
     tomorrow: 'yarın',
     days: '{{amount}} gün sonra',
@@ -25,6 +26,7 @@ export const events: typeof english = {
     lunarEclipse: '{{kind}} Ay tutulması',
     shower: '{{name}} zirvede',
     opposition: '{{name}} en parlak hâlinde',
+    elongation: '{{name}} en büyük uzanımda',
     morning: '{{name}} sabah göğünde',
     evening: '{{name}} akşam göğünde',
     conjunction: '{{name}} ile {{otherName}} buluşuyor',

@@ -115,6 +115,11 @@ export const live: typeof english = {
     signalTime: 'Tek yön {{value}}',
     dataRate: '{{value}} bit/sn',
   },
+  aurora: {
+    reach: 'Kutup ışıkları sana yaklaşık Kp {{value}} düzeyinde ulaşır',
+    frequent: 'Kutup ışıkları burada sık görülür. Kp {{kp}} ve üzerinde dışarı çıkmaya değer.',
+    outOfReach: 'Kutuplardan çok uzaktasın; burada kutup ışıkları beklenmez.',
+  },
   sun: {
     overline: 'Yörüngeden bakış',
     title: 'Bugün Güneş',
