@@ -1,3 +1,4 @@
+import { computeGeocentricState, type Ephemeris, type GeocentricState } from '../../src/astronomy/bodies';
 import { getSentenceName } from '../../src/astronomy/figures/sentenceName';
 import { computeObjectPosition, isSolarSystemBody } from '../../src/astronomy/objectPosition';
 import { runToCompletion } from '../../src/astronomy/slices';
@@ -13,6 +14,7 @@ import { describeWhereToLook } from '../../src/text/describeDirection';
 import { formatDate, formatTime } from '../../src/text/formatDateTime';
 import { capitalize, type Language } from '../../src/text/language';
 
+import { createBoundedCache } from './boundedCache';
 import { type Html, html } from './html';
 import { renderAngles, renderObjectPicture } from './objectPicture';
 import type { PageContext } from './pageLayout';
@@ -20,6 +22,15 @@ import { PAGE_TEXT } from './pageText';
 import { renderSkyDial } from './skyDial';
 
 const NAKED_EYE_MAGNITUDE = 5.5;
+
+/** A day of samples takes about 1,000 entries, and each town's dusk adds seven. */
+const MAX_CACHED_STATE_COUNT = 20_000;
+
+const getCachedState = createBoundedCache<GeocentricState>(MAX_CACHED_STATE_COUNT);
+
+/** Every town's night is sampled at the same UTC instants, so the towns share these states. */
+const sharedEphemeris: Ephemeris = (id, timeMs) =>
+  getCachedState(`${id} ${timeMs}`, () => computeGeocentricState(id, timeMs));
 
 function getNameInSentence(object: SkyObject, language: Language): string {
   return language === 'en' ? getSentenceName(object) : object.name[language];
@@ -71,10 +82,13 @@ function renderBestSight(context: PageContext, town: Town): Html {
   if (!night) return renderNotice(context.language, text.noDarkness(town.name));
   // Only the evening competes for the best sight, so the rest of the night is not sampled.
   const evening = { ...night, endMs: Math.min(night.endMs, night.startMs + EVENING_DURATION_MS) };
-  const skyDarkness = estimateSkyDarkness(town.latitudeDeg, town.longitudeDeg);
-  const { bestSight } = runToCompletion(
-    rankSights(evening, { observer: town, skyDarkness, cloudForecast: null }, []),
-  );
+  const conditions = {
+    observer: town,
+    skyDarkness: estimateSkyDarkness(town.latitudeDeg, town.longitudeDeg),
+    cloudForecast: null,
+    ephemeris: sharedEphemeris,
+  };
+  const { bestSight } = runToCompletion(rankSights(evening, conditions, []));
   const object = getSkyObject(bestSight.objectId);
   if (!object) throw new Error(`The best sight ${bestSight.objectId} is not in the catalogue`);
   return renderDirections(context, town, object, bestSight.peak, text.bestSight);

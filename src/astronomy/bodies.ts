@@ -1,4 +1,14 @@
-import { Body, Constellation, Equator, Illumination, KM_PER_AU } from 'astronomy-engine';
+import {
+  Body,
+  Constellation,
+  EquatorFromVector,
+  GeoVector,
+  Illumination,
+  type IlluminationInfo,
+  KM_PER_AU,
+  ObserverVector,
+  Vector,
+} from 'astronomy-engine';
 import { vec3 } from 'gl-matrix';
 
 import type { BodyId } from '../catalog/skyObject';
@@ -49,17 +59,37 @@ export interface BodyState {
   constellation: string;
 }
 
-export function computeBodyState(id: BodyId, frame: SkyFrame): BodyState {
-  const { engineBody, equatorialRadiusKm } = BODIES[id];
+/** The part of a body's state that is the same for every observer. */
+export interface GeocentricState {
+  /** Apparent J2000 position in astronomical units. */
+  position: Vector;
+  illumination: IlluminationInfo;
+}
+
+export type Ephemeris = (id: BodyId, timeMs: number) => GeocentricState;
+
+export function computeGeocentricState(id: BodyId, timeMs: number): GeocentricState {
+  const { engineBody } = BODIES[id];
+  const time = toEngineTime(timeMs);
+  return {
+    position: GeoVector(engineBody, time, true),
+    illumination: Illumination(engineBody, time),
+  };
+}
+
+/** A caller that serves many observers can pass a caching `ephemeris`. */
+export function computeBodyState(
+  id: BodyId,
+  frame: SkyFrame,
+  ephemeris: Ephemeris = computeGeocentricState,
+): BodyState {
+  const { equatorialRadiusKm } = BODIES[id];
+  const { position, illumination } = ephemeris(id, frame.timeMs);
   const time = toEngineTime(frame.timeMs);
-  const { vec, dist, ra, dec } = Equator(
-    engineBody,
-    time,
-    toEngineObserver(frame.observer),
-    false,
-    true,
+  const origin = ObserverVector(time, toEngineObserver(frame.observer), false);
+  const { vec, dist, ra, dec } = EquatorFromVector(
+    new Vector(position.x - origin.x, position.y - origin.y, position.z - origin.z, time),
   );
-  const illumination = Illumination(engineBody, time);
   const direction: vec3 = [vec.x / dist, vec.y / dist, vec.z / dist];
   const distanceKm = dist * KM_PER_AU;
   return {

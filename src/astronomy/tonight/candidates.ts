@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import type { Star } from '../../catalog/skyObject';
 import { getStar } from '../../catalog/stars';
-import { computeBodyState } from '../bodies';
+import { computeBodyState, type Ephemeris } from '../bodies';
 import { getAltitudeDeg, getAzimuthDeg, type HorizontalCoordinates } from '../directions';
 import { computeEclipsePhase } from '../events/eclipsePhase';
 import { rotateEnuToJ2000, type SkyFrame } from '../frames';
@@ -56,9 +56,9 @@ export interface PlanetSnapshot {
   j2000Direction: vec3;
 }
 
-export function computePlanetSnapshots(frame: SkyFrame): PlanetSnapshot[] {
+export function computePlanetSnapshots(frame: SkyFrame, ephemeris?: Ephemeris): PlanetSnapshot[] {
   return BRIGHT_PLANET_IDS.map((id) => {
-    const { magnitude, direction } = computeBodyState(id, frame);
+    const { magnitude, direction } = computeBodyState(id, frame, ephemeris);
     return { id, magnitude, j2000Direction: rotateEnuToJ2000(direction, direction, frame) };
   });
 }

@@ -1,4 +1,4 @@
-import { type BodyState, computeBodyState } from '../bodies';
+import { type BodyState, computeBodyState, type Ephemeris } from '../bodies';
 import { getAltitudeDeg } from '../directions';
 import { computeSkyFrame, type SkyFrame } from '../frames';
 import { findActiveShowers, type ShowerActivity } from '../meteors';
@@ -18,6 +18,8 @@ export interface ObservingConditions {
   skyDarkness: SkyDarkness;
   /** Null without live weather. */
   cloudForecast: readonly CloudHour[] | null;
+  /** Default: the positions are computed for each sample. */
+  ephemeris?: Ephemeris;
 }
 
 /** The state of the sky at one instant of the night. */
@@ -43,8 +45,8 @@ export function getCloudFraction(
 
 export function computeNightSample(timeMs: number, conditions: ObservingConditions): NightSample {
   const frame = computeSkyFrame(timeMs, conditions.observer);
-  const sun = computeBodyState('sun', frame);
-  const moon = computeBodyState('moon', frame);
+  const sun = computeBodyState('sun', frame, conditions.ephemeris);
+  const moon = computeBodyState('moon', frame, conditions.ephemeris);
   return {
     frame,
     sun,

@@ -190,7 +190,9 @@ export function* rankSights(
   let planets: PlanetSnapshot[] = [];
   for (const timeMs of listSampleTimes(night.startMs, night.endMs, SAMPLE_STEP_MS)) {
     const sample = computeNightSample(timeMs, conditions);
-    if (samples.length % SAMPLES_PER_HOUR === 0) planets = computePlanetSnapshots(sample.frame);
+    if (samples.length % SAMPLES_PER_HOUR === 0) {
+      planets = computePlanetSnapshots(sample.frame, conditions.ephemeris);
+    }
     samples.push(sample);
     candidates.push(...findCandidates(sample, planets));
     yield;
