@@ -100,7 +100,7 @@ export function renderMomentPage(
   const text = PAGE_TEXT[language].moment;
   const startsAtMs = Date.parse(moment.startsAt);
   const isOver = getMomentPhase(startsAtMs, nowMs) === 'done';
-  const choice = resolveTown(query, moment.personTownId);
+  const choice = resolveTown(query, moment.personTownId, language);
   const recipientTown = choice.town ?? requireTown(moment.personTownId);
   const senderTown = requireTown(moment.townId);
   const object = moment.objectId === undefined ? undefined : getSkyObject(moment.objectId);

@@ -5,6 +5,7 @@ import { requireTown } from '../links/catalogReferences';
 import { buildLinkPath } from '../links/linkAddresses';
 import type { StoredLink } from '../links/linkStore';
 
+import { createBoundedCache } from './boundedCache';
 import { type Html, html } from './html';
 import { type PageContext, renderPage } from './pageLayout';
 import { PAGE_TEXT } from './pageText';
@@ -19,8 +20,8 @@ const SHORT_MESSAGE_LENGTH = 120;
 
 const MAX_CACHED_CARD_COUNT = 2000;
 
-/** Emptied when full. It holds no text of a link, so a withdrawal has nothing to evict. */
-const townCardCache = new Map<string, Html>();
+/** It holds no text of a link, so a withdrawal has nothing to evict. */
+const getCachedCard = createBoundedCache<Html>(MAX_CACHED_CARD_COUNT);
 
 function renderTownCard(
   context: PageContext,
@@ -29,17 +30,13 @@ function renderTownCard(
 ): Html {
   const nowMs = Math.ceil(context.nowMs / GUIDANCE_STEP_MS) * GUIDANCE_STEP_MS;
   const cacheKey = JSON.stringify([context.language, nowMs, objectId, recipientTownId, query]);
-  const cachedCard = townCardCache.get(cacheKey);
-  if (cachedCard) return cachedCard;
-
-  const choice = resolveTown(query, recipientTownId);
-  const card = html`<section id="town" class="card lead">
-    ${renderTownForm(choice, context.language)}
-    ${renderGuidance({ ...context, nowMs }, choice.town, objectId)}
-  </section>`;
-  if (townCardCache.size >= MAX_CACHED_CARD_COUNT) townCardCache.clear();
-  townCardCache.set(cacheKey, card);
-  return card;
+  return getCachedCard(cacheKey, () => {
+    const choice = resolveTown(query, recipientTownId, context.language);
+    return html`<section id="town" class="card lead">
+      ${renderTownForm(choice, context.language)}
+      ${renderGuidance({ ...context, nowMs }, choice.town, objectId)}
+    </section>`;
+  });
 }
 
 function renderMessage(message: string): Html {

@@ -8,7 +8,7 @@ import { type Html, html } from './html';
 import { PAGE_TEXT } from './pageText';
 
 const MAX_QUERY_LENGTH = 100;
-const MAX_NAMESAKE_COUNT = 4;
+const MAX_ALTERNATIVE_COUNT = 4;
 
 /** A malformed value counts as absent, so that a mangled link still shows its page. */
 export const townQuerySchema = z.object({
@@ -26,37 +26,41 @@ export interface TownChoice {
   /** Undefined before a town is given, and when `typedName` matches none. */
   town: Town | undefined;
   typedName: string;
-  /** Other towns with the chosen town's name. */
-  namesakes: Town[];
+  /** The next best matches of `typedName`. */
+  alternatives: Town[];
 }
 
+/** The town and its country, with the region if the country has another town of that name. */
+export function formatTownLabel(town: Town, language: Language): string {
+  const hasNamesake = findTownsByName(town.name).some(
+    ({ id, countryCode }) => id !== town.id && countryCode === town.countryCode,
+  );
+  const area = hasNamesake ? describeTownRegion(town, language) : town.countryName[language];
+  return `${town.name}, ${area}`;
+}
+
+/** The form sends the label and the id of the town that it shows. An unedited label keeps that town. */
 export function resolveTown(
   { town: typedName, townId }: TownQuery,
   defaultTownId: number | undefined,
+  language: Language,
 ): TownChoice {
-  if (!typedName) {
-    const chosenId = townId ?? defaultTownId;
-    return {
-      town: chosenId === undefined ? undefined : getTown(chosenId),
-      typedName,
-      namesakes: [],
-    };
+  const shownTownId = typedName ? townId : (townId ?? defaultTownId);
+  const shownTown = shownTownId === undefined ? undefined : getTown(shownTownId);
+  if (!typedName || (shownTown && typedName === formatTownLabel(shownTown, language))) {
+    return { town: shownTown, typedName, alternatives: [] };
   }
   const namedTowns = findTownsByName(typedName);
   const [town, ...others] = namedTowns.length > 0 ? namedTowns : searchTowns(typedName);
-  return {
-    town,
-    typedName,
-    namesakes: others.filter(({ name }) => name === town?.name).slice(0, MAX_NAMESAKE_COUNT),
-  };
+  return { town, typedName, alternatives: others.slice(0, MAX_ALTERNATIVE_COUNT) };
 }
 
 export function renderTownForm(
-  { town, typedName, namesakes }: TownChoice,
+  { town, typedName, alternatives }: TownChoice,
   language: Language,
 ): Html {
   const text = PAGE_TEXT[language].town;
-  const value = town ? `${town.name}, ${town.countryName[language]}` : typedName;
+  const value = town ? formatTownLabel(town, language) : typedName;
   return html`<form class="town-form" action="#town" role="search">
       <svg class="pin" viewBox="0 0 24 24" aria-hidden="true">
         <path d="M12 22s6.5-8 6.5-13a6.5 6.5 0 0 0-13 0c0 5 6.5 13 6.5 13z" />
@@ -73,6 +77,7 @@ export function renderTownForm(
         enterkeyhint="search"
         required
       />
+      ${town && html`<input type="hidden" name="townId" value="${town.id}" />`}
       <button aria-label="${text.submit}">
         <svg viewBox="0 0 24 24" aria-hidden="true">
           <circle cx="10.5" cy="10.5" r="7" />
@@ -82,10 +87,10 @@ export function renderTownForm(
     </form>
     ${!town && typedName && html`<p class="problem" role="alert">${text.notFound(typedName)}</p>`}
     ${
-      namesakes.length > 0 &&
-      html`<p class="namesakes">
+      alternatives.length > 0 &&
+      html`<p class="alternatives">
         ${text.others}
-        ${namesakes.map((namesake) => html`<a href="?townId=${namesake.id}#town">${namesake.name}, ${describeTownRegion(namesake, language)}</a>`)}
+        ${alternatives.map((other) => html`<a href="?townId=${other.id}#town">${other.name}, ${describeTownRegion(other, language)}</a>`)}
       </p>`
     }`;
 }

@@ -60,7 +60,7 @@
   color: var(--error);
   font-size: 0.8125rem;
 }
-.namesakes {
+.alternatives {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -69,7 +69,7 @@
   color: var(--textSecondary);
   font-size: 0.75rem;
 }
-.namesakes a {
+.alternatives a {
   padding: 13px 12px;
   border-radius: 12px;
   background: var(--fill);
