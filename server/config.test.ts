@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { parseConfig } from './config';
 
 const REQUIRED = {
@@ -32,3 +34,18 @@ test.each([
 ])('refuses %s=%s', (name, value) => {
   expect(() => parseConfig({ ...REQUIRED, [name]: value })).toThrow(name);
 });
+
+test.each(['PUBLIC_URL', 'TRUST_PROXY', 'PORT', 'STORAGE_CAP_MB', 'ANDROID_CERTIFICATE_SHA256'])(
+  'accepts any value of %s or refuses it by name',
+  (name) => {
+    const values = fc.oneof(fc.string(), fc.webUrl(), fc.ipV4(), fc.double().map(String));
+    const property = fc.property(values, (value) => {
+      try {
+        parseConfig({ ...REQUIRED, [name]: value });
+      } catch (error) {
+        expect(error.message).toContain(name);
+      }
+    });
+    fc.assert(property, { seed: 1 });
+  },
+);

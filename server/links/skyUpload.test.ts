@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import fc from 'fast-check';
 import sharp from 'sharp';
 
 import { getOutcome, postSky, readRows } from '../../test/server/linkRequests';
@@ -114,6 +115,28 @@ test('refuses a multipart body that ends inside the file', async () => {
     400,
     /multipart/,
   );
+});
+
+test('never answers a damaged multipart body with a server error', async () => {
+  const request = new Response(buildSkyForm(SKY_PAYLOAD, Buffer.from([0xff, 0xd8, 0xff, 0])));
+  const contentType = request.headers.get('content-type');
+  const body = Buffer.from(await request.arrayBuffer());
+  const server = createServer({ environment: { RATE_LIMIT_PER_MINUTE: '1000' } });
+  const damage = fc.tuple(fc.nat(body.length), fc.nat(20), fc.uint8Array());
+  const property = fc.asyncProperty(damage, async ([offset, removedCount, insertedBytes]) => {
+    const { statusCode } = await server.inject({
+      method: 'POST',
+      url: '/skies',
+      headers: { 'idempotency-key': randomUUID(), 'content-type': contentType },
+      payload: Buffer.concat([
+        body.subarray(0, offset),
+        insertedBytes,
+        body.subarray(offset + removedCount),
+      ]),
+    });
+    expect([400, 415]).toContain(statusCode);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
 test('stores a PNG poster as a JPEG of the same size', async () => {

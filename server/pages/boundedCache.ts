@@ -2,7 +2,9 @@
 type CacheLookup<Value> = (key: string, computeValue: () => Value) => Value;
 
 /** An in-memory cache that is emptied when it holds `maxEntryCount` entries. */
-export function createBoundedCache<Value extends object>(maxEntryCount: number): CacheLookup<Value> {
+export function createBoundedCache<Value extends object>(
+  maxEntryCount: number,
+): CacheLookup<Value> {
   const entries = new Map<string, Value>();
   return (key, computeValue) => {
     if (entries.size >= maxEntryCount) entries.clear();

@@ -16,9 +16,12 @@ test('selects a supported language for any header', () => {
 });
 
 test('selects the first supported language of a browser’s list', () => {
-  const tags = fc.shuffledSubarray(['tr', 'tr-TR', 'en', 'en-US', 'de-DE', 'zh-Hans-CN', 'es-419'], {
-    minLength: 1,
-  });
+  const tags = fc.shuffledSubarray(
+    ['tr', 'tr-TR', 'en', 'en-US', 'de-DE', 'zh-Hans-CN', 'es-419'],
+    {
+      minLength: 1,
+    },
+  );
   const property = fc.property(tags, (preferredTags) => {
     const header = preferredTags
       .map((tag, index) => (index === 0 ? tag : `${tag};q=0.${10 - index}`))

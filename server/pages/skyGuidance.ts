@@ -1,4 +1,8 @@
-import { computeGeocentricState, type Ephemeris, type GeocentricState } from '../../src/astronomy/bodies';
+import {
+  computeGeocentricState,
+  type Ephemeris,
+  type GeocentricState,
+} from '../../src/astronomy/bodies';
 import { getSentenceName } from '../../src/astronomy/figures/sentenceName';
 import { computeObjectPosition, isSolarSystemBody } from '../../src/astronomy/objectPosition';
 import { runToCompletion } from '../../src/astronomy/slices';

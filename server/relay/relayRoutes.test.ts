@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import * as requests from '../../src/api/liveRequests';
 import { createReplySchema } from '../../src/api/liveSchemas';
 import { HOUR_MS } from '../../src/astronomy/units';
@@ -61,6 +63,19 @@ test.each([
 ])('refuses %s without asking a source', async (path) => {
   expect((await requestLive(path)).statusCode).toBe(400);
   expect(getUpstreamUrls()).toEqual([]);
+});
+
+test('no query sends a source a position with more than two decimals', async () => {
+  const coordinates = fc.oneof(
+    fc.integer({ min: -99_999, max: 99_999 }).map((value) => String(value / 1000)),
+    fc.string({ unit: fc.constantFrom(...'0123456789.-e, ') }),
+  );
+  const latitudes = fc.sample(coordinates, { seed: 1, numRuns: 100 });
+
+  await Promise.all(latitudes.map((latitude) => requestLive(`weather?lat=${latitude}&lon=29`)));
+
+  const sentLatitudes = getUpstreamUrls().map((url) => /lat=([^&]*)/.exec(url)[1]);
+  expect(sentLatitudes.join(' ')).toMatch(/^(-?\d{1,2}(\.\d\d?)?( |$))+$/);
 });
 
 test('answers 503 when a source fails and nothing is stored', async () => {

@@ -1,18 +1,35 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
+import { z } from 'zod';
 
 import * as schemas from '../../../src/api/liveSchemas';
 import { ISTANBUL } from '../../../test/observers';
 
-import { createPlanesClient } from './aircraft';
-import { createDeepSpaceNetworkClient } from './deepSpaceNetwork';
+import { createFlightClient, createPlanesClient } from './aircraft';
+import { createCraftNamesClient, createDeepSpaceNetworkClient } from './deepSpaceNetwork';
 import { createKpClient } from './kp';
 import { createNovaClient } from './nova';
 import { createPlanetHostsClient } from './planetHosts';
 import { createRouteClient } from './route';
 import { createSatellitesClient } from './satellites';
+import { createSunClient } from './sun';
 import { createWeatherClient } from './weather';
 
 const NOW_MS = Date.parse('2027-01-15T19:00:00Z');
+
+const AIRCRAFT_BODY = `{"now":${NOW_MS},"ac":[{"hex":"4baa8f","type":"adsb_icao","flight":"THY1","lat":41,"lon":29,"seen_pos":2,"alt_baro":15000,"gs":420,"track":90,"baro_rate":64}]}`;
+
+/** Each accepted Sun reply encodes an image, so those parsers get fewer runs. */
+const IMAGE_RUN_COUNT = 300;
+
+const FAILING_HTTP = { get: async () => ({ status: 500, headers: {} }) };
+
+/** Padded to the size below which a SUVI frame counts as black. */
+let sunImage;
+beforeAll(async () => {
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'orange' } });
+  sunImage = Buffer.concat([await image.png().toBuffer(), Buffer.alloc(150_000)]);
+});
 
 const SOURCES = [
   {
@@ -20,7 +37,34 @@ const SOURCES = [
     createClient: createPlanesClient,
     parameter: ISTANBUL,
     schema: schemas.planesSchema,
-    body: `{"now":${NOW_MS},"ac":[{"hex":"4baa8f","type":"adsb_icao","flight":"THY1","lat":41,"lon":29,"seen_pos":2,"alt_baro":15000,"gs":420,"track":90,"baro_rate":64}]}`,
+    body: AIRCRAFT_BODY,
+  },
+  {
+    name: 'flight',
+    createClient: createFlightClient,
+    parameter: '4baa8f',
+    schema: schemas.flightSchema,
+    body: AIRCRAFT_BODY,
+  },
+  {
+    name: 'craft name',
+    createClient: createCraftNamesClient,
+    schema: z.record(z.string(), z.string().min(1)),
+    body: '<config><spacecraftMap><spacecraft name="vgr2" friendlyName="Voyager 2"></spacecraft></spacecraftMap></config>',
+  },
+  {
+    name: 'Helioviewer',
+    createClient: (http) => createSunClient(http, FAILING_HTTP),
+    schema: schemas.sunSchema,
+    body: '{"id":"201774310","date":"2027-01-15 18:22:45"}',
+    runCount: IMAGE_RUN_COUNT,
+  },
+  {
+    name: 'SUVI',
+    createClient: (http) => createSunClient(FAILING_HTTP, http),
+    schema: schemas.sunSchema,
+    body: '[{"url":"/images/animations/suvi/primary/304/or_suvi-l2_g19_s20270115T184400Z_v1-0-2.png"}]',
+    runCount: IMAGE_RUN_COUNT,
   },
   {
     name: 'Deep Space Network',
@@ -83,10 +127,17 @@ function createDamagedBodies(body) {
     .map(([index, replacement]) => tokens.with(index, replacement).join(''));
 }
 
-describe.each(SOURCES)('the $name parser', ({ createClient, parameter, schema, body }) => {
-  function parseBody(data) {
-    const http = { get: async () => ({ status: 200, headers: {}, data }) };
-    return createClient(http).fetchSnapshot({ nowMs: NOW_MS, previous: null }, parameter);
+describe.each(SOURCES)('the $name parser', (source) => {
+  const { createClient, parameter, schema, body, runCount = 3000 } = source;
+
+  function parseBody(text) {
+    const get = async (_path, { responseType }) => ({
+      status: 200,
+      headers: {},
+      data: responseType === 'arraybuffer' ? sunImage : text,
+    });
+    const context = { nowMs: NOW_MS, previous: null, signal: new AbortController().signal };
+    return createClient({ get }).fetchSnapshot(context, parameter);
   }
 
   function expectValidReply({ observedAtMs, credit, data }) {
@@ -104,6 +155,28 @@ describe.each(SOURCES)('the $name parser', ({ createClient, parameter, schema, b
       const snapshot = await parseBody(damagedBody).catch(() => null);
       if (snapshot) expectValidReply(snapshot);
     });
-    await fc.assert(property, { seed: 1, numRuns: 3000 });
+    await fc.assert(property, { seed: 1, numRuns: runCount });
   });
+});
+
+test('a damaged Sun image is rejected or re-encoded as a 1024-pixel JPEG', async () => {
+  const jpeg = await sharp(sunImage).jpeg().toBuffer();
+  const damage = fc.tuple(fc.nat(jpeg.length - 1), fc.nat(255));
+  const property = fc.asyncProperty(damage, async ([offset, byte]) => {
+    const get = async (path) => ({
+      status: 200,
+      data: path.includes('downloadImage')
+        ? Buffer.from(jpeg.with(offset, byte))
+        : '{"id":1,"date":"2027-01-15 18:22:45"}',
+    });
+    const snapshot = await createSunClient({ get }, FAILING_HTTP)
+      .fetchSnapshot({ nowMs: NOW_MS, previous: null, signal: new AbortController().signal })
+      .catch(() => null);
+    if (!snapshot) return;
+    expect(await sharp(Buffer.from(snapshot.data.jpegBase64, 'base64')).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 1024,
+    });
+  });
+  await fc.assert(property, { seed: 1, numRuns: 40 });
 });
