@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openObjectSheet, openTonightPlan } from '../support/objectSheet';
+import { failLiveRequests, turnLiveOn } from '../support/live';
+import { openObjectSheet, openSheetFromSearch, openTonightPlan } from '../support/objectSheet';
+import { guideTo, pointAt, zoomIn } from '../support/sky';
 
 import type { Scene } from './scene';
 
@@ -23,6 +25,58 @@ export const scenes: Scene[] = [
         await page.getByTestId('object-sheet-close').click();
       }
       await openObjectSheet(page, 'jupiter');
+      await scrollToEnd(page, 'object-details');
+    },
+  },
+  {
+    name: 'galilean-moon-zoomed',
+    parameters: pointAt('jupiter'),
+    async prepare(page, capture) {
+      await zoomIn(page, 3);
+      await capture('galilean-moons');
+      await openSheetFromSearch(page, 'europa');
+      await zoomIn(page, 3);
+      await capture('galilean-moon');
+      await zoomIn(page, 2);
+    },
+  },
+  {
+    name: 'deep-field',
+    async prepare(page, capture) {
+      const objectIds = [
+        'constellation-Ori',
+        'shower-GEM',
+        'dso-M31',
+        'voyager-1',
+        'sagittarius-a-star',
+      ];
+      for (const objectId of objectIds) {
+        await openSheetFromSearch(page, objectId);
+        await capture(objectId);
+        await page.getByTestId('object-sheet-close').click();
+      }
+      await openSheetFromSearch(page, 'hubble-deep-field');
+    },
+  },
+  {
+    name: 'satellite-details',
+    async prepare(page, capture) {
+      await failLiveRequests(page, 'weather');
+      await turnLiveOn(page);
+      await openPlan(page);
+      await page.getByTestId('tonight-sky-state').click();
+      await page.getByTestId('forecast-unavailable').waitFor();
+      await capture('forecast-unavailable');
+      await page.getByTestId('tonight-close').click();
+      await openSheetFromSearch(page, 'hip-37826');
+      await page.getByTestId('planet-host-details').scrollIntoViewIfNeeded();
+      await capture('planet-host');
+      await page.getByTestId('object-sheet-close').click();
+      await guideTo(page, 'ISS');
+      await capture('guide-below-horizon');
+      await page.getByTestId('guide-details').click();
+      await page.getByTestId('satellite-details').waitFor();
+      await capture('satellite');
       await scrollToEnd(page, 'object-details');
     },
   },

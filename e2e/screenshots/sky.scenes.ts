@@ -51,6 +51,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'on-screen',
+    parameters: { sensors: 'absent' },
+    async prepare(page, capture) {
+      await page.getByTestId('sensors-notice').waitFor();
+      await capture('no-sensors');
+      // Without sensors the view starts on this star.
+      await guideTo(page, 'Sceptrum');
+      await page.getByTestId('guide-on-screen').waitFor();
+    },
+  },
+  {
     name: 'twilight',
     parameters: pointAt('moon', '2027-12-30T15:21:00Z'),
     async prepare(page) {

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getSkyObject } from '../../src/catalog/objects';
 
 import { expect, setPreviewState } from './app';
-import { pointAt, tapCenteredObject } from './sky';
+import { guideTo, pointAt, tapCenteredObject } from './sky';
 
 /** Matches the object's name in either language and either case. */
 function createNamePattern(objectId: string) {
@@ -37,6 +37,14 @@ export async function openObjectSheet(page: Page, objectId: string) {
       timeout: 5000,
     });
   }).toPass({ timeout: 60_000 });
+}
+
+/** Opens the sheet of an object that the ring may not name, by way of search and the guide. */
+export async function openSheetFromSearch(page: Page, objectId: string) {
+  await pointAtObject(page, objectId);
+  await guideTo(page, getSkyObject(objectId)!.name.en);
+  await page.getByTestId('guide-details').click();
+  await page.getByTestId('object-sheet').waitFor();
 }
 
 export async function openTonightPlan(page: Page) {

@@ -30,6 +30,9 @@ describe('searchObjects', () => {
     ['north star', 'hip-11767'],
     ['  the Moon ', 'moon'],
     ['jup', 'jupiter'],
+    ['io', 'io'],
+    ['ganimet', 'ganymede'],
+    ['jupiter’s moons', 'io'],
     ['t crb', 'hip-78322'],
     ['kara delik', 'sagittarius-a-star'],
   ])('ranks the object of "%s" first', (query, expectedId) => {

@@ -1,3 +1,4 @@
+import type { Language } from '../../text/language';
 import type { SkyTarget } from '../objectPosition';
 
 /** Possessives and Latin designations, which take no article. */
@@ -11,4 +12,9 @@ export function getSentenceName(target: SkyTarget): string {
       ? target.hasProperName && !BARE_DEEP_SKY_NAME.test(name)
       : ['sun', 'moon', 'shower'].includes(target.kind);
   return takesArticle ? `the ${name}` : name;
+}
+
+/** The name inside a sentence. Turkish has no article. */
+export function getNameInSentence(target: SkyTarget, language: Language): string {
+  return language === 'en' ? getSentenceName(target) : target.name[language];
 }

@@ -2,12 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  createPositionFigure,
-  createTimeFigure,
-  HORIZON_TIME_METHOD,
-} from '../../astronomy/figures/positionFigures';
-import { getSentenceName } from '../../astronomy/figures/sentenceName';
+import { createTimeFigure, HORIZON_TIME_METHOD } from '../../astronomy/figures/positionFigures';
+import { getNameInSentence } from '../../astronomy/figures/sentenceName';
 import {
   isMovingObject,
   type ObjectPosition,
@@ -19,10 +15,10 @@ import { AppText } from '../../components/AppText';
 import { FigureValue } from '../../components/FigureValue';
 import { Icon, type IconName } from '../../components/Icon';
 import { useLanguage } from '../../i18n';
-import { describeWhereToLook } from '../../text/describeDirection';
 import { defineStyles, radii, sizes, spacing } from '../../theme';
 
 import { StopButton } from './StopButton';
+import { WhereToLook } from './WhereToLook';
 import type { Turn } from './guidance';
 import { createSeparationFigure } from './separationFigure';
 import type { GuideProgress } from './useGuideProgress';
@@ -58,7 +54,7 @@ export function Directions({
   const instruction = progress
     ? t('guide.turnToward', {
         turn: t(`guide.turn.${turn}`),
-        name: language === 'en' ? getSentenceName(target) : target.name[language],
+        name: getNameInSentence(target, language),
         context: turn === 'steady' ? 'steady' : undefined,
       })
     : target.name[language];
@@ -80,11 +76,7 @@ export function Directions({
           {title}
         </AppText>
         {position.isUp ? (
-          <FigureValue
-            figure={createPositionFigure(target.id, position)}
-            formatPhrase={(value) => `${describeWhereToLook(position, language)}: ${value}`}
-            variant="caption"
-          />
+          <WhereToLook target={target} position={position} variant="caption" />
         ) : (
           <RiseTime target={target} timeMs={timeMs} site={site} />
         )}

@@ -19,9 +19,10 @@ import { stopGuidance, useSkyStore } from '../../state/skyStore';
 import { useSkyMoment } from '../../state/useSkyMoment';
 import { radii, spacing } from '../../theme';
 
+import { DetailsButton } from './DetailsButton';
 import { Directions } from './Directions';
-import { FoundSummary } from './FoundSummary';
 import { StopButton } from './StopButton';
+import { FoundSummary, OnScreenSummary } from './TargetSummary';
 import { useGuidePings } from './useGuidePings';
 import { useGuideProgress } from './useGuideProgress';
 import { useSightingRecorder } from './useSightingRecorder';
@@ -58,6 +59,7 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
   const progress = useGuideProgress(target.id, isVisible);
   const recordSighting = useSightingRecorder();
   const isFound = useSkyStore((sky) => sky.isGuideTargetFound);
+  const isFollowingSensors = useSkyStore((sky) => sky.isFollowingSensors);
 
   const { position, isNearSun } = useMemo(() => {
     const frame = computeSkyFrame(timeMs, site);
@@ -65,42 +67,51 @@ function TargetCard({ target }: { target: SkyTarget }): ReactElement {
     return { position, isNearSun: isNearSunByDay(position.direction, frame) };
   }, [target, timeMs, site]);
 
-  const isNewlyFound = !isFound && position.isUp && progress?.isOnTarget === true;
-  const handleFound = useEffectEvent(() => {
+  const isOnTarget = position.isUp && progress?.isOnTarget === true;
+  // A dragged view, or the sky of another moment, says nothing about where the user is looking.
+  const isPointedAt = isOnTarget && isNow && isFollowingSensors;
+  const isSightable = isNow && !isNearSun && !['spacecraft', 'invisible'].includes(target.kind);
+
+  function markFound(): void {
+    // A second tap can arrive before the first has rendered.
+    if (useSkyStore.getState().isGuideTargetFound) return;
     useSkyStore.setState({ isGuideTargetFound: true });
     recordSighting(target, position);
-  });
-  useEffect(() => {
-    if (isNewlyFound) handleFound();
-  }, [isNewlyFound]);
+  }
 
-  const turn = isFound ? undefined : progress?.turn;
+  const handlePointedAt = useEffectEvent(markFound);
+  useEffect(() => {
+    if (isPointedAt) handlePointedAt();
+  }, [isPointedAt]);
+
+  const steering = position.isUp && !isFound && !isOnTarget ? progress : null;
+  const turn = steering?.turn;
   useEffect(() => {
     if (turn) AccessibilityInfo.announceForAccessibility(t(`guide.turn.${turn}`));
   }, [turn, t]);
+  useGuidePings(steering?.angleDeg ?? null);
 
-  useGuidePings(isVisible && !isFound && position.isUp ? (progress?.angleDeg ?? null) : null);
+  function renderContent(): ReactElement {
+    const props = { target, position, timeMs, site };
+    if (isFound || isPointedAt) return <FoundSummary {...props} />;
+    if (isOnTarget)
+      return <OnScreenSummary {...props} onSighted={isSightable ? markFound : undefined} />;
+    return (
+      <>
+        <Directions {...props} progress={progress} />
+        {!position.isUp && <DetailsButton targetId={target.id} variant="text" />}
+      </>
+    );
+  }
 
   return (
     <GlassPanel style={styles.card} testID="guide-card">
-      {isFound ? (
-        <FoundSummary
-          target={target}
-          position={position}
-          timeMs={timeMs}
-          site={site}
-          isNow={isNow}
-        />
-      ) : (
-        <Directions
-          target={target}
-          position={position}
-          progress={progress}
-          timeMs={timeMs}
-          site={site}
+      {renderContent()}
+      {isNearSun && (
+        <InlineError
+          message={t(target.kind === 'sun' ? 'objectSheet.sunWarning' : 'guide.sunWarning')}
         />
       )}
-      {isNearSun && <InlineError message={t('guide.sunWarning')} />}
     </GlassPanel>
   );
 }

@@ -7,7 +7,6 @@ import { showToast } from '../../components/ToastHost';
 import { useLanguage } from '../../i18n';
 import { useServices, useStorage } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
-import { useSkyStore } from '../../state/skyStore';
 import { addSighting } from '../../storage/sightingRepository';
 
 /** Returns the function that celebrates a found target and stores it for Year in Light. */
@@ -21,8 +20,8 @@ export function useSightingRecorder(): (target: SkyTarget, position: ObjectPosit
   return (target, position) => {
     haptics.play('success');
     AccessibilityInfo.announceForAccessibility(`${t('guide.found')}: ${target.name[language]}`);
-    // Neither a plane nor the sky of another moment is a sighting.
-    if (target.kind === 'aircraft' || useSkyStore.getState().timeTravel) return;
+    // A plane is no part of the sky that Year in Light counts.
+    if (target.kind === 'aircraft') return;
     addSighting(storage, {
       id: system.createUuid(),
       objectId: target.id,

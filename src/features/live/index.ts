@@ -5,6 +5,7 @@ export { DeepSpaceLinks } from './DeepSpaceLinks';
 export { DEEP_SPACE_STATIONS } from './deepSpaceStations';
 export { DeepSpaceLinkCard, PassesCard, SunCard } from './LiveCards';
 export { useCloudForecast, useDeepSpaceNetwork, useNearbyPlanes, useSunImage } from './liveHooks';
+export { DEAD_RECKONING_METHOD } from './liveMethods';
 export { LiveNote } from './LiveNote';
 export { LiveObjectDetails } from './LiveObjectDetails';
 export { LiveOffCard } from './LiveOffCard';

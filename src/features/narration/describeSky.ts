@@ -2,7 +2,7 @@ import type { ReadonlyVec3 } from 'gl-matrix';
 
 import { findConstellationAt } from '../../astronomy/constellationLookup';
 import { computeSeparationDeg, toHorizontal } from '../../astronomy/directions';
-import { getSentenceName } from '../../astronomy/figures/sentenceName';
+import { getNameInSentence } from '../../astronomy/figures/sentenceName';
 import { computeSkyFrame } from '../../astronomy/frames';
 import { computePositionInFrame } from '../../astronomy/objectPosition';
 import type { Observer } from '../../astronomy/observer';
@@ -35,7 +35,7 @@ export function describeSky({ timeMs, observer, direction }: SkyView, language: 
   const visibleObjects = [...SOLAR_SYSTEM_BODIES, ...brightStars]
     .filter(({ kind }) => !isDaylight || kind === 'sun' || kind === 'moon')
     .map((object) => ({
-      name: language === 'en' ? getSentenceName(object) : object.name[language],
+      name: getNameInSentence(object, language),
       ...computePositionInFrame(object, frame),
     }))
     .filter(({ isUp, magnitude }) => isUp && magnitude !== null && magnitude < FAINTEST_MAGNITUDE)

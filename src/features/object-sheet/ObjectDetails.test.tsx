@@ -10,10 +10,11 @@ import { setTimeTravel, useSkyStore } from '../../state/skyStore';
 import { ObjectDetails } from './ObjectDetails';
 import { useObjectView } from './useObjectView';
 
-// Pictures need GL, icons load a font, and live details need storage.
+// Pictures need GL, and live details need storage.
 jest.mock('../pictures', () => ({ ObjectPicture: () => null }));
-jest.mock('../../components/Icon', () => ({ Icon: () => null }));
 jest.mock('../live', () => ({ LiveObjectDetails: () => null }));
+
+const links = { openUrl: jest.fn(async () => undefined) };
 
 function Details({ target }) {
   return <ObjectDetails view={useObjectView(target)} />;
@@ -21,7 +22,7 @@ function Details({ target }) {
 
 function renderDetails(target, time = '2027-01-15T19:00Z') {
   renderWithProviders(<Details target={target} />, {
-    services: { clock: { getTimeMs: () => Date.parse(time) } },
+    services: { clock: { getTimeMs: () => Date.parse(time) }, links },
   });
 }
 
@@ -70,4 +71,15 @@ test('explains that a satellite in shadow cannot be seen', () => {
     },
   });
   expect(screen.getByText(/in Earth’s shadow, so/)).toBeOnTheScreen();
+});
+
+test('explains that a moon behind Jupiter or in its shadow cannot be seen', () => {
+  renderDetails(getSkyObject('io'), '2027-01-17T06:00Z');
+  expect(screen.getByText(/behind Jupiter or in its shadow/)).toBeOnTheScreen();
+});
+
+test('opens the source of the fact', () => {
+  renderDetails(getSkyObject('europa'));
+  fireEvent.press(screen.getByRole('link'));
+  expect(links.openUrl).toHaveBeenCalledWith(expect.stringContaining('science.nasa.gov'));
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getSentenceName } from '../../astronomy/figures/sentenceName';
+import { getNameInSentence } from '../../astronomy/figures/sentenceName';
 import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
 import { Row, RowGroup } from '../../components/Row';
@@ -55,7 +55,7 @@ export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
             icon="locate-outline"
             title={t('objectSheet.align')}
             detail={t('objectSheet.alignDetail', {
-              name: language === 'en' ? getSentenceName(target) : target.name[language],
+              name: getNameInSentence(target, language),
             })}
             onPress={() => alignOnObject(target.id)}
             testID="object-align"

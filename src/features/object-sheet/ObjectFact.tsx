@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { getObjectFacts } from '../../catalog/facts/objectFacts';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
+import { useSourceOpener } from '../provenance';
 
 import type { ObjectView } from './objectView';
 
@@ -21,6 +24,8 @@ interface ObjectFactProps {
 export function ObjectFact({ view, isLead }: ObjectFactProps): ReactElement {
   const { target, timeMs, site, language, t } = view;
   const [fact] = getObjectFacts(target, timeMs);
+  const linkText = t('objectSheet.source', { title: fact.source.title });
+  const openSource = useSourceOpener();
   return (
     <Card isLead={isLead} style={[styles.row, !isLead && styles.bare]} testID="object-fact">
       <ObjectPicture
@@ -31,9 +36,18 @@ export function ObjectFact({ view, isLead }: ObjectFactProps): ReactElement {
       />
       <View style={styles.text}>
         <AppText variant="prose">{fact.text[language]}</AppText>
-        <AppText variant="micro" color="textCaption">
-          {t('objectSheet.source', { title: fact.source.title })}
-        </AppText>
+        <Touchable
+          role="link"
+          accessibilityLabel={linkText}
+          hitSlop={spacing.lg}
+          onPress={() => openSource(fact.source)}
+          style={styles.link}
+        >
+          <AppText variant="micro" color="textCaption" style={styles.linkText}>
+            {linkText}
+          </AppText>
+          <Icon name="open-outline" size={12} color="accent" />
+        </Touchable>
       </View>
     </Card>
   );
@@ -43,4 +57,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   bare: { padding: spacing.xs, borderWidth: 0, borderRadius: 0, backgroundColor: 'transparent' },
   text: { flex: 1, gap: 2 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  linkText: { flexShrink: 1 },
 });

@@ -1,1 +1,2 @@
 export { HowWeKnow } from './HowWeKnow';
+export { useSourceOpener } from './useSourceOpener';

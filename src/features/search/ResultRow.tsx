@@ -17,6 +17,7 @@ import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../i18n';
 import { describeAltitude, describeAzimuth } from '../../text/describeDirection';
 import type { Language } from '../../text/language';
+import { measureMatchingPrefix } from '../../text/searchKey';
 import { defineStyles, radii, spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
 
@@ -30,7 +31,16 @@ interface ResultRowProps {
 }
 
 /** The other name that tells a user why an object matched, such as `M31` or `α CMa`. */
-function getSecondaryName(target: SkyTarget, language: Language): string | undefined {
+function getSecondaryName(
+  target: SkyTarget,
+  language: Language,
+  queryKey: string,
+): string | undefined {
+  const isMatch = (name: string): boolean => measureMatchingPrefix(name, queryKey) > 0;
+  const matchedTranslation = isMatch(target.name[language])
+    ? undefined
+    : Object.values(target.name).find(isMatch);
+  if (matchedTranslation) return matchedTranslation;
   if (target.kind === 'constellation')
     return target.name[language] === target.name.en ? undefined : target.name.en;
   return 'designation' in target && target.hasProperName ? target.designation : undefined;
@@ -58,7 +68,7 @@ export const ResultRow = memo(function ResultRow({
   const language = useLanguage();
   const position = computePositionInFrame(target, frame);
   const name = target.name[language];
-  const secondaryName = getSecondaryName(target, language);
+  const secondaryName = getSecondaryName(target, language, queryKey);
   const caption = isMovingObject(target)
     ? t(`search.kinds.${target.kind}`)
     : describeObjectCaption(target, language, position.constellation);

@@ -56,6 +56,11 @@ describe('SkySearch on a January evening in Istanbul', () => {
     expect(listResultLabels()[0]).toMatch(/^Ülker, Boğa takımyıldızında açık yıldız kümesi, Gökte/);
   });
 
+  it('shows the name in the other language that matched', () => {
+    search('ülker');
+    expect(screen.getAllByTestId('search-result')[0]).toHaveTextContent(/^PleiadesÜlker/);
+  });
+
   it('reports the chosen object', () => {
     const onChoose = search('m 31');
     fireEvent.press(screen.getByTestId('search-result'));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getNameInSentence } from '../../astronomy/figures/sentenceName';
 import { computeObjectPosition, type SkyTarget } from '../../astronomy/objectPosition';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -30,7 +31,7 @@ function cancelAlignment(): void {
 /** Asks the user to aim at the real object, then corrects the compass by the difference. */
 export function AlignmentPrompt({ controller, object }: AlignmentPromptProps): ReactElement {
   const { t } = useTranslation();
-  const name = object.name[useLanguage()];
+  const name = getNameInSentence(object, useLanguage());
   const { clock, haptics } = useServices();
   const site = useSite();
   useBackButton(useIsScreenVisible(), cancelAlignment);

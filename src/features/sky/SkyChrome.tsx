@@ -71,7 +71,8 @@ export function SkyChrome({
       : bottomInset + (bottomCard === 'tonight' ? tonightHeight : spacing.sm);
   const freeTop = topInset + topHeight;
   const freeBottom = height - controlsBottom - controlsHeight;
-  const controlsLeft = isFollowingSensors ? width - SIDE_MARGIN - ZOOM_PILL_WIDTH : 0;
+  const controlsLeft =
+    isFollowingSensors && !hasSelection ? width - SIDE_MARGIN - ZOOM_PILL_WIDTH : 0;
   const centerY = findCenterY();
 
   function selectBottomCard(): 'objectSheet' | 'alignment' | 'time' | 'guide' | 'tonight' | null {

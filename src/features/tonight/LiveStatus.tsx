@@ -18,6 +18,7 @@ export function WeatherHelp(): ReactElement {
       overline={t('tonight.skyState.unknown')}
       message={t('tonight.skyState.unavailable')}
       action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: forecast.retry }}
+      testID="forecast-unavailable"
     />
   );
 }

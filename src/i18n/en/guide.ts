@@ -9,7 +9,7 @@ export const guide = {
   },
   turnToward: '{{turn}} to {{name}}',
   turnToward_steady: '{{turn}} on {{name}}',
-  belowHorizon: '{{name}} is below the horizon',
+  belowHorizon: '{{name}}: below the horizon',
   risesAt: 'Rises at {{value}}',
   doesNotRise: 'It does not rise here today',
   outOfSight: 'The thread shows where it is now',
@@ -17,6 +17,9 @@ export const guide = {
   locating: 'Working out where it is…',
   stop: 'Stop guiding',
   found: 'Found',
+  onScreen: 'On your screen',
+  findInRealSky: 'Now find it in the real sky.',
+  sighted: 'I can see it',
   photons: 'of its photons reached your eye this second',
   details: 'Tell me more',
   speech: {

@@ -17,7 +17,7 @@ export const objectSheet = {
   lightYearsAway: 'Light-years away',
   unknown: 'Unknown',
   ringTilt: 'Ring tilt',
-  daysPerOrbit: 'Days an orbit',
+  daysPerOrbit: 'Orbit, days',
   lit: 'Lit',
   lightTime: 'Light time',
   designation: 'Listed as',

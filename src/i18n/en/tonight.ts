@@ -10,7 +10,7 @@ export const tonight = {
   station: 'Space station',
   eclipse: 'Lunar eclipse',
   now: 'Now',
-  lookAt: 'At {{time}}: {{whereToLook}}',
+  lookAt: '{{whereToLook}}, at {{time}}',
   angles: '{{altitude}} up, azimuth {{azimuth}}',
   peak: '{{altitude}} {{direction}}, {{time}}',
   showerTip: 'They fly out from that spot, and can cross any part of the sky.',

@@ -2,7 +2,7 @@ import type { sky as english } from '../en/sky';
 
 export const sky: typeof english = {
   view: 'Gökyüzü',
-  followSensors: 'Telefonumu izle',
+  followSensors: 'Telefonu takip et',
   enlarged: 'Büyütülmüş',
   ring: {
     hint: 'Ayrıntılarını açar',
@@ -45,7 +45,7 @@ export const sky: typeof english = {
   },
   align: {
     overline: 'Pusulayı hizala',
-    instruction: 'Gerçek gökyüzünde bul ve telefonunu tam ona doğrult: {{name}}',
+    instruction: 'Hedefin {{name}}. Onu gerçek gökyüzünde bul ve telefonunu tam ona doğrult.',
     confirm: 'Buraya hizala',
     done: '{{name}} ile hizalandı. ⋯ menüsünden geri alabilirsin.',
     tooHigh: 'Hizalamak için tepeye çok yakın. Daha alçakta bir şey seç.',

@@ -6,7 +6,7 @@ import { stepToward } from '../fade';
 import { SKY_COLORS } from '../skyColors';
 import type { RenderFrame } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
-import type { SkyContents } from '../tracking/skyContents';
+import { isCenterRingShown, type SkyContents } from '../tracking/skyContents';
 import { isFigure } from '../tracking/trackedObject';
 
 import { addCompass } from './compass';
@@ -52,6 +52,9 @@ function reserveCenterRing(
     areas.add(projection.centerX, projection.centerY, 2 * radius, 2 * radius);
     areas.add(projection.centerX, nameY, RING_NAME_WIDTH * textScale, RING_NAME_HEIGHT * textScale);
     vec2.set(uniforms.ringNameCenter, projection.centerX, nameY);
+  } else if (isCenterRingShown(contents)) {
+    const diameter = 2 * computeRingRadius(0);
+    areas.add(projection.centerX, projection.centerY, diameter, diameter);
   }
   const opacity = centeredObject ? 1 : 0;
   uniforms.ringNameOpacity = stepToward(uniforms.ringNameOpacity, opacity, frame.fadeStep);

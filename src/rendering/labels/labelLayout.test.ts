@@ -171,3 +171,9 @@ test('names the four Galilean moons once Jupiter is a disc', () => {
 test('names no Galilean moon while Jupiter is a point', () => {
   expect(getTexts(createSceneAt('jupiter'))).not.toContain('Callisto');
 });
+
+test('names a guide target outside the centre ring that holds it', () => {
+  const { model } = showScene(createSceneAt('hip-32349', { guideTargetId: 'hip-32349' }));
+  const label = getLabels(model).find(({ text }) => text === 'Sirius');
+  expect(doRectsOverlap(label, { x: 163, y: 358, width: 64, height: 64 })).toBe(false);
+});

@@ -6,7 +6,7 @@ import type { Language } from '../../text/language';
 import { isPointInView } from '../projection';
 import type { RenderFrame } from '../skyLayer';
 import type { SkyScene } from '../skyScene';
-import type { SkyContents } from '../tracking/skyContents';
+import { isCenterRingShown, type SkyContents } from '../tracking/skyContents';
 import { isFigure, type TrackedObject } from '../tracking/trackedObject';
 
 import { collectSegments, computeFigureRadiusRad, countCrossings } from './figureSegments';
@@ -28,9 +28,9 @@ const MAX_FIGURE_RADIUS = 80;
 const COST_PER_PLACEMENT = 0.14;
 const OBJECT_GAP = 6;
 const SIDE_COUNT = SIDES.length / 2;
-/** The label of a body that the centre ring or its name hems in moves outward by these steps. */
+/** The label of a body or guide target moves outward by these steps to clear the centre ring. */
 const DISTANCE_STEP = 12;
-const BODY_DISTANCE_COUNT = 5;
+const DISTANCE_COUNT = 5;
 /** A label needs more room to appear than to stay, so that it does not flicker. */
 const APPEAR_CLEARANCE = 5;
 const STAY_CLEARANCE = 1;
@@ -110,13 +110,13 @@ function hasRoom(
   );
 }
 
-function countPlacements({ object }: Label, frame: RenderFrame): number {
+function countPlacements({ object }: Label, contents: SkyContents, frame: RenderFrame): number {
   if (isFigure(object.source)) return FIGURE_OFFSETS.length / 2;
   const canMoveOutward =
-    isSolarSystemBody(object.source) &&
-    frame.scene.centeredObjectId !== null &&
+    (isSolarSystemBody(object.source) || object === contents.guideTarget) &&
+    isCenterRingShown(contents) &&
     isPointInView(frame.projection, object.x, object.y, 0);
-  return canMoveOutward ? SIDE_COUNT * BODY_DISTANCE_COUNT : SIDE_COUNT;
+  return canMoveOutward ? SIDE_COUNT * DISTANCE_COUNT : SIDE_COUNT;
 }
 
 /** Moves `label` to the free position that crosses the fewest lines. Returns false if none is free. */
@@ -126,7 +126,7 @@ export function choosePlacement(
   frame: RenderFrame,
   areas: OccupiedAreas,
 ): boolean {
-  const placementCount = countPlacements(label, frame);
+  const placementCount = countPlacements(label, contents, frame);
   let bestIndex = -1;
   let bestCost = Infinity;
   for (let index = 0; index < placementCount && index * COST_PER_PLACEMENT < bestCost; index++) {

@@ -81,6 +81,11 @@ export function locateById(
   return object;
 }
 
+/** During guidance the ring is shown without a name. */
+export function isCenterRingShown(contents: SkyContents): boolean {
+  return !!contents.centeredObject || (!!contents.guideTarget && !contents.selectedObject);
+}
+
 function isGroundOpaque(contents: SkyContents): boolean {
   return contents.groundOpacity > OPAQUE_GROUND_THRESHOLD;
 }
