@@ -82,6 +82,12 @@ describe('rate limit', () => {
     ]);
   });
 
+  test('still serves stylesheets to a limited client', async () => {
+    const server = createServer({ environment: { RATE_LIMIT_PER_MINUTE: '1' } });
+    await server.inject('/s/unknown');
+    expect((await server.inject('/static/base.css')).statusCode).toBe(200);
+  });
+
   test('counts each client behind a trusted proxy separately', async () => {
     expect((await requestFromTwoForwardedAddresses({ TRUST_PROXY: '127.0.0.1' })).statusCode).toBe(
       404,

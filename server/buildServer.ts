@@ -1,6 +1,6 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyInstance, LogController } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyRequest, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { appLinkRoutes } from './appLinkRoutes';
@@ -28,6 +28,11 @@ export interface ServerDependencies {
   logDestination?: LogDestination;
 }
 
+/** Static files are counted apart, so that the page for status 429 still gets its stylesheets. */
+function buildRateLimitKey({ ip, routeOptions }: FastifyRequest): string {
+  return `${normalizeIP(ip)} ${routeOptions.url?.startsWith('/static/') ? 'static' : 'dynamic'}`;
+}
+
 /** Returns a server that is not yet listening. The caller migrates and closes the database. */
 export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   const { config, database, clock, upstreamClients } = dependencies;
@@ -47,7 +52,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   });
   server.addHook('onResponse', logResponse);
 
-  server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
+  server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute', keyGenerator: buildRateLimitKey });
   server.get('/health', { config: { rateLimit: false } }, async () => {
     await database.execute(sql`select 1`);
     return { status: 'ok' };

@@ -34,7 +34,7 @@ export function closeDatabase(database: Database): Promise<void> {
   return database.$client.end();
 }
 
-/** Applies pending migrations. Instances that start together take turns. */
+/** Applies pending migrations. Instances that start together are serialized by a lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const client = await database.$client.connect();
   try {

@@ -111,7 +111,7 @@ export function createFakeSkyApi(getTimeMs: () => number = Date.now): FakeSkyApi
     getMoment: (id) => respond(() => readMoment(id)),
     fetchLive: () =>
       respond(() => {
-        throw new ApiError('upstream_unavailable', 'The fake has no live data', 503);
+        throw new ApiError('source_unavailable', 'The fake has no live data', 503);
       }),
   };
   return api;

@@ -118,7 +118,7 @@ const tr: typeof en = {
       object ? `${object} senin göğünde nerede?` : 'Bu gece senin göğünde ne var?',
     promptDetail: 'Ne zaman nereye bakacağını öğrenmek için şehrini yaz.',
     tonight: 'Bu gece',
-    nextNight: 'Gelecek gece',
+    nextNight: 'Bir sonraki gece',
     bestSight: 'Bu gecenin en güzeli',
     tooFaint: 'Çıplak gözle görülemeyecek kadar sönük, ama yeri orası.',
     neverRises: (object, town) => `${object}, ${town} göğünde hiç doğmaz.`,
@@ -131,13 +131,13 @@ const tr: typeof en = {
     overline: 'Aynı an',
     title: (sender) => (sender ? `${sender} ile göğe bak` : 'Birlikte göğe bakın'),
     scheduled: (sender) =>
-      sender ? `${sender} ile göğe bakmana kalan` : 'Birlikte göğe bakmanıza kalan',
+      sender ? `${sender} ile göğe bakmana kalan süre` : 'Birlikte göğe bakmanıza kalan süre',
     live: (sender) => (sender ? `Şimdi ${sender} ile göğe bak` : 'Şimdi birlikte göğe bakın'),
     liveDetail: 'Bu an sizin',
     done: 'Bu an geride kaldı',
     units: { days: 'gün', hours: 'sa', minutes: 'dk', seconds: 'sn' },
     upForBoth: 'İkinizin de göğünde',
-    notUpForBoth: 'İkiniz birden göremiyorsunuz',
+    notUpForBoth: 'İkinize birden görünmüyor',
     noObject: 'Tek gökyüzü',
     noObjectDetail: 'İki ayrı manzara',
     addToCalendar: 'Takvime ekle',
@@ -149,7 +149,7 @@ const tr: typeof en = {
       overline: 'Süresi doldu',
       title: 'Bu gökyüzü battı',
       message:
-        'Bağlantılar 30 gün açık kalır, sonra içindeki her şey silinir. Gönderenden yenisini iste.',
+        'Bağlantılar 30 gün açık kalır, sonra içlerindeki her şey silinir. Gönderenden yenisini iste.',
     },
     withdrawn: {
       overline: 'Geri çekildi',
@@ -163,7 +163,7 @@ const tr: typeof en = {
         'Bağlantının tamamını kopyaladığından emin ol ya da gönderenden yeniden paylaşmasını iste.',
     },
     unavailable: {
-      overline: 'Hava kapadı',
+      overline: 'Hava kapalı',
       title: 'Şu anda açamıyoruz',
       message: 'Hiçbir şey kaybolmadı. Bir dakika sonra yeniden dene.',
     },

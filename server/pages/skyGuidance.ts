@@ -4,6 +4,7 @@ import {
   type GeocentricState,
 } from '../../src/astronomy/bodies';
 import { getSentenceName } from '../../src/astronomy/figures/sentenceName';
+import { computeZhr } from '../../src/astronomy/meteors';
 import { computeObjectPosition, isSolarSystemBody } from '../../src/astronomy/objectPosition';
 import { runToCompletion } from '../../src/astronomy/slices';
 import type { SkyPoint } from '../../src/astronomy/tonight/candidates';
@@ -38,6 +39,13 @@ const sharedEphemeris: Ephemeris = (id, timeMs) =>
 
 function getNameInSentence(object: SkyObject, language: Language): string {
   return language === 'en' ? getSentenceName(object) : object.name[language];
+}
+
+/** Undefined for the Sun, a shower outside its active period, and an id outside the catalogue. */
+function findNightObject(objectId: string | undefined, nowMs: number): SkyObject | undefined {
+  const object = objectId === undefined ? undefined : getSkyObject(objectId);
+  const isInactiveShower = object?.kind === 'shower' && computeZhr(object, nowMs) === 0;
+  return object?.kind === 'sun' || isInactiveShower ? undefined : object;
 }
 
 function isTooFaint(object: SkyObject, timeMs: number, town: Town): boolean {
@@ -109,7 +117,7 @@ export function renderGuidance(
 ): Html {
   const { language, nowMs } = context;
   const text = PAGE_TEXT[language].sky;
-  const object = objectId === undefined || objectId === 'sun' ? undefined : getSkyObject(objectId);
+  const object = findNightObject(objectId, nowMs);
   if (!town)
     return renderNotice(
       language,

@@ -106,7 +106,7 @@ describe('guidance', () => {
     );
   });
 
-  test.each([undefined, 'satellite-25544', 'aircraft-4baa8f', 'sun'])(
+  test.each([undefined, 'satellite-25544', 'aircraft-4baa8f', 'sun', 'shower-PER'])(
     'gives the best sight for the object %s',
     async (objectId) => {
       expect(await readSkyText({ objectId }, '?town=Berlin')).toContain('Your best sight tonight');
@@ -143,7 +143,7 @@ describe('guidance', () => {
     '?town=%00',
     '?town=%E0%A4%A',
     `?town=${'a'.repeat(5000)}`,
-  ])('still shows the sky for a mangled query (%#)', async (query) => {
+  ])('still shows the sky for a malformed query (%#)', async (query) => {
     expect((await openSky({}, query)).statusCode).toBe(200);
   });
 });

@@ -10,7 +10,7 @@ import { PAGE_TEXT } from './pageText';
 const MAX_QUERY_LENGTH = 100;
 const MAX_ALTERNATIVE_COUNT = 4;
 
-/** A malformed value counts as absent, so that a mangled link still shows its page. */
+/** A malformed value counts as absent, so that a damaged link still shows its page. */
 export const townQuerySchema = z.object({
   town: z
     .string()

@@ -41,7 +41,7 @@ export interface UpstreamClient<Data, Parameter = null> {
 export class UpstreamError extends Error {
   constructor(
     message: string,
-    /** How long the whole service is left alone; `Infinity` until an operator resumes it. */
+    /** How long no fetch goes to the service; `Infinity` until an operator resumes it. */
     readonly backOffMs = 0,
   ) {
     super(message);

@@ -1,6 +1,6 @@
 import { bigint, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-const instantMs = (name: string) => bigint(name, { mode: 'number' });
+const createInstantColumn = (name: string) => bigint(name, { mode: 'number' });
 
 /** The last valid reply for each upstream request, and who may refresh it when. */
 export const relayEntries = pgTable(
@@ -9,12 +9,12 @@ export const relayEntries = pgTable(
     key: text('key').primaryKey(),
     /** Null until the first valid reply. */
     snapshot: jsonb('snapshot'),
-    expiresAtMs: instantMs('expires_at_ms').notNull().default(0),
+    expiresAtMs: createInstantColumn('expires_at_ms').notNull().default(0),
     /** While this lies ahead, one instance is refreshing the entry and the others wait for it. */
-    leaseEndMs: instantMs('lease_end_ms').notNull(),
-    nextAttemptMs: instantMs('next_attempt_ms').notNull(),
+    leaseEndMs: createInstantColumn('lease_end_ms').notNull(),
+    nextAttemptMs: createInstantColumn('next_attempt_ms').notNull(),
     /** Null for entries whose key does not come from a client. */
-    deleteAtMs: instantMs('delete_at_ms'),
+    deleteAtMs: createInstantColumn('delete_at_ms'),
   },
   (table) => [index('relay_entries_delete_at_ms').on(table.deleteAtMs)],
 );
@@ -22,6 +22,6 @@ export const relayEntries = pgTable(
 /** The request queue of each upstream service, shared by all instances. */
 export const relayQueues = pgTable('relay_queues', {
   service: text('service').primaryKey(),
-  nextSlotMs: instantMs('next_slot_ms').notNull(),
-  blockedUntilMs: instantMs('blocked_until_ms').notNull().default(0),
+  nextSlotMs: createInstantColumn('next_slot_ms').notNull(),
+  blockedUntilMs: createInstantColumn('blocked_until_ms').notNull().default(0),
 });

@@ -6,9 +6,9 @@ import { labelSchema, messageSchema, TEXT_LIMITS } from './sharingSchemas';
 
 const OPTIONS = { seed: 1, numRuns: 300 };
 
-const awkwardUnits = fc.constantFrom(...'aİ \t\n\r\0\u0301\u200D', '\uD83D', '\uDC69', '👨‍👩‍👧');
+const edgeCaseUnits = fc.constantFrom(...'aİ \t\n\r\0\u0301\u200D', '\uD83D', '\uDC69', '👨‍👩‍👧');
 const texts = fc.oneof(
-  fc.string({ unit: awkwardUnits }),
+  fc.string({ unit: edgeCaseUnits }),
   fc.string({ unit: 'grapheme', maxLength: 300, size: 'max' }),
 );
 

@@ -28,10 +28,10 @@ const BASE_URL_SETTINGS = [
 /** A loopback server that stands in for every public source. Unknown URLs answer 404. */
 export async function startMockUpstream() {
   const replies = new Map<string, MockReply>();
-  const requests: { url: string; headers: IncomingHttpHeaders; arrivalMs: number }[] = [];
+  const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
 
   const server = createServer(async ({ url = '', headers }, response) => {
-    requests.push({ url, headers, arrivalMs: performance.now() });
+    requests.push({ url, headers });
     const reply = [...replies].find(([urlPart]) => url.includes(urlPart))?.[1] ?? { status: 404 };
     const { body = '' } = reply;
     await reply.after;

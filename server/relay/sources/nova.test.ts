@@ -37,7 +37,7 @@ test('three observers at magnitude 6 confirm an eruption', async () => {
   expect((await readNova(...['A', 'B', 'C'].map((by) => ({ by, mag: 6 })))).state).toBe('erupting');
 });
 
-test('many bright reports from two observers do not', async () => {
+test('many bright reports from two observers do not confirm an eruption', async () => {
   expect((await readNova(...['A', 'A', 'B', 'B'].map((by) => ({ by, mag: 3 })))).state).toBe(
     'quiet',
   );

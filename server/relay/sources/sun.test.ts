@@ -53,7 +53,7 @@ test.each([
   });
 });
 
-test('leaves Helioviewer alone after it throttles, while SUVI keeps answering', async () => {
+test('backs off from Helioviewer after it throttles, while SUVI keeps answering', async () => {
   setReply('getClosestImage', { status: 429, headers: { 'Retry-After': '7200' } });
   await requestLive('sun');
   clock.timeMs += HOUR_MS;
