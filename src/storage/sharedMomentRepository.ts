@@ -8,6 +8,11 @@ export interface SharedMomentWithPerson extends SharedMoment {
   person: Person;
 }
 
+/** Whether the user made `moment` and has not yet handed its link to the share sheet. */
+export function isAwaitingShare({ isReceived, sharedAtMs }: SharedMoment): boolean {
+  return !isReceived && sharedAtMs === null;
+}
+
 export async function addMoment(storage: Storage, moment: SharedMoment): Promise<void> {
   await storage.write((queries) => queries.insert(sharedMoments).values(moment));
 }

@@ -21,7 +21,7 @@ const PROBLEM_ICONS: Record<InvitationProblem, IconName> = {
   notSaved: 'alert-outline',
 };
 
-/** Imports the moment behind a link, then gives way to that moment's screen. */
+/** Imports the moment behind a link, then replaces itself with that moment's screen. */
 export function MomentInvitation({ remoteId }: { remoteId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

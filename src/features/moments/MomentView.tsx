@@ -18,7 +18,7 @@ import { useSite } from '../../state/siteStore';
 import { setTimeTravel, startGuidance } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { deleteDelivery } from '../../storage/deliveryRepository';
-import type { SharedMomentWithPerson } from '../../storage/sharedMomentRepository';
+import { isAwaitingShare, type SharedMomentWithPerson } from '../../storage/sharedMomentRepository';
 import { applyOpacity, spacing, useTheme } from '../../theme';
 import { DeliveryNotice, useDeliveryActions } from '../sending';
 
@@ -32,6 +32,14 @@ import { isReminded } from './reminders';
 
 /** On a shorter screen the scene would push the countdown out of sight. */
 const MIN_HEIGHT_FOR_SCENE_FIRST = 720;
+
+const LINK_ACTIONS = {
+  draft: 'send',
+  pending: 'tryNow',
+  failed: 'retry',
+  sent: 'share',
+  expired: 'share',
+} as const;
 
 export function MomentView({ momentId }: { momentId: string }): ReactElement {
   return (
@@ -52,10 +60,9 @@ function StoredMoment({ moment }: { moment: SharedMomentWithPerson }): ReactElem
   const { sendWithdrawals } = useDeliveryActions();
 
   const { startsAtMs, person } = moment;
-  const towns = useMemo(() => getMomentTowns(moment, site), [moment, site]);
   const object = getSkyObject(moment.objectId ?? '');
   const phase = getMomentPhase(startsAtMs, useCurrentTime());
-  const isAwaitingShare = !moment.isReceived && moment.sharedAtMs === null;
+  const towns = useMemo(() => getMomentTowns(moment, site, phase), [moment, site, phase]);
   const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_SCENE_FIRST;
   const countdown = <Countdown startsAtMs={startsAtMs} name={person.label} />;
 
@@ -93,7 +100,7 @@ function StoredMoment({ moment }: { moment: SharedMomentWithPerson }): ReactElem
           />
         ) : (
           <>
-            {isAwaitingShare && (
+            {isAwaitingShare(moment) && (
               <Card style={styles.notice}>
                 <DeliveryNotice delivery={moment} />
               </Card>
@@ -132,13 +139,6 @@ function MomentActions({ moment }: { moment: SharedMomentWithPerson }): ReactEle
   const [isBusy, setIsBusy] = useState(false);
   const reference = { kind: 'moment', id: moment.id } as const;
   const object = getSkyObject(moment.objectId ?? '');
-  const linkActions = {
-    draft: 'send',
-    pending: 'tryNow',
-    failed: 'retry',
-    sent: 'share',
-    expired: 'share',
-  } as const;
 
   function guideToObject(objectId: string): void {
     setTimeTravel(null);
@@ -165,7 +165,7 @@ function MomentActions({ moment }: { moment: SharedMomentWithPerson }): ReactEle
         />
       )}
       <Button
-        label={t(`sending.actions.${linkActions[moment.deliveryState]}`)}
+        label={t(`sending.actions.${LINK_ACTIONS[moment.deliveryState]}`)}
         icon={moment.link ? 'link-outline' : 'refresh'}
         variant={object ? 'secondary' : 'primary'}
         isBusy={isBusy}

@@ -58,3 +58,15 @@ test('schedules only the five nearest moments', async () => {
     phone.clock.timeMs + 5 * DAY_MS,
   );
 });
+
+test('ended moments do not count toward the five', async () => {
+  for (let dayCount = 1; dayCount <= 6; dayCount++)
+    await addSentMoment({ startsAtMs: phone.clock.timeMs + dayCount * DAY_MS });
+  phone.clock.timeMs += 5.5 * DAY_MS;
+  expect(await listReminders()).toHaveLength(2);
+});
+
+test('gives the direction from where the user is, not from the stored town', async () => {
+  await addSentMoment({ townId: TOWN_IDS.auckland });
+  expect((await listReminders())[0].body).toMatch(/^Moon: Look west/);
+});

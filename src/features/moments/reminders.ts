@@ -1,3 +1,4 @@
+import { getMomentPhase } from '../../astronomy/momentCountdown';
 import { computeObjectPosition } from '../../astronomy/objectPosition';
 import type { Site } from '../../astronomy/observer';
 import { MINUTE_MS } from '../../astronomy/units';
@@ -14,12 +15,10 @@ import { describeWhereToLook } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
 import type { Language } from '../../text/language';
 
-import { getMomentTowns } from './momentTowns';
-
 const ID_PREFIX = 'moment-';
 const REMINDER_LEADS_MS = { soonTitle: 10 * MINUTE_MS, nowTitle: 0 };
 
-/** Leaves most of iOS's 64 pending notifications to the alerts. Later ones follow at a later launch. */
+/** Leaves most of iOS's 64 pending notifications to the alerts. Later moments enter at a later sync. */
 const MAX_REMINDED_MOMENT_COUNT = 5;
 
 interface Reminder extends LocalNotification {
@@ -40,9 +39,8 @@ function createReminders(
   site: Site,
   language: Language,
 ): Reminder[] {
-  const [town] = getMomentTowns(moment, site);
   const object = getSkyObject(moment.objectId ?? '');
-  const position = object && computeObjectPosition(object, moment.startsAtMs, town);
+  const position = object && computeObjectPosition(object, moment.startsAtMs, site);
   const body =
     object && position?.isUp
       ? i18n.t('moments.reminder.objectBody', {
@@ -71,11 +69,11 @@ export async function syncReminders(
   { site, language, nowMs }: { site: Site; language: Language; nowMs: number },
 ): Promise<void> {
   const reminders = moments
-    .filter(isReminded)
+    .filter((moment) => isReminded(moment) && getMomentPhase(moment.startsAtMs, nowMs) !== 'done')
     .slice(0, MAX_REMINDED_MOMENT_COUNT)
     .flatMap((moment) => createReminders(moment, site, language));
 
-  // A reminder that is due but still listed is being delivered late by Android, and is left alone.
+  // A reminder that is due but still listed is being delivered late by Android, so it is not cancelled.
   for (const id of await notifications.listScheduledIds()) {
     if (id.startsWith(ID_PREFIX) && !reminders.some((reminder) => reminder.id === id))
       await notifications.cancel(id);

@@ -44,6 +44,7 @@ export function useMomentReminders(): void {
       .then((permission) => useReminderPermission.setState({ permission }), console.error);
   }, [notifications, isAppActive]);
 
+  // Also runs when the app's state changes, since ended moments free slots for later ones.
   useEffect(() => {
     if (!moments || !isGranted) return;
     syncQueue
@@ -51,5 +52,5 @@ export function useMomentReminders(): void {
         syncReminders(notifications, moments, { site, language, nowMs: clock.getTimeMs() }),
       )
       .catch(console.error);
-  }, [notifications, clock, moments, isGranted, site, language]);
+  }, [notifications, clock, moments, isGranted, isAppActive, site, language]);
 }

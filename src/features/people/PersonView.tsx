@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getMomentPhase } from '../../astronomy/momentCountdown';
 import { MINUTE_MS } from '../../astronomy/units';
@@ -19,6 +19,7 @@ import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { usePerson } from '../../state/usePeople';
 import type { Person } from '../../storage/schema/people';
+import { isAwaitingShare } from '../../storage/sharedMomentRepository';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 import { useMomentsWithPerson } from '../moments';
@@ -26,7 +27,8 @@ import { SkyChart } from '../pictures';
 
 import { getSkyPhase } from './skyPhase';
 
-const CHART_SIZE = 250;
+/** Leaves room for the town's time and the first moment below the chart. */
+const CHART_SIZE_PER_WINDOW_HEIGHT = 0.38;
 const CHART_STEP_MS = 10 * MINUTE_MS;
 
 export function PersonView({ personId }: { personId: string }): ReactElement {
@@ -43,6 +45,8 @@ function StoredPerson({ person }: { person: Person }): ReactElement {
   const navigation = useNavigation();
   const nowMs = useCurrentTime();
   const chartTimeMs = useCurrentTime(CHART_STEP_MS);
+  const { width, height } = useWindowDimensions();
+  const chartSize = Math.round(Math.min(width - 2 * spacing.screen, height * CHART_SIZE_PER_WINDOW_HEIGHT));
   const personId = person.id;
 
   return (
@@ -68,7 +72,7 @@ function StoredPerson({ person }: { person: Person }): ReactElement {
       testID="person-screen"
     >
       <View style={styles.sky}>
-        <SkyChart timeMs={chartTimeMs} observer={person} size={CHART_SIZE} />
+        <SkyChart timeMs={chartTimeMs} observer={person} size={chartSize} />
         <AppText variant="heading" isCentered>
           {person.townName} · {formatTime(nowMs, person.timeZone)}
         </AppText>
@@ -100,7 +104,8 @@ function MomentList({ personId }: { personId: string }): ReactElement | null {
   return (
     <Section title={t('people.moments')}>
       <RowGroup>
-        {[...query.data].reverse().map(({ id, startsAtMs, objectId }) => {
+        {[...query.data].reverse().map((moment) => {
+          const { id, startsAtMs, objectId } = moment;
           const phase = getMomentPhase(startsAtMs, nowMs);
           return (
             <Row
@@ -108,7 +113,7 @@ function MomentList({ personId }: { personId: string }): ReactElement | null {
               icon={phase === 'done' ? 'checkmark-circle-outline' : 'time-outline'}
               title={getSkyObject(objectId ?? '')?.name[language] ?? t('moments.noObject')}
               detail={`${formatDate(startsAtMs, timeZone, language)} · ${formatTime(startsAtMs, timeZone)}`}
-              value={t(`moments.phases.${phase}`)}
+              value={t(phase !== 'done' && isAwaitingShare(moment) ? 'moments.notShared' : `moments.phases.${phase}`)}
               onPress={() => navigation.navigate('Moment', { momentId: id })}
               testID="person-moment"
             />

@@ -13,6 +13,7 @@ export const moments = {
   live: 'Look up now, with {{name}}',
   done: 'This moment has passed',
   phases: { scheduled: 'Coming up', live: 'Now', done: 'Passed' },
+  notShared: 'Not shared',
   units: { days: 'd', hours: 'h', minutes: 'min', seconds: 's' },
   guide: 'Guide me',
   planAnother: 'Plan another',

@@ -3,17 +3,17 @@ import type { people as english } from '../en/people';
 export const people: typeof english = {
   section: 'Kişiler',
   add: 'Kişi ekle',
-  emptyPrompt: 'Keşke yanında kim olsaydı?',
+  emptyPrompt: 'Yanında kim olsun isterdin?',
   emptyDetail: 'Onu ekle, aynı anda göğe bakın.',
   nextMoment: '{{name}} ile göğe bak: {{time}}',
   laterMoment: '{{name}} ile göğe bak: {{date}}',
   liveMoment: 'Şimdi {{name}} ile göğe bak',
   sky: {
-    day: 'Şu an gün ışığının ardındaki göğü',
-    twilight: 'Şu an alacakaranlıktaki göğü',
-    night: 'Şu an üzerindeki gece',
+    day: 'Şu an onun göğü, gün ışığının ardında',
+    twilight: 'Şu an onun göğü, alacakaranlıkta',
+    night: 'Şu an onun gece göğü',
   },
-  moments: 'Anlarınız',
+  moments: 'Ortak anlarınız',
   noMoments: 'Bir saat seç; ne kadar uzakta olursanız olun, ikiniz de aynı şeye bakın.',
   editor: {
     overline: 'Kişiler',
