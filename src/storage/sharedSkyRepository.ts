@@ -10,8 +10,8 @@ export interface SharedSkyWithPoster extends SharedSky {
 }
 
 /**
- * Stores `fields` as a draft. If they change an existing sky, the link that its earlier content
- * may have created is withdrawn; unchanged fields keep its delivery.
+ * Stores `fields` as a draft. It replaces a sky with the same id and withdraws the link that one
+ * may have created. An unchanged draft keeps its idempotency key.
  */
 export function saveSkyDraft(
   storage: Storage,
@@ -20,11 +20,12 @@ export function saveSkyDraft(
   const hasId = eq(sharedSkies.id, fields.id);
   return storage.write(async (queries) => {
     const storedSky = await queries.select().from(sharedSkies).where(hasId).get();
-    const isUnchanged =
-      storedSky?.recipientLabel === fields.recipientLabel &&
+    const isUnchangedDraft =
+      storedSky?.deliveryState === 'draft' &&
+      storedSky.recipientLabel === fields.recipientLabel &&
       storedSky.recipientTownId === fields.recipientTownId &&
       storedSky.message === fields.message;
-    if (isUnchanged) return;
+    if (isUnchangedDraft) return;
     await deleteDeliveries(queries, 'sky', hasId);
     await queries.insert(sharedSkies).values({ ...fields, ...DRAFT_DELIVERY });
   });

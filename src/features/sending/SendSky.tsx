@@ -13,7 +13,7 @@ const TABLES = [posters];
 
 export type SendSkyProps = {
   posterId: string;
-  /** The shared sky to continue, instead of starting a new one. */
+  /** A draft or an expired sky to continue, instead of starting a new one. */
   draftId?: string;
 };
 

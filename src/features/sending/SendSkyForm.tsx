@@ -29,7 +29,7 @@ type SkyFields = Pick<SharedSky, 'recipientLabel' | 'message' | 'recipientTownId
 
 interface SendSkyFormProps {
   poster: Poster;
-  /** A stored draft to continue. */
+  /** A draft or an expired sky, which the form replaces. */
   draft?: SharedSky;
 }
 
@@ -38,7 +38,7 @@ export function SendSkyForm({ poster, draft }: SendSkyFormProps): ReactElement {
   const navigation = useNavigation();
   const { clock, system } = useServices();
   const storage = useStorage();
-  const { sendRecord, shareLink } = useDeliveryActions();
+  const { sendRecord, shareLink, flushQueue } = useDeliveryActions();
 
   const [initialFields] = useState<SkyFields>(
     draft ?? { recipientLabel: '', message: '', recipientTownId: null },
@@ -75,6 +75,8 @@ export function SendSkyForm({ poster, draft }: SendSkyFormProps): ReactElement {
       return setStatus('failed');
     }
     allowLeaving();
+    // Withdraws the link of the replaced sky.
+    if (draft?.idempotencyKey) flushQueue();
     if (action === 'sending') await sendRecord(reference);
     // If the user left during the upload, the list shows the sky as ready to share.
     if (!navigation.isFocused()) return;
@@ -98,6 +100,7 @@ export function SendSkyForm({ poster, draft }: SendSkyFormProps): ReactElement {
               label={t('sending.form.saveDraft')}
               variant="secondary"
               isDisabled={isBusy}
+              isBusy={status === 'saving'}
               onPress={() => void submitForm('saving')}
               style={styles.fill}
               testID="send-save-draft"
@@ -105,7 +108,8 @@ export function SendSkyForm({ poster, draft }: SendSkyFormProps): ReactElement {
             <Button
               label={t('sending.form.send')}
               icon="paper-plane-outline"
-              isBusy={isBusy}
+              isDisabled={status === 'saving'}
+              isBusy={status === 'sending'}
               onPress={() => void submitForm('sending')}
               style={styles.fill}
               testID="send-submit"

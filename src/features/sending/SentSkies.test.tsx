@@ -49,3 +49,14 @@ test('sharing hands the link to the share sheet', async () => {
   await screen.findByText('SENT');
   expect(shareText).toHaveBeenCalledWith(expect.stringContaining(SENT.link));
 });
+
+test('a sky shows its message', async () => {
+  await renderList(SENT);
+  expect(await screen.findByText('“Hello”')).toBeOnTheScreen();
+});
+
+test('a sky whose poster is missing offers no Retry', async () => {
+  await renderList({ deliveryState: 'failed', failureCode: 'poster_missing' });
+  await screen.findByText('FAILED');
+  expect(screen.queryByText('Retry')).toBeNull();
+});

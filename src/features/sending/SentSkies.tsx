@@ -20,19 +20,14 @@ const WITHDRAWAL_TABLES = [pendingWithdrawals];
 export function SentSkies(): ReactElement {
   const { t } = useTranslation();
   const openSky = useOpenSky();
-  const withdrawalCount =
-    useStoredQuery(WITHDRAWAL_TABLES, listPendingWithdrawals).data?.length ?? 0;
+  const withdrawals = useStoredQuery(WITHDRAWAL_TABLES, listPendingWithdrawals).data;
 
   return (
     <Screen
       overline={t('sending.list.overline')}
       title={t('sending.list.title')}
       isScrollable={false}
-      footer={
-        withdrawalCount > 0 ? (
-          <PrivacyNote text={t('sending.list.withdrawals', { count: withdrawalCount })} />
-        ) : undefined
-      }
+      footer={withdrawals?.length ? <PrivacyNote text={t('sending.list.withdrawals')} /> : undefined}
       testID="sent-skies"
     >
       <StoredList

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { requestConfirmation } from '../../components/ConfirmationHost';
@@ -13,12 +14,14 @@ import { useStorage } from '../../state/servicesContext';
 import { useCurrentTime } from '../../state/useCurrentTime';
 import { deleteDelivery, getDeliveryState } from '../../storage/deliveryRepository';
 import type { SharedSkyWithPoster } from '../../storage/sharedSkyRepository';
-import { spacing, useTheme } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 
 import { DeliveryNotice } from './DeliveryNotice';
 import { PosterThumbnail } from './PosterThumbnail';
 import { type DeliveryStatus, getDeliveryStatus, STATUS_STYLES } from './deliveryStatus';
 import { useDeliveryActions } from './useDeliveryActions';
+
+const MESSAGE_LINE_COUNT = 3;
 
 const MAIN_ACTIONS: Partial<
   Record<DeliveryStatus, 'continue' | 'tryNow' | 'retry' | 'share' | 'sendAgain'>
@@ -26,7 +29,6 @@ const MAIN_ACTIONS: Partial<
   draft: 'continue',
   unreachable: 'tryNow',
   refused: 'retry',
-  posterMissing: 'retry',
   ready: 'share',
   sent: 'share',
   expired: 'sendAgain',
@@ -56,7 +58,7 @@ export function SentSkyCard({ sky }: { sky: SharedSkyWithPoster }): ReactElement
   const { colors } = useTheme();
   const navigation = useNavigation();
   const storage = useStorage();
-  const { sendRecord, shareLink, sendWithdrawals } = useDeliveryActions();
+  const { sendRecord, shareLink, sendWithdrawals, flushQueue } = useDeliveryActions();
   const nowMs = useCurrentTime();
   const [isBusy, setIsBusy] = useState(false);
 
@@ -68,10 +70,8 @@ export function SentSkyCard({ sky }: { sky: SharedSkyWithPoster }): ReactElement
   const removal = REMOVALS[state];
 
   async function runMainAction(): Promise<void> {
-    if (mainAction === 'continue')
+    if (mainAction === 'continue' || mainAction === 'sendAgain')
       return navigation.navigate('SendSky', { posterId: sky.posterId, draftId: sky.id });
-    if (mainAction === 'sendAgain')
-      return navigation.navigate('SendSky', { posterId: sky.posterId });
     setIsBusy(true);
     await (mainAction === 'share' ? shareLink(reference) : sendRecord(reference));
     setIsBusy(false);
@@ -87,7 +87,8 @@ export function SentSkyCard({ sky }: { sky: SharedSkyWithPoster }): ReactElement
     });
     if (!isConfirmed) return;
     await deleteDelivery(storage, reference);
-    await sendWithdrawals();
+    if (state === 'sent') await sendWithdrawals();
+    else flushQueue();
   }
 
   return (
@@ -115,6 +116,11 @@ export function SentSkyCard({ sky }: { sky: SharedSkyWithPoster }): ReactElement
           />
         </View>
       </View>
+      {sky.message !== '' && (
+        <AppText variant="prose" numberOfLines={MESSAGE_LINE_COUNT}>
+          “{sky.message}”
+        </AppText>
+      )}
       <View style={styles.actions}>
         {mainAction && (
           <Button
@@ -144,5 +150,5 @@ const styles = StyleSheet.create({
   picture: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   text: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, minHeight: 44 },
+  action: { flex: 1, minHeight: sizes.touchTarget },
 });

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { i18n } from '../../i18n';
 import { countCharacters } from '../../text/graphemes';
 
-/** Words the reason why the server's `schema`, which allows `limit` characters, would refuse `text`. */
+/** Returns the localized reason why the server's `schema`, which allows `limit` characters, would refuse `text`. */
 export function describeTextProblem(
   schema: z.ZodString,
   text: string,

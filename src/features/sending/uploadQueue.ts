@@ -17,7 +17,7 @@ const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 export interface UploadQueue {
   /** Attempts one pending record now, or joins the attempt in progress. */
   upload(reference: DeliveryReference): Promise<void>;
-  /** Attempts every pending withdrawal and record. */
+  /** Attempts every pending withdrawal and record. Never rejects: failed work stays pending. */
   flush(): Promise<void>;
   /** Flushes now, on reconnect, and with backoff while work remains. Returns the stop function. */
   start(): () => void;
@@ -58,37 +58,30 @@ export function createUploadQueue(dependencies: UploadDependencies): UploadQueue
     if (pendingCount === 0) {
       retryDelayMs = FIRST_RETRY_DELAY_MS;
     } else if (isStarted) {
-      retryTimer = setTimeout(flushInBackground, retryDelayMs);
+      retryTimer = setTimeout(() => void flush(), retryDelayMs);
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
     }
   }
 
-  function flush(): Promise<void> {
-    return flushQueue.add(async () => {
-      await sendWithdrawals();
-      for (const reference of await listPendingDeliveries(storage)) await uploadOnce(reference);
-      await scheduleRetry();
-    });
+  async function attemptPendingWork(): Promise<void> {
+    await sendWithdrawals();
+    for (const reference of await listPendingDeliveries(storage)) await uploadOnce(reference);
   }
 
-  /** A storage failure leaves the records pending, so the next flush repeats the work. */
-  function flushInBackground(): void {
-    flush().catch(console.error);
+  function flush(): Promise<void> {
+    return flushQueue.add(() => attemptPendingWork().finally(scheduleRetry)).catch(console.error);
   }
 
   return {
     flush,
-    async upload(reference) {
-      await uploadOnce(reference);
-      await scheduleRetry();
-    },
+    upload: (reference) => uploadOnce(reference).finally(scheduleRetry),
     start() {
       isStarted = true;
-      flushInBackground();
+      void flush();
       const unsubscribe = connectivity.subscribe((isOnline) => {
         if (!isOnline) return;
         retryDelayMs = FIRST_RETRY_DELAY_MS;
-        flushInBackground();
+        void flush();
       });
       return () => {
         isStarted = false;

@@ -87,7 +87,7 @@ async function attemptSkyUpload(
   );
 }
 
-/** Makes one attempt to upload a pending record and stores the outcome. Other states are left alone. */
+/** Makes one attempt to upload a pending record and stores the outcome. Other states are ignored. */
 export async function uploadRecord(
   dependencies: UploadDependencies,
   { kind, id }: DeliveryReference,

@@ -18,8 +18,10 @@ interface DeliveryActions {
   sendRecord(reference: DeliveryReference): Promise<void>;
   /** Opens the share sheet if the record has a link. */
   shareLink(reference: DeliveryReference): Promise<void>;
-  /** Call after deleting records: sends their withdrawals, and says how that went. */
+  /** Call after deleting records: sends their withdrawals and shows the outcome in a toast. */
   sendWithdrawals(): Promise<void>;
+  /** Starts the pending withdrawals and uploads, without a toast. */
+  flushQueue(): void;
 }
 
 export function useDeliveryActions(): DeliveryActions {
@@ -58,6 +60,8 @@ export function useDeliveryActions(): DeliveryActions {
         showToast('error', t('sending.shareFailed'));
       }
     },
+
+    flushQueue: () => void queue.flush(),
 
     async sendWithdrawals() {
       if ((await listPendingWithdrawals(storage)).length === 0) return;

@@ -29,8 +29,7 @@ export const sending = {
     emptyMessage:
       'Tap anything in the sky, choose “Keep this sky”, and send its poster to someone far away.',
     emptyAction: 'Go to the sky',
-    withdrawals_one: 'A withdrawn link stays open until this phone can reach the server.',
-    withdrawals_other: '{{count}} withdrawn links stay open until this phone can reach the server.',
+    withdrawals: 'If what you removed reached the server, its link stays open until this phone can connect.',
   },
   status: {
     draft: { overline: 'Draft', message: 'It waits on this phone until you send it.' },

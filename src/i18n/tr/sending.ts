@@ -9,11 +9,11 @@ export const sending: typeof english = {
     recipient: 'Kime',
     recipientPlaceholder: 'Adı ya da takma adı',
     message: 'Mesaj',
-    messagePlaceholder: 'Yanına birkaç söz',
+    messagePlaceholder: 'Yanına birkaç söz ekle',
     town: 'Şehri (isteğe bağlı)',
     removeTown: 'Şehrini kendisi yazsın',
     disclosure:
-      'Poster, şehri, tarihi ve yukarıdaki her şey yüklenir. Bağlantıya sahip olan herkes bunları 30 gün boyunca görebilir. Konumun hiçbir zaman gönderilmez.',
+      'Poster, üzerindeki şehir ve tarih ile yukarıda yazdıkların yüklenir. Bağlantıya sahip olan herkes bunları 30 gün boyunca görebilir. Konumun hiçbir zaman gönderilmez.',
     send: 'Gönder',
     saveDraft: 'Taslağı kaydet',
     checkFields: 'Yukarıdaki işaretli alanları kontrol et.',
@@ -30,9 +30,7 @@ export const sending: typeof english = {
     emptyOverline: 'Henüz bir şey göndermedin',
     emptyMessage: 'Gökyüzünde bir şeye dokun, posterini yap ve uzaktaki birine gönder.',
     emptyAction: 'Gökyüzüne git',
-    withdrawals_one: 'Geri çektiğin bağlantı, telefon sunucuya ulaşana kadar açık kalır.',
-    withdrawals_other:
-      'Geri çektiğin {{count}} bağlantı, telefon sunucuya ulaşana kadar açık kalır.',
+    withdrawals: 'Kaldırdığın gönderi sunucuya ulaştıysa bağlantısı, telefon yeniden bağlanana kadar açık kalır.',
   },
   status: {
     draft: { overline: 'Taslak', message: 'Sen gönderene kadar bu telefonda bekler.' },
@@ -50,7 +48,7 @@ export const sending: typeof english = {
     sent: { overline: 'Gönderildi', message: 'Bağlantısı {{date}} tarihine kadar açık.' },
     refused: { overline: 'Gönderilemedi', message: 'Sunucu bunu kabul etmedi.' },
     posterMissing: { overline: 'Gönderilemedi', message: 'Görseli artık bu telefonda yok.' },
-    tooLate: { overline: 'Gönderilemedi', message: 'Gönderilemeden saati geçti.' },
+    tooLate: { overline: 'Gönderilemedi', message: 'Gönderilmeden önce saati geçti.' },
     expired: {
       overline: 'Süresi doldu',
       message: 'Bağlantısının süresi doldu ve içeriği silindi.',
