@@ -52,7 +52,11 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   });
   server.addHook('onResponse', logResponse);
 
-  server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute', keyGenerator: buildRateLimitKey });
+  server.register(rateLimit, {
+    max: config.rateLimitPerMinute,
+    timeWindow: '1 minute',
+    keyGenerator: buildRateLimitKey,
+  });
   server.get('/health', { config: { rateLimit: false } }, async () => {
     await database.execute(sql`select 1`);
     return { status: 'ok' };

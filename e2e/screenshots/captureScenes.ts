@@ -54,6 +54,7 @@ for (const [variantName, variant] of Object.entries(VARIANTS)) {
 
   for (const area of areas) {
     for (const scene of requireScenes(`./${area}.scenes.ts`).scenes as Scene[]) {
+      if (scene.isWebPage && variant.isNightVision) continue;
       test(`${variantName}: ${area}: ${scene.name}`, async ({ page }) => {
         const { width, height, language } = variant;
         await page.setViewportSize({ width, height });

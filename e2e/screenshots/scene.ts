@@ -4,6 +4,8 @@ import type { Page } from '@playwright/test';
 export interface Scene {
   /** The picture's file name. */
   name: string;
+  /** A page of the server, which has no night vision. */
+  isWebPage?: boolean;
   /** The preview's query parameters. */
   parameters?: Record<string, string | number>;
   /**

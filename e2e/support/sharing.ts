@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { MomentPayload } from '../../src/api/sharingSchemas';
+import { MOMENT_PAYLOAD } from '../../test/sharingSamples';
+
+import { SERVER_URL } from './addresses';
 import { chooseTown } from './town';
 
 export const findVisible = (page: Page, testId: string) =>
@@ -39,4 +43,16 @@ export async function addPerson(page: Page, name: string, town: string) {
   await chooseTown(page, town);
   await page.getByTestId('person-save').click();
   await page.getByTestId('person-screen').waitFor();
+}
+
+/** Creates the sample moment on the server, as another phone would, and returns its link. */
+export async function createMomentLink(
+  page: Page,
+  fields: Partial<MomentPayload> = {},
+): Promise<string> {
+  const response = await page.request.post(`${SERVER_URL}/moments`, {
+    headers: { 'idempotency-key': crypto.randomUUID() },
+    data: { ...MOMENT_PAYLOAD, ...fields },
+  });
+  return (await response.json()).link;
 }

@@ -46,7 +46,9 @@ function StoredPerson({ person }: { person: Person }): ReactElement {
   const nowMs = useCurrentTime();
   const chartTimeMs = useCurrentTime(CHART_STEP_MS);
   const { width, height } = useWindowDimensions();
-  const chartSize = Math.round(Math.min(width - 2 * spacing.screen, height * CHART_SIZE_PER_WINDOW_HEIGHT));
+  const chartSize = Math.round(
+    Math.min(width - 2 * spacing.screen, height * CHART_SIZE_PER_WINDOW_HEIGHT),
+  );
   const personId = person.id;
 
   return (
@@ -113,7 +115,11 @@ function MomentList({ personId }: { personId: string }): ReactElement | null {
               icon={phase === 'done' ? 'checkmark-circle-outline' : 'time-outline'}
               title={getSkyObject(objectId ?? '')?.name[language] ?? t('moments.noObject')}
               detail={`${formatDate(startsAtMs, timeZone, language)} · ${formatTime(startsAtMs, timeZone)}`}
-              value={t(phase !== 'done' && isAwaitingShare(moment) ? 'moments.notShared' : `moments.phases.${phase}`)}
+              value={t(
+                phase !== 'done' && isAwaitingShare(moment)
+                  ? 'moments.notShared'
+                  : `moments.phases.${phase}`,
+              )}
               onPress={() => navigation.navigate('Moment', { momentId: id })}
               testID="person-moment"
             />

@@ -27,7 +27,9 @@ export function SentSkies(): ReactElement {
       overline={t('sending.list.overline')}
       title={t('sending.list.title')}
       isScrollable={false}
-      footer={withdrawals?.length ? <PrivacyNote text={t('sending.list.withdrawals')} /> : undefined}
+      footer={
+        withdrawals?.length ? <PrivacyNote text={t('sending.list.withdrawals')} /> : undefined
+      }
       testID="sent-skies"
     >
       <StoredList

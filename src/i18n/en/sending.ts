@@ -29,7 +29,8 @@ export const sending = {
     emptyMessage:
       'Tap anything in the sky, choose “Keep this sky”, and send its poster to someone far away.',
     emptyAction: 'Go to the sky',
-    withdrawals: 'If what you removed reached the server, its link stays open until this phone can connect.',
+    withdrawals:
+      'If what you removed reached the server, its link stays open until this phone can connect.',
   },
   status: {
     draft: { overline: 'Draft', message: 'It waits on this phone until you send it.' },

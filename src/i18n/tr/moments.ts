@@ -43,7 +43,8 @@ export const moments: typeof english = {
       past: 'Henüz geçmemiş bir saat seç.',
       tooFar: 'En çok bir yıl sonrasını seç.',
       gap: '{{town}} için saatler bu tarihte ileri alınıyor; seçtiğin saat atlanıyor.',
-      overlap: '{{town}} için saatler bu tarihte geri alınıyor; seçtiğin saat iki kez yaşanıyor. Hangisi olsun?',
+      overlap:
+        '{{town}} için saatler bu tarihte geri alınıyor; seçtiğin saat iki kez yaşanıyor. Hangisi olsun?',
     },
     occurrences: { first: 'İlki', second: 'İkincisi' },
   },

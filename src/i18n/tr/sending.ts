@@ -30,7 +30,8 @@ export const sending: typeof english = {
     emptyOverline: 'Henüz bir şey göndermedin',
     emptyMessage: 'Gökyüzünde bir şeye dokun, posterini yap ve uzaktaki birine gönder.',
     emptyAction: 'Gökyüzüne git',
-    withdrawals: 'Kaldırdığın gönderi sunucuya ulaştıysa bağlantısı, telefon yeniden bağlanana kadar açık kalır.',
+    withdrawals:
+      'Kaldırdığın gönderi sunucuya ulaştıysa bağlantısı, telefon yeniden bağlanana kadar açık kalır.',
   },
   status: {
     draft: { overline: 'Taslak', message: 'Sen gönderene kadar bu telefonda bekler.' },
