@@ -54,12 +54,13 @@ function LaunchedApp({ storage }: { storage: Storage }): ReactElement {
 
   return (
     <StorageContext value={storage}>
-      <ErrorBoundary>
-        <LocationGate>
-          <AppNavigator />
-        </LocationGate>
-      </ErrorBoundary>
-      <ConfirmationHost />
+      <ConfirmationHost>
+        <ErrorBoundary>
+          <LocationGate>
+            <AppNavigator />
+          </LocationGate>
+        </ErrorBoundary>
+      </ConfirmationHost>
       <ToastHost />
     </StorageContext>
   );

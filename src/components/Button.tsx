@@ -79,7 +79,7 @@ const useStyles = defineStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.borderAccent,
   },
-  text: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },
+  text: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   destructive: { borderWidth: 1, borderColor: colors.borderSubtle },
   muted: { backgroundColor: colors.fillStrong },
 }));

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
-import { defineStyles, radii, spacing } from '../theme';
+import { defineStyles, durations, radii, spacing } from '../theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -35,40 +36,60 @@ function settleConfirmation(isConfirmed: boolean): void {
   useConfirmationStore.setState({ pending: null });
 }
 
-export function ConfirmationHost(): ReactElement | null {
-  const { t } = useTranslation();
+/** Shows the pending confirmation over `children`. */
+export function ConfirmationHost({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const pending = useConfirmationStore((state) => state.pending);
   useBackButton(pending !== null, () => settleConfirmation(false));
-  if (!pending) return null;
 
   return (
-    <View style={styles.scrim} role="alertdialog" aria-modal aria-label={pending.title}>
-      <View style={styles.dialog}>
+    <>
+      {/* TalkBack ignores `aria-modal`. View flattening would re-parent the GL view at each change. */}
+      <View style={styles.content} aria-hidden={pending !== null} collapsable={false}>
+        {children}
+      </View>
+      {pending && <ConfirmationDialog {...pending} />}
+    </>
+  );
+}
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+}: Confirmation): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.scrim} role="alertdialog" aria-modal aria-label={title}>
+      <Animated.View entering={FadeIn.duration(durations.fadeMs)} style={styles.dialog}>
         <AppText variant="subheading" role="heading">
-          {pending.title}
+          {title}
         </AppText>
-        <AppText>{pending.message}</AppText>
+        <AppText>{message}</AppText>
         <View style={styles.buttons}>
           <Button
-            label={pending.confirmLabel}
-            variant={pending.isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
             onPress={() => settleConfirmation(true)}
             testID="confirm-button"
           />
           <Button
-            label={pending.cancelLabel ?? t('common.cancel')}
+            label={cancelLabel ?? t('common.cancel')}
             variant="text"
             onPress={() => settleConfirmation(false)}
             testID="cancel-button"
           />
         </View>
-      </View>
+      </Animated.View>
     </View>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
+  content: { flex: 1 },
   scrim: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

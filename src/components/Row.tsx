@@ -1,11 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { defineStyles, radii, spacing } from '../theme';
+import { defineStyles, spacing } from '../theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { SwitchTrack } from './SwitchTrack';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -59,7 +60,6 @@ interface SwitchRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-/** Draws its own switch, because the system's has white parts that night vision cannot tint. */
 export function SwitchRow({
   isOn,
   onChange,
@@ -80,9 +80,7 @@ export function SwitchRow({
       testID={testID}
     >
       <RowContent {...content} />
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={[styles.thumb, isOn && styles.thumbOn]} />
-      </View>
+      <SwitchTrack isOn={isOn} />
     </Touchable>
   );
 }
@@ -127,15 +125,4 @@ const useStyles = defineStyles((colors) => ({
   },
   text: { flex: 1, gap: 2 },
   value: { maxWidth: '45%', textAlign: 'right' },
-  track: {
-    width: 46,
-    padding: 2,
-    borderRadius: radii.round,
-    borderWidth: 1,
-    borderColor: colors.borderSubtle,
-    backgroundColor: colors.fillStrong,
-  },
-  trackOn: { borderColor: colors.accent, backgroundColor: colors.borderAccent },
-  thumb: { width: 22, height: 22, borderRadius: radii.round, backgroundColor: colors.textCaption },
-  thumbOn: { alignSelf: 'flex-end', backgroundColor: colors.accent },
 }));

@@ -42,7 +42,14 @@ export function TextField({
           {label}
         </AppText>
       )}
-      <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          inputProps.multiline && styles.multilineBox,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} color="textSecondary" />}
         <TextInput
           aria-label={label}
@@ -60,7 +67,7 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine]}
         />
         {characterLimit !== undefined && (
           <CharacterCounter text={inputProps.value} limit={characterLimit} />
@@ -95,10 +102,13 @@ const useStyles = defineStyles((colors) => ({
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
+  multilineBox: {
+    flexDirection: 'column',
+    alignItems: 'flex-end',
+    gap: 0,
+    paddingBottom: spacing.sm,
+  },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.button - 2,
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.regular,
     fontSize: 15,
@@ -107,5 +117,6 @@ const useStyles = defineStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  singleLine: { flex: 1, minWidth: 0, minHeight: sizes.button - 2 },
+  multiline: { alignSelf: 'stretch', minHeight: 88, textAlignVertical: 'top' },
 }));

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { en } from './en';
 import { tr } from './tr';
 
@@ -16,4 +18,12 @@ test('English and Turkish have the same keys', () => {
 
 test('no translation is empty', () => {
   expect([...english, ...turkish].filter(([, text]) => text.trim() === '')).toEqual([]);
+});
+
+test('both languages use the same placeholders', () => {
+  const listPlaceholders = (text) => [...new Set(text.match(/{{\w+/g))].sort();
+  const mismatches = [...english].filter(
+    ([key, text]) => !isEqual(listPlaceholders(text), listPlaceholders(turkish.get(key))),
+  );
+  expect(mismatches).toEqual([]);
 });
