@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { ExploreScreen } from '../screens/ExploreScreen';
 import { SkyScreen } from '../screens/SkyScreen';
 import { YouScreen } from '../screens/YouScreen';
+import { useTheme } from '../theme';
 
 import { BackgroundEffects } from './BackgroundEffects';
 import { TabBar } from './TabBar';
@@ -52,6 +53,14 @@ export const rootStack = createNativeStackNavigator({
     ...journeyRoutes,
     ...observingRoutes,
   },
+}).with(function RootStack({ Navigator }) {
+  // Neither system lets an app tint its navigation bar or home indicator, so night vision hides them.
+  const { isNightVision } = useTheme();
+  return (
+    <Navigator
+      screenOptions={{ navigationBarHidden: isNightVision, autoHideHomeIndicator: isNightVision }}
+    />
+  );
 });
 
 declare global {
