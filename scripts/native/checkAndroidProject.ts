@@ -62,7 +62,7 @@ export function checkAndroidProject(androidDirectory: string, linkHost: string):
 
   assert.deepEqual(
     manifest.application.receiver?.map(({ name }) => name),
-    ['.widget.Tonight'],
+    ['.widget.Tonight', '.widget.Moon'],
   );
 
   const filters = manifest.application.activity.flatMap(

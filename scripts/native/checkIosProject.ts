@@ -36,7 +36,7 @@ export function checkIosProject(iosDirectory: string, linkHost: string): void {
 
   const widgetInfo = plist.parse(readText('ExpoWidgetsTarget/Info.plist'));
   assert.equal(widgetInfo.NSExtension.NSExtensionPointIdentifier, 'com.apple.widgetkit-extension');
-  assert.match(readText('ExpoWidgetsTarget/index.swift'), /Tonight\(\)\s+Meteors\(\)/);
+  assert.match(readText('ExpoWidgetsTarget/index.swift'), /Tonight\(\)\s+Moon\(\)\s+Meteors\(\)/);
 
   assert.equal(plist.parse(readText('Starthread/PrivacyInfo.xcprivacy')).NSPrivacyTracking, false);
 }

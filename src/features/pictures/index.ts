@@ -4,3 +4,5 @@ export { Glow } from './drawings/Drawing';
 export { SkyChart } from './SkyChart';
 export { SkyPicture } from './SkyPicture';
 export { deleteCharts } from './usePicture';
+export { createConstellationPath, listBrightObjects } from './chart/chartGeometry';
+export { createDotsPath } from './drawings/svgPaths';

@@ -4,7 +4,7 @@ export const widgets = {
   openSummary: 'Open Starthread for tonight’s sky',
   noDarknessTitle: 'No darkness',
   noDarknessSummary: 'The sky stays light all night',
-  meteorChance: '{{percent}} for a meteor in 15 min',
+  meteorChance: 'Meteor in 15 min: {{percent}}',
   skyState: {
     unknown: 'Sky state unknown',
     clear: 'Clear',

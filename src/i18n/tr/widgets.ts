@@ -3,12 +3,12 @@ import type { widgets as english } from '../en/widgets';
 export const widgets: typeof english = {
   tonight: 'Bu gece',
   openTitle: 'Göğe bak',
-  openSummary: 'Bu gecenin göğü için Starthread’i aç',
+  openSummary: 'Bu gecenin göğü için uygulamayı aç',
   noDarknessTitle: 'Karanlık yok',
   noDarknessSummary: 'Gökyüzü bütün gece aydınlık',
-  meteorChance: '15 dakikada göktaşı şansı {{percent}}',
+  meteorChance: '15 dk’da göktaşı: {{percent}}',
   skyState: {
-    unknown: 'Hava durumu bilinmiyor',
+    unknown: 'Hava bilinmiyor',
     clear: 'Açık',
     partlyCloudy: 'Parçalı bulutlu',
     cloudy: 'Bulutlu',

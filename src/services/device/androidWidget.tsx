@@ -1,77 +1,201 @@
+// The library draws these trees to a bitmap. It takes only its own components, and no hooks.
+import { compact, takeRight } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import {
   FlexWidget,
+  ImageWidget,
+  OverlapWidget,
   SvgWidget,
   TextWidget,
   type TextWidgetStyle,
+  type WidgetInfo,
 } from 'react-native-android-widget';
 
-import type { WidgetContent } from '../widgets';
+import { WIDGET_PICTURES } from '../../../assets/widgets/pictures';
+import type { PictureLayer, WidgetChart, WidgetContent, WidgetPictureName } from '../widgets';
 
-const WIDE_WIDTH_DP = 250;
+/** The names are also in config/widgetPlugins.json. */
+export const ANDROID_WIDGET_NAMES = ['Tonight', 'Moon'];
+
+// Lengths are in dp.
+/** A launcher can report a smaller size, even 0, but a picture needs a positive one. */
+const MIN_SIDE = 130;
+const MIN_WIDE_WIDTH = 270;
+const PADDING = 14;
+/** Of an overline, a title and two lines of summary. */
+const HEADING_HEIGHT = 76;
+const DETAIL_HEIGHT = 17;
+const MOON_CAPTION_HEIGHT = 42;
+/** The diameter of the circle in the picture `ring`, as a fraction of that picture's width. */
+const RING_DIAMETER_FRACTION = 0.86;
 
 // A widget is drawn outside the app, so it has no theme and no night palette.
 const TEXT_STYLES = {
-  overline: { fontFamily: 'Inter_700Bold', fontSize: 11, letterSpacing: 1.5, color: '#D9A84E' },
+  overline: { fontFamily: 'Inter_600SemiBold', fontSize: 11, letterSpacing: 1.4, color: '#D9A84E' },
   title: { fontFamily: 'PlayfairDisplay_600SemiBold', fontSize: 24, color: '#F8F4EA' },
-  line: { fontFamily: 'Inter_400Regular', fontSize: 12, color: '#C0C6D4' },
+  longTitle: { fontFamily: 'PlayfairDisplay_600SemiBold', fontSize: 17, color: '#F8F4EA' },
+  label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, color: '#F8F4EA' },
+  caption: { fontFamily: 'Inter_400Regular', fontSize: 12, color: '#C0C6D4' },
 } satisfies Record<string, TextWidgetStyle>;
+/** The mean advance of a character of a title. */
+const TITLE_CHARACTER_WIDTH = 12.5;
+const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
 
-function drawMoon({
-  phase,
-  illuminatedFraction,
-  isSouthernView,
-}: NonNullable<WidgetContent['moon']>): string {
-  const isWaning = phase.startsWith('waning') || phase === 'lastQuarter';
-  const terminatorRadius = Math.abs(2 * illuminatedFraction - 1) * 40;
-  const litSide = `M0-40A40 40 0 0 1 0 40A${terminatorRadius} 40 0 0 ${illuminatedFraction > 0.5 ? 1 : 0} 0-40`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-48 -48 96 96">
-    <circle r="46" fill="none" stroke="#D9A84E" stroke-opacity="0.6"/><circle r="40" fill="#16244C"/>
-    <path d="${litSide}" fill="#FFF6D6" transform="scale(${isWaning === isSouthernView ? 1 : -1} 1)"/>
-  </svg>`;
+/** The room inside a widget's padding. */
+interface ContentSize {
+  width: number;
+  height: number;
 }
 
+/** The bitmap has a fixed size, so its text does not follow the system's text size. */
 function renderText(text: string, style: TextWidgetStyle, maxLines = 1): ReactElement {
-  return <TextWidget key={text} text={text} style={style} maxLines={maxLines} truncate="END" />;
+  return (
+    <TextWidget
+      text={text}
+      style={style}
+      maxLines={maxLines}
+      truncate="END"
+      allowFontScaling={false}
+    />
+  );
 }
 
-/** The library draws this tree to a bitmap; it takes only its own components, and no hooks. */
-export function renderAndroidWidget(content: WidgetContent, widthDp: number): ReactElement {
-  const { overline, title, summary, skyState, moon, meteors } = content;
-  const isWide = widthDp >= WIDE_WIDTH_DP;
-  const moonLine = moon && `${moon.name} · ${moon.percent}`;
-  const details = [skyState, meteors?.text, isWide ? undefined : moonLine].filter(
-    (line) => line !== undefined,
+function renderImage(name: WidgetPictureName, size: number, rotation = 0): ReactElement {
+  return (
+    <ImageWidget
+      key={name}
+      image={WIDGET_PICTURES[name]}
+      imageWidth={size}
+      imageHeight={size}
+      style={{ width: size, height: size, rotation }}
+    />
   );
+}
+
+function renderPicture(layers: PictureLayer[], size: number): ReactElement {
+  return (
+    <OverlapWidget>
+      {layers.map(({ name, rotationDeg }) => renderImage(name, size, rotationDeg))}
+    </OverlapWidget>
+  );
+}
+
+function renderChart({ horizonRadius, starPath, linePath }: WidgetChart, size: number): ReactElement {
+  const extent = horizonRadius / RING_DIAMETER_FRACTION;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-extent} ${-extent} ${2 * extent} ${2 * extent}">
+    <circle r="${horizonRadius}" fill="#040B20"/>
+    <path d="${linePath}" fill="none" stroke="#D9A84E" stroke-opacity="0.5" stroke-width="0.5"/>
+    <path d="${starPath}" fill="#FFF6D6"/>
+  </svg>`;
+  return (
+    <OverlapWidget>
+      <SvgWidget svg={svg} style={{ width: size, height: size }} />
+      {renderImage('ring', size)}
+    </OverlapWidget>
+  );
+}
+
+function renderHeading(
+  overline: string,
+  { title, summary }: WidgetContent,
+  width: number,
+): ReactElement {
+  const isTitleLong = title.length * TITLE_CHARACTER_WIDTH > width;
+  return (
+    <FlexWidget style={{ width }}>
+      {renderText(overline, TEXT_STYLES.overline)}
+      {renderText(title, isTitleLong ? TEXT_STYLES.longTitle : TEXT_STYLES.title)}
+      {renderText(summary, TEXT_STYLES.caption, 2)}
+    </FlexWidget>
+  );
+}
+
+function renderDetail(icon: WidgetPictureName, text: string): ReactElement {
+  return (
+    <FlexWidget key={icon} style={{ flexDirection: 'row', alignItems: 'center', flexGap: 6 }}>
+      {renderImage(icon, 14)}
+      {renderText(text, TEXT_STYLES.caption)}
+    </FlexWidget>
+  );
+}
+
+function renderNarrowLayout(content: WidgetContent, { width, height }: ContentSize): ReactElement {
+  const pictureSize = Math.min(0.55 * width, height - HEADING_HEIGHT + 8);
+  return (
+    <OverlapWidget style={FILL_PARENT}>
+      <FlexWidget style={{ width, flexDirection: 'row', justifyContent: 'space-between' }}>
+        {renderImage('logo', 22)}
+        {renderPicture(content.picture, pictureSize)}
+      </FlexWidget>
+      <FlexWidget style={{ ...FILL_PARENT, justifyContent: 'flex-end' }}>
+        {renderHeading(content.overline, content, width)}
+      </FlexWidget>
+    </OverlapWidget>
+  );
+}
+
+function renderWideLayout(content: WidgetContent, { width, height }: ContentSize): ReactElement {
+  const { wideOverline, picture, skyState, moon, meteors, chart } = content;
+  const pictureSize = Math.min(height, 0.4 * width);
+  const textWidth = width - pictureSize;
+  // A low widget drops the first details.
+  const details = takeRight(
+    compact([
+      moon && renderDetail('moonIcon', `${moon.name} · ${moon.percent}`),
+      skyState && renderDetail('cloudIcon', skyState),
+      meteors && renderDetail('meteorIcon', meteors.text),
+    ]),
+    Math.floor((height - HEADING_HEIGHT) / DETAIL_HEIGHT),
+  );
+  return (
+    <FlexWidget style={{ ...FILL_PARENT, flexDirection: 'row', alignItems: 'center' }}>
+      <FlexWidget style={{ width: textWidth, height, justifyContent: 'space-between' }}>
+        {renderHeading(wideOverline, content, textWidth)}
+        <FlexWidget style={{ flexGap: 2 }}>{details}</FlexWidget>
+      </FlexWidget>
+      {chart ? renderChart(chart, pictureSize) : renderPicture(picture, pictureSize)}
+    </FlexWidget>
+  );
+}
+
+function renderMoonLayout(content: WidgetContent, size: ContentSize): ReactElement {
+  const { moon, skyState } = content;
+  if (!moon) return renderNarrowLayout(content, size);
+  const pictureSize = Math.min(0.8 * size.width, size.height - MOON_CAPTION_HEIGHT);
+  return (
+    <FlexWidget style={{ ...FILL_PARENT, alignItems: 'center', justifyContent: 'center' }}>
+      {renderPicture(moon.picture, pictureSize)}
+      {renderText(moon.name, { ...TEXT_STYLES.label, marginTop: 8 })}
+      {renderText(skyState ?? moon.percent, TEXT_STYLES.caption)}
+    </FlexWidget>
+  );
+}
+
+export function renderAndroidWidget(
+  content: WidgetContent,
+  { widgetName, width, height }: Pick<WidgetInfo, 'widgetName' | 'width' | 'height'>,
+): ReactElement {
+  const { title, summary, skyState, moon, meteors } = content;
+  const isMoonWidget = widgetName === 'Moon';
+  const renderTonightLayout = width >= MIN_WIDE_WIDTH ? renderWideLayout : renderNarrowLayout;
+  const size = { width: Math.max(width, MIN_SIDE) - 2 * PADDING, height: Math.max(height, MIN_SIDE) - 2 * PADDING };
+  const spokenLines =
+    isMoonWidget && moon
+      ? [moon.name, moon.percent, skyState]
+      : [title, summary, moon?.name, skyState, meteors?.text];
 
   return (
     <FlexWidget
       clickAction="OPEN_APP"
-      accessibilityLabel={[title, summary, moonLine, skyState, meteors?.text]
-        .filter(Boolean)
-        .join('. ')}
+      accessibilityLabel={spokenLines.filter(Boolean).join('. ')}
       style={{
-        width: 'match_parent',
-        height: 'match_parent',
-        flexDirection: 'row',
-        alignItems: 'center',
-        padding: 14,
+        ...FILL_PARENT,
+        padding: PADDING,
         borderRadius: 22,
-        backgroundGradient: { from: '#071225', to: '#152A63', orientation: 'TOP_BOTTOM' },
+        backgroundGradient: { from: '#060E24', to: '#12245A', orientation: 'TOP_BOTTOM' },
       }}
     >
-      <FlexWidget style={{ flex: 1, flexGap: 2 }}>
-        {renderText(overline, TEXT_STYLES.overline)}
-        {renderText(title, TEXT_STYLES.title)}
-        {renderText(summary, TEXT_STYLES.line, 2)}
-        {details.map((line) => renderText(line, TEXT_STYLES.line))}
-      </FlexWidget>
-      {isWide && moon && (
-        <FlexWidget style={{ alignItems: 'center', marginLeft: 12, flexGap: 4 }}>
-          <SvgWidget svg={drawMoon(moon)} style={{ width: 76, height: 76 }} />
-          {renderText(moon.name, TEXT_STYLES.line)}
-        </FlexWidget>
-      )}
+      {(isMoonWidget ? renderMoonLayout : renderTonightLayout)(content, size)}
     </FlexWidget>
   );
 }

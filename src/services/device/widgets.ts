@@ -3,27 +3,22 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 
 import type { WidgetContent, WidgetEntry, Widgets } from '../widgets';
 
-import { renderAndroidWidget } from './androidWidget';
-
-/** The names are also in config/widgetPlugins.json. */
-const ANDROID_WIDGET_NAME = 'Tonight';
+import { ANDROID_WIDGET_NAMES, renderAndroidWidget } from './androidWidget';
 
 async function showIosTimeline(entries: readonly WidgetEntry[]): Promise<void> {
   // Imported here, because its SwiftUI views do not exist on Android.
-  const { iosWidgets } = await import('./iosWidgets');
-  const timeline = entries.map(({ timeMs, content }) => ({
-    date: new Date(timeMs),
-    props: content,
-  }));
-  iosWidgets.forEach((widget) => widget.updateTimeline(timeline));
+  const { updateIosWidgets } = await import('./iosWidgets');
+  await updateIosWidgets(entries);
 }
 
 async function showAndroidTimeline([entry]: readonly WidgetEntry[]): Promise<void> {
   if (!entry) return;
-  await requestWidgetUpdate({
-    widgetName: ANDROID_WIDGET_NAME,
-    renderWidget: ({ width }) => renderAndroidWidget(entry.content, width),
-  });
+  for (const widgetName of ANDROID_WIDGET_NAMES) {
+    await requestWidgetUpdate({
+      widgetName,
+      renderWidget: (widgetInfo) => renderAndroidWidget(entry.content, widgetInfo),
+    });
+  }
 }
 
 export function createDeviceWidgets(): Widgets {
@@ -35,6 +30,6 @@ export function registerWidgetHandler(loadContent: () => Promise<WidgetContent>)
   if (Platform.OS !== 'android') return;
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, renderWidget }) => {
     if (widgetAction === 'WIDGET_DELETED') return;
-    renderWidget(renderAndroidWidget(await loadContent(), widgetInfo.width));
+    renderWidget(renderAndroidWidget(await loadContent(), widgetInfo));
   });
 }
