@@ -14,6 +14,17 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
   }
 }
 
+/** On a full disk, iOS's `write` with `append` raises an Objective-C exception that nothing catches. */
+function appendContent(file: File, content: string | Uint8Array): void {
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+  } finally {
+    handle.close();
+  }
+}
+
 function createFileStore(root: Directory): FileStore {
   function prepareDestination(path: string): File {
     const file = new File(root, path);
@@ -39,8 +50,7 @@ function createFileStore(root: Directory): FileStore {
     writeFile: async (path, content) => prepareDestination(path).write(content),
     writeBase64: async (path, content) =>
       prepareDestination(path).write(content, { encoding: 'base64' }),
-    appendToFile: async (path, content) =>
-      prepareDestination(path).write(content, { append: true }),
+    appendToFile: async (path, content) => appendContent(prepareDestination(path), content),
     copyFrom: async (sourceUri, path) =>
       new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
     moveFrom: async (sourceUri, path) =>
