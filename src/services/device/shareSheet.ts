@@ -10,11 +10,19 @@ const UNIFORM_TYPE_IDENTIFIERS: Record<SharedFileType, string> = {
 };
 
 export function createDeviceShareSheet(): ShareSheet {
+  let pendingShare: Promise<unknown> | null = null;
+
+  /** A double tap joins the open sheet: Android rejects a second one, and iOS may never settle it. */
+  async function openSheet(share: () => Promise<unknown>): Promise<void> {
+    pendingShare ??= share().finally(() => {
+      pendingShare = null;
+    });
+    await pendingShare;
+  }
+
   return {
     shareFile: (uri, mimeType) =>
-      shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] }),
-    async shareText(message) {
-      await Share.share({ message });
-    },
+      openSheet(() => shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] })),
+    shareText: (message) => openSheet(() => Share.share({ message })),
   };
 }
