@@ -136,9 +136,7 @@ async function createPictures(): Promise<Record<string, Sharp>> {
     star: rasterizeDrawing(
       `${drawGlow(hotStar, 50, 0.9)}<path d="M0-36Q2-2 32 0Q2 2 0 36Q-2 2-32 0Q-2-2 0-36" fill="${accentHighlight}"/>`,
     ),
-    sun: rasterizeDrawing(
-      `${drawGlow(accent, 50, 1)}<circle r="20" fill="${BODY_COLORS.sun}"/>`,
-    ),
+    sun: rasterizeDrawing(`${drawGlow(accent, 50, 1)}<circle r="20" fill="${BODY_COLORS.sun}"/>`),
     ring: rasterizeDrawing(drawRing()),
     logo: await loadLogo(),
     cloudIcon: rasterizeIcon('M-24 27A19 19 0 0 1-25-11A25 25 0 0 1 23-9A18 18 0 0 1 25 27Z'),

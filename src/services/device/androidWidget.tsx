@@ -80,7 +80,10 @@ function renderPicture(layers: PictureLayer[], size: number): ReactElement {
   );
 }
 
-function renderChart({ horizonRadius, starPath, linePath }: WidgetChart, size: number): ReactElement {
+function renderChart(
+  { horizonRadius, starPath, linePath }: WidgetChart,
+  size: number,
+): ReactElement {
   const extent = horizonRadius / RING_DIAMETER_FRACTION;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-extent} ${-extent} ${2 * extent} ${2 * extent}">
     <circle r="${horizonRadius}" fill="#040B20"/>
@@ -178,7 +181,10 @@ export function renderAndroidWidget(
   const { title, summary, skyState, moon, meteors } = content;
   const isMoonWidget = widgetName === 'Moon';
   const renderTonightLayout = width >= MIN_WIDE_WIDTH ? renderWideLayout : renderNarrowLayout;
-  const size = { width: Math.max(width, MIN_SIDE) - 2 * PADDING, height: Math.max(height, MIN_SIDE) - 2 * PADDING };
+  const size = {
+    width: Math.max(width, MIN_SIDE) - 2 * PADDING,
+    height: Math.max(height, MIN_SIDE) - 2 * PADDING,
+  };
   const spokenLines =
     isMoonWidget && moon
       ? [moon.name, moon.percent, skyState]

@@ -9,9 +9,11 @@ import type {
 
 function convertPermission({
   granted,
+  status,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
+  // From Android 13, only `status` tells that the app's notifications are switched off.
+  if (granted) return status === ExpoNotifications.PermissionStatus.DENIED ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
