@@ -1,16 +1,11 @@
 // Generates a migration from src/storage/schema and bundles all migrations as JSON, which Metro
-// imports with no plugin. `--reset`, for unreleased work only, replaces them with one initial
-// migration and rewrites the format fixtures.
+// imports with no plugin.
 import { execFileSync } from 'node:child_process';
-import { rmSync, writeFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
+import { writeFileSync } from 'node:fs';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 const MIGRATIONS_DIRECTORY = 'src/storage/migrations';
-
-const { values: options } = parseArgs({ options: { reset: { type: 'boolean' } } });
-if (options.reset) rmSync(MIGRATIONS_DIRECTORY, { recursive: true, force: true });
 
 execFileSync(
   'npx',
@@ -20,7 +15,6 @@ execFileSync(
     '--dialect=sqlite',
     '--schema=src/storage/schema',
     `--out=${MIGRATIONS_DIRECTORY}`,
-    ...(options.reset ? ['--name=initial'] : []),
   ],
   { stdio: 'inherit' },
 );
@@ -32,7 +26,3 @@ writeFileSync(
   `${MIGRATIONS_DIRECTORY}/statements.json`,
   `${JSON.stringify(statements, null, 2)}\n`,
 );
-
-if (options.reset) {
-  execFileSync('npx', ['tsx', 'scripts/storage/writeFormatFixtures.ts'], { stdio: 'inherit' });
-}

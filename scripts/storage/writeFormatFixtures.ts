@@ -1,5 +1,5 @@
 // Writes a database and a backup of the present schema version, with every table filled.
-// Once a version is released its fixtures must not change: later releases are tested against them.
+// It fails if they exist: later releases are tested against the fixtures of a released version.
 import { mkdirSync, writeFileSync } from 'node:fs';
 
 import { writeBackup } from '../../src/storage/backup/writeBackup';
@@ -19,7 +19,7 @@ async function writeFormatFixtures(): Promise<void> {
   await storeSampleRecords(storage, files);
   await writeBackup(storage, files, 'backup.txt');
 
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  mkdirSync(OUTPUT_DIRECTORY);
   writeFileSync(`${OUTPUT_DIRECTORY}/backup.txt`, await files.cache.readBytes('backup.txt'));
   writeFileSync(`${OUTPUT_DIRECTORY}/starthread.db`, await database.exportFile());
 }
