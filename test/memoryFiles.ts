@@ -1,12 +1,18 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Files, FileStore } from '../src/services/files';
 
 export interface MemoryFiles extends Files {
   /** Every file, by URI (`memory://documents/posters/a.jpg`). A test may add a source file here. */
   contents: Map<string, Buffer>;
+  /** A write beyond this much more data stores the part that fits and rejects, as on a full disk. */
+  setFreeSpace(byteCount: number): void;
 }
 
 export function createMemoryFiles(): MemoryFiles {
   const contents = new Map<string, Buffer>();
+  let capacityBytes = Infinity;
+  const countUsedBytes = () => sumBy([...contents.values()], ({ length }) => length);
 
   function getContent(uri: string) {
     const content = contents.get(uri);
@@ -16,7 +22,13 @@ export function createMemoryFiles(): MemoryFiles {
 
   function createStore(rootName: string): FileStore {
     const toUri = (path: string) => `memory://${rootName}/${path}`;
-    const write = async (path: string, content: Buffer) => void contents.set(toUri(path), content);
+
+    async function write(path: string, content: Buffer) {
+      contents.delete(toUri(path));
+      const freeBytes = capacityBytes - countUsedBytes();
+      contents.set(toUri(path), content.subarray(0, Math.min(freeBytes, content.length)));
+      if (content.length > freeBytes) throw new Error(`No space left to write ${path}`);
+    }
 
     return {
       findUri: async (path) => (contents.has(toUri(path)) ? toUri(path) : null),
@@ -48,6 +60,9 @@ export function createMemoryFiles(): MemoryFiles {
 
   return {
     contents,
+    setFreeSpace(byteCount) {
+      capacityBytes = countUsedBytes() + byteCount;
+    },
     documents: createStore('documents'),
     cache: createStore('cache'),
     getFreeSpaceBytes: async () => 8e9,

@@ -2,49 +2,88 @@ import { openMemoryStorage } from '../../test/memoryDatabase';
 import { createMemoryFiles } from '../../test/memoryFiles';
 import { createSampleRow, storeSampleRecords } from '../../test/sampleRecords';
 
-import { addPoster, deletePoster, findPoster } from './posterRepository';
+import { deletePoster, findPoster, savePoster } from './posterRepository';
 import { deleteNight } from './savedNightRepository';
 import { posters } from './schema/posters';
 
 const sentPoster = createSampleRow(posters);
-const newPoster = { ...sentPoster, id: 'new' };
 
-async function setUp() {
-  const storage = await openMemoryStorage();
-  const files = createMemoryFiles();
+let storage;
+let files;
+
+beforeEach(async () => {
+  storage = await openMemoryStorage();
+  files = createMemoryFiles();
   await storeSampleRecords(storage, files);
+});
+
+function saveCapturedPoster(fields, previousPoster) {
   files.contents.set('capture', Buffer.from('image'));
-  return { storage, documents: files.documents };
+  return savePoster(
+    storage,
+    files.documents,
+    { ...sentPoster, ...fields },
+    'capture',
+    previousPoster,
+  );
 }
 
+async function findStoredParts({ id, imagePath = `posters/${id}.jpg` }) {
+  return {
+    hasRow: (await findPoster(storage, id)) !== null,
+    hasImage: (await files.documents.findUri(imagePath)) !== null,
+  };
+}
+
+const STORED = { hasRow: true, hasImage: true };
+const ABSENT = { hasRow: false, hasImage: false };
+
 test('a poster is stored with a relative image path', async () => {
-  const { storage, documents } = await setUp();
-  await addPoster(storage, documents, newPoster, 'capture');
+  await saveCapturedPoster({ id: 'new' });
   expect(await findPoster(storage, 'new')).toMatchObject({ imagePath: 'posters/new.jpg' });
 });
 
-test('a poster that cannot be stored leaves no image', async () => {
-  const { storage, documents } = await setUp();
-  await expect(
-    addPoster(storage, documents, { ...newPoster, savedNightId: 'missing' }, 'capture'),
-  ).rejects.toThrow();
-  expect(await documents.findUri('posters/new.jpg')).toBeNull();
+test('a poster whose row cannot be written leaves no image', async () => {
+  await expect(saveCapturedPoster({ id: 'new', savedNightId: 'missing' })).rejects.toThrow();
+  expect(await findStoredParts({ id: 'new' })).toEqual(ABSENT);
+});
+
+test('a poster whose image does not fit on the disk leaves no partial file', async () => {
+  files.setFreeSpace('image'.length + 2);
+  await expect(saveCapturedPoster({ id: 'new' })).rejects.toThrow('No space');
+  expect(await findStoredParts({ id: 'new' })).toEqual(ABSENT);
+});
+
+test('an edit replaces the previous version', async () => {
+  const previousPoster = await saveCapturedPoster({ id: 'previous' });
+  await saveCapturedPoster({ id: 'edited' }, previousPoster);
+  expect(await findStoredParts(previousPoster)).toEqual(ABSENT);
+});
+
+test('a failed edit keeps the previous version', async () => {
+  const previousPoster = await saveCapturedPoster({ id: 'previous' });
+  files.setFreeSpace('image'.length);
+  await expect(saveCapturedPoster({ id: 'edited' }, previousPoster)).rejects.toThrow('No space');
+  expect(await findStoredParts(previousPoster)).toEqual(STORED);
+});
+
+test('an edit keeps a previous version that was sent', async () => {
+  await saveCapturedPoster({ id: 'edited' }, sentPoster);
+  expect(await findStoredParts(sentPoster)).toEqual(STORED);
 });
 
 test('deleting a poster deletes its image', async () => {
-  const { storage, documents } = await setUp();
-  await deletePoster(storage, documents, await addPoster(storage, documents, newPoster, 'capture'));
-  expect(await documents.findUri('posters/new.jpg')).toBeNull();
+  const poster = await saveCapturedPoster({ id: 'new' });
+  await deletePoster(storage, files.documents, poster);
+  expect(await findStoredParts(poster)).toEqual(ABSENT);
 });
 
 test('a poster that a shared sky refers to is not deleted', async () => {
-  const { storage, documents } = await setUp();
-  expect(await deletePoster(storage, documents, sentPoster)).toBe('referenced');
-  expect(await documents.findUri(sentPoster.imagePath)).not.toBeNull();
+  expect(await deletePoster(storage, files.documents, sentPoster)).toBe('referenced');
+  expect(await findStoredParts(sentPoster)).toEqual(STORED);
 });
 
 test('deleting a night keeps its posters', async () => {
-  const { storage } = await setUp();
   await deleteNight(storage, sentPoster.savedNightId);
   expect(await findPoster(storage, sentPoster.id)).toMatchObject({ savedNightId: null });
 });

@@ -4,23 +4,41 @@ import type { FileStore } from '../services/files';
 
 import { posters, type Poster } from './schema/posters';
 import { sharedSkies } from './schema/sharedSkies';
-import type { Storage } from './storage';
+import type { Queries, Storage } from './storage';
 
-/** Moves the image at `imageUri` into `documents` and stores its poster. A failure keeps neither. */
-export async function addPoster(
+/** A poster that a shared sky refers to is kept, because that sky's upload and list row need it. */
+async function deleteUnreferencedRow(queries: Queries, id: string): Promise<boolean> {
+  const referenceCount = await queries.$count(sharedSkies, eq(sharedSkies.posterId, id));
+  if (referenceCount > 0) return false;
+  await queries.delete(posters).where(eq(posters.id, id));
+  return true;
+}
+
+/**
+ * Moves the image at `imageUri` into `documents` and stores its poster, in place of `previousPoster`
+ * unless a shared sky refers to that. A failure changes nothing.
+ */
+export async function savePoster(
   storage: Storage,
   documents: FileStore,
   fields: Omit<Poster, 'imagePath'>,
   imageUri: string,
+  previousPoster?: Poster,
 ): Promise<Poster> {
   const poster = { ...fields, imagePath: `posters/${fields.id}.jpg` };
-  await documents.moveFrom(imageUri, poster.imagePath);
+  let isPreviousDeleted = false;
   try {
-    await storage.write((queries) => queries.insert(posters).values(poster));
+    await documents.moveFrom(imageUri, poster.imagePath);
+    await storage.write(async (queries) => {
+      await queries.insert(posters).values(poster);
+      if (previousPoster)
+        isPreviousDeleted = await deleteUnreferencedRow(queries, previousPoster.id);
+    });
   } catch (error) {
     await documents.deleteFile(poster.imagePath);
     throw error;
   }
+  if (previousPoster && isPreviousDeleted) await documents.deleteFile(previousPoster.imagePath);
   return poster;
 }
 
@@ -38,18 +56,13 @@ export function listPosters(storage: Storage, limit: number): Promise<Poster[]> 
   );
 }
 
-/** A poster that a shared sky refers to is kept, because that sky's upload and list row need it. */
 export async function deletePoster(
   storage: Storage,
   documents: FileStore,
   poster: Poster,
 ): Promise<'deleted' | 'referenced'> {
-  const outcome = await storage.write(async (queries) => {
-    const referenceCount = await queries.$count(sharedSkies, eq(sharedSkies.posterId, poster.id));
-    if (referenceCount > 0) return 'referenced';
-    await queries.delete(posters).where(eq(posters.id, poster.id));
-    return 'deleted';
-  });
-  if (outcome === 'deleted') await documents.deleteFile(poster.imagePath);
-  return outcome;
+  const isDeleted = await storage.write((queries) => deleteUnreferencedRow(queries, poster.id));
+  if (!isDeleted) return 'referenced';
+  await documents.deleteFile(poster.imagePath);
+  return 'deleted';
 }

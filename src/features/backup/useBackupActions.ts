@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import { getLocalParts } from '../../astronomy/timeZones';
 import { getFileUri } from '../../services/files';
@@ -23,14 +24,30 @@ interface BackupActions {
   importBackup: () => Promise<void>;
 }
 
+const IDLE: BackupState = { status: 'idle' };
+
+/** Outlives the screen, so that reopening it during an operation cannot start a second one. */
+const useBackupState = create<BackupState>(() => IDLE);
+
+function setBackupState(state: BackupState): void {
+  useBackupState.setState(state, true);
+}
+
+function clearOutcome(): void {
+  const { status } = useBackupState.getState();
+  if (status === 'restored' || status === 'failed') setBackupState(IDLE);
+}
+
+/** An operation that ends while the screen is closed shows its outcome at the next visit. */
 export function useBackupActions(): BackupActions {
   const { clock, files, filePicker, shareSheet } = useServices();
   const storage = useStorage();
   const { timeZone } = useSite();
-  const [state, setState] = useState<BackupState>({ status: 'idle' });
+  const state = useBackupState();
+  useEffect(() => clearOutcome, []);
 
   async function exportBackup(): Promise<void> {
-    setState({ status: 'exporting' });
+    setBackupState({ status: 'exporting' });
     try {
       const { year, month, day } = getLocalParts(clock.getTimeMs(), timeZone);
       const path = `${EXPORT_DIRECTORY}/starthread-backup-${year}-${padTwoDigits(month)}-${padTwoDigits(day)}.txt`;
@@ -38,22 +55,22 @@ export function useBackupActions(): BackupActions {
       await files.cache.deleteDirectory(EXPORT_DIRECTORY);
       await writeBackup(storage, files, path);
       await shareSheet.shareFile(await getFileUri(files.cache, path), 'text/plain');
-      setState({ status: 'idle' });
+      setBackupState(IDLE);
     } catch {
-      setState({ status: 'failed', reason: 'exportFailed' });
+      setBackupState({ status: 'failed', reason: 'exportFailed' });
     }
   }
 
   async function importBackup(): Promise<void> {
+    setBackupState({ status: 'restoring' });
     try {
       const uri = await filePicker.pickFile();
-      if (uri === null) return;
-      setState({ status: 'restoring' });
+      if (uri === null) return setBackupState(IDLE);
       const summary = await restoreBackup(storage, files, uri);
       await loadSettings(storage);
-      setState({ status: 'restored', summary });
+      setBackupState({ status: 'restored', summary });
     } catch (error) {
-      setState({
+      setBackupState({
         status: 'failed',
         reason: error instanceof InvalidBackupError ? error.reason : 'restoreFailed',
       });

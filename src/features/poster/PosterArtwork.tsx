@@ -12,7 +12,8 @@ import { SkyChart, SkyPicture } from '../pictures';
 
 import { AppMention, StoryFrame } from './StoryFrame';
 import { StoryText } from './StoryText';
-import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
+import type { PosterDraft } from './posterDraft';
+import { getSelectedFact, type PosterSubject } from './posterSubject';
 import {
   layOutFact,
   selectTitleSize,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
@@ -10,26 +10,16 @@ import { StateCard } from '../../components/StateCard';
 import { showToast } from '../../components/ToastHost';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
 import { useRecordDeletion } from '../../components/useRecordDeletion';
-import { useLanguage } from '../../i18n';
 import { useServices, useStorage } from '../../state/servicesContext';
 import { deletePoster } from '../../storage/posterRepository';
 import type { Poster } from '../../storage/schema/posters';
-import { defineStyles, radii } from '../../theme';
 
 import { PosterActions } from './PosterActions';
-import { PosterArtwork } from './PosterArtwork';
-import { isDraftValid, PosterFields } from './PosterFields';
-import {
-  createPosterSubject,
-  getSelectedFact,
-  type PosterDraft,
-  type PosterMoment,
-  type PosterSubject,
-} from './posterSubject';
-import { STORY_HEIGHT } from './storyLayout';
-import { areDraftsEqual, toDraft, usePosterExport } from './usePosterExport';
-
-const PREVIEW_HEIGHT_SHARE = 0.47;
+import { PosterFields } from './PosterFields';
+import { PosterPreview } from './PosterPreview';
+import { areDraftsEqual, isDraftValid, type PosterDraft, toDraft } from './posterDraft';
+import { createPosterSubject, type PosterMoment, type PosterSubject } from './posterSubject';
+import { usePosterExport } from './usePosterExport';
 
 interface PosterComposerProps {
   moment: PosterMoment;
@@ -60,13 +50,10 @@ type PosterFormProps = Omit<PosterComposerProps, 'moment'> & { subject: PosterSu
 
 function PosterForm({ subject, defaultTitle, poster }: PosterFormProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { files } = useServices();
   const storage = useStorage();
   const confirmDeletion = useRecordDeletion();
-  const previewScale = (useWindowDimensions().height * PREVIEW_HEIGHT_SHARE) / STORY_HEIGHT;
 
   const [initialDraft] = useState<PosterDraft>(
     poster
@@ -123,18 +110,7 @@ function PosterForm({ subject, defaultTitle, poster }: PosterFormProps): ReactEl
         }
         testID="poster-composer"
       >
-        <View
-          accessible
-          role="img"
-          aria-label={t('poster.preview', {
-            title: draft.title,
-            fact: getSelectedFact(subject, draft).text[language],
-          })}
-          style={styles.preview}
-          testID="poster-preview"
-        >
-          <PosterArtwork subject={subject} draft={draft} scale={previewScale} />
-        </View>
+        <PosterPreview subject={subject} draft={draft} />
         {subject.isObjectBelowHorizon && (
           <AppText variant="caption" isCentered>
             {t('poster.belowHorizon')}
@@ -153,13 +129,4 @@ function PosterForm({ subject, defaultTitle, poster }: PosterFormProps): ReactEl
   );
 }
 
-const useStyles = defineStyles((colors) => ({
-  fill: { flex: 1 },
-  preview: {
-    alignSelf: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.borderSubtle,
-  },
-}));
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { senderNameSchema, TEXT_LIMITS } from '../../api/sharingSchemas';
+import { TEXT_LIMITS } from '../../api/sharingSchemas';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -13,7 +13,8 @@ import { useLanguage } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { findTitleProblem } from '../nights';
 
-import { getSelectedFact, type PosterDraft, type PosterSubject } from './posterSubject';
+import { isUserNameValid, type PosterDraft } from './posterDraft';
+import { getSelectedFact, type PosterSubject } from './posterSubject';
 
 const FACT_ICONS: Partial<Record<string, IconName>> = {
   'night.planet': 'planet-outline',
@@ -25,14 +26,6 @@ interface PosterFieldsProps {
   subject: PosterSubject;
   draft: PosterDraft;
   onChange: (patch: Partial<PosterDraft>) => void;
-}
-
-function isUserNameValid(userName: string): boolean {
-  return userName.trim() === '' || senderNameSchema.safeParse(userName).success;
-}
-
-export function isDraftValid({ title, userName }: PosterDraft): boolean {
-  return findTitleProblem(title) === null && isUserNameValid(userName);
 }
 
 export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): ReactElement {
@@ -125,7 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs + 2,
   },
-  label: { minWidth: 46, marginTop: spacing.md + 2 },
+  label: { minWidth: 52, marginTop: spacing.md + 2 },
   control: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2 },
   fact: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },

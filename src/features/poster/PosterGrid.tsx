@@ -36,6 +36,7 @@ export function PosterGrid(): ReactElement {
           overline={t('poster.empty.overline')}
           message={t('poster.empty.message')}
           action={{ label: t('you.openSky'), onPress: openSky }}
+          testID="no-posters"
         />
       }
     />

@@ -7,7 +7,9 @@ import { getSkyObject } from '../../catalog/objects';
 import { getTown, type Town } from '../../catalog/towns';
 import type { Poster } from '../../storage/schema/posters';
 import type { LocalizedText } from '../../text/language';
-import { listNightFacts, surveyNightSky } from '../nights';
+import { listNightFacts, computeNightSky } from '../nights';
+
+import type { PosterDraft } from './posterDraft';
 
 /** What a poster is of. It names a town and no position, so that none can reach the picture. */
 export type PosterMoment = Pick<
@@ -29,14 +31,6 @@ export interface PosterSubject extends PosterMoment {
   facts: readonly [PosterFact, ...PosterFact[]];
 }
 
-/** What the user chooses in the composer. */
-export interface PosterDraft {
-  title: string;
-  factId: string;
-  userName: string;
-  showAppMention: boolean;
-}
-
 /** Computes the sky from the centre of the town. Returns null if the town is not a bundled one. */
 export function createPosterSubject(moment: PosterMoment, nowMs: number): PosterSubject | null {
   const { objectId, savedNightId, timeMs, isTimeKnown, timeZone, townId } = moment;
@@ -55,7 +49,7 @@ export function createPosterSubject(moment: PosterMoment, nowMs: number): Poster
   };
 
   if (objectId === null) {
-    const facts = listNightFacts(surveyNightSky(timeMs, town), timeMs > nowMs ? 'future' : 'past');
+    const facts = listNightFacts(computeNightSky(timeMs, town), timeMs > nowMs ? 'future' : 'past');
     return { ...allSkySubject, facts };
   }
 

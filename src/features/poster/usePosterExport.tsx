@@ -6,11 +6,12 @@ import { showToast } from '../../components/ToastHost';
 import { useLanguage } from '../../i18n';
 import { getFileUri } from '../../services/files';
 import { useServices, useStorage } from '../../state/servicesContext';
-import { addPoster, deletePoster } from '../../storage/posterRepository';
+import { savePoster } from '../../storage/posterRepository';
 import type { Poster } from '../../storage/schema/posters';
 
 import { PosterArtwork } from './PosterArtwork';
-import type { PosterDraft, PosterSubject } from './posterSubject';
+import { areDraftsEqual, type PosterDraft, toDraft } from './posterDraft';
+import type { PosterSubject } from './posterSubject';
 import { useStoryCapture } from './useStoryCapture';
 
 export type PosterAction = 'save' | 'share' | 'send';
@@ -24,19 +25,6 @@ interface PosterExport {
   runningAction: PosterAction | null;
   problem: 'denied' | 'failed' | null;
   runAction: (action: PosterAction) => Promise<void>;
-}
-
-export function toDraft({ title, factId, userName, showAppMention }: Poster): PosterDraft {
-  return { title, factId, userName: userName ?? '', showAppMention };
-}
-
-export function areDraftsEqual(first: PosterDraft, second: PosterDraft): boolean {
-  return (
-    first.title.trim() === second.title.trim() &&
-    first.userName.trim() === second.userName.trim() &&
-    first.factId === second.factId &&
-    first.showAppMention === second.showAppMention
-  );
 }
 
 /** Each action first stores the poster. An edit replaces the stored version unless that was sent. */
@@ -80,9 +68,8 @@ export function usePosterExport(
       townName: town.name,
       createdAtMs: clock.getTimeMs(),
     };
-    const poster = await addPoster(storage, files.documents, fields, imageUri);
+    const poster = await savePoster(storage, files.documents, fields, imageUri, storedPoster);
     setStoredPoster(poster);
-    if (storedPoster) await deletePoster(storage, files.documents, storedPoster);
     return poster;
   }
 

@@ -223,3 +223,37 @@ test('a failed database write leaves no restored image behind', async () => {
   );
   expect(target.files.contents.size).toBe(0);
 });
+
+describe('on a disk that fills up', () => {
+  const IMAGE_BYTE_COUNT = 9000;
+  const SPACE_SHARES = [0, 0.01, 0.3, 0.6, 0.999];
+
+  async function createPhoneWithLargeImage() {
+    const phone = await createFilledPhone();
+    await phone.files.documents.writeFile(SAMPLE_IMAGE_PATH, Buffer.alloc(IMAGE_BYTE_COUNT, 1));
+    return phone;
+  }
+
+  test.each(SPACE_SHARES)(
+    'an export with %d of its space leaves no partial file',
+    async (share) => {
+      const byteCount = Buffer.byteLength(await exportText(await createPhoneWithLargeImage()));
+      const phone = await createPhoneWithLargeImage();
+      const stateBefore = await readPhoneState(phone);
+      phone.files.setFreeSpace(Math.floor(share * byteCount));
+      await expect(exportText(phone)).rejects.toThrow('No space');
+      expect(await readPhoneState(phone)).toEqual(stateBefore);
+    },
+  );
+
+  test.each(SPACE_SHARES)('a restore with %d of its space changes nothing', async (share) => {
+    const backup = await exportText(await createPhoneWithLargeImage());
+    const byteCount = Buffer.byteLength(backup);
+    const target = await createEmptyPhone();
+    const stateBefore = await readPhoneState(target);
+    // The picked file, and then its staged copy and the decoded image.
+    target.files.setFreeSpace(byteCount + Math.floor(share * (byteCount + IMAGE_BYTE_COUNT)));
+    await expect(restoreContent(target, backup)).rejects.toThrow('No space');
+    expect(await readPhoneState(target)).toEqual(stateBefore);
+  });
+});

@@ -1,5 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
 
 import { getFileUri, type Files } from '../../services/files';
 import { settings } from '../schema/settings';
@@ -36,8 +37,7 @@ async function insertMissingRows(
   for (const table of RECORD_TABLES) {
     const rows = prepareRows(table, rowsByTableName.get(getTableName(table)) ?? []);
     const previousRowCount = await queries.$count(table);
-    for (let start = 0; start < rows.length; start += INSERT_BATCH_ROW_COUNT) {
-      const batch = rows.slice(start, start + INSERT_BATCH_ROW_COUNT);
+    for (const batch of chunk(rows, INSERT_BATCH_ROW_COUNT)) {
       await queries.insert(table).values(batch).onConflictDoNothing();
     }
     summary.set(table, (await queries.$count(table)) - previousRowCount);
@@ -48,7 +48,8 @@ async function insertMissingRows(
 
 /**
  * Adds the records and images of the backup at `sourceUri` that the phone lacks, and overwrites
- * none. A failure changes nothing; a bad file rejects with `InvalidBackupError`.
+ * none. A failure changes nothing; a bad file rejects with `InvalidBackupError`. Calls share one
+ * staging directory, so they must not overlap.
  */
 export async function restoreBackup(
   storage: Storage,
@@ -70,6 +71,8 @@ export async function restoreBackup(
       createLineReader(cache, STAGED_BACKUP_PATH),
       stageImage,
     );
+    // Frees the space that the rows need.
+    await cache.deleteFile(STAGED_BACKUP_PATH);
     for (const path of newImagePaths) {
       await documents.moveFrom(await getFileUri(cache, `${STAGING_DIRECTORY}/${path}`), path);
     }

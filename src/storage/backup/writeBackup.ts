@@ -36,12 +36,7 @@ function readPage(queries: Queries, table: SQLiteTable, offset: number): Promise
     .offset(offset);
 }
 
-/** Writes every record and its images to `cachePath`, holding one page or image in memory at a time. */
-export async function writeBackup(
-  storage: Storage,
-  files: Files,
-  cachePath: string,
-): Promise<void> {
+async function writeEntries(storage: Storage, files: Files, cachePath: string): Promise<void> {
   const imagePaths = new Set<string>();
   let checksum = INITIAL_CHECKSUM;
 
@@ -74,4 +69,21 @@ export async function writeBackup(
     await appendEntries([{ type: 'image', path, base64: await files.documents.readBase64(path) }]);
   }
   await appendEntries([{ type: 'end', checksum }]);
+}
+
+/**
+ * Writes every record and its images to `cachePath`, holding one page or image in memory at a time.
+ * A failure deletes the partial file, which would otherwise take the last of a full disk.
+ */
+export async function writeBackup(
+  storage: Storage,
+  files: Files,
+  cachePath: string,
+): Promise<void> {
+  try {
+    await writeEntries(storage, files, cachePath);
+  } catch (error) {
+    await files.cache.deleteFile(cachePath);
+    throw error;
+  }
 }
