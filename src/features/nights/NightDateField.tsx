@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAXIMUM_YEAR, MINIMUM_YEAR } from '../../astronomy/supportedYears';
-import { type Occurrence } from '../../astronomy/timeZones';
+import type { Occurrence } from '../../astronomy/timeZones';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DateTimeWheel } from '../../components/DateTimeWheel';
+import { ScrollIntoView } from '../../components/FormScrollView';
 import { InlineError } from '../../components/InlineError';
 import { SwitchRow } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { formatTime, padTwoDigits } from '../../text/formatDateTime';
 import { applyOpacity, defineStyles, spacing } from '../../theme';
 
-import { type NightDraft, type NightValidation } from './nightDraft';
+import type { NightDraft, NightValidation } from './nightDraft';
 
 /** The wheel turns past the limits, so that an earlier date gets an explanation, not a dead stop. */
 const WHEEL_MARGIN_YEARS = 100;
@@ -46,45 +47,51 @@ export function NightDateField({ draft, validation, onChange }: NightDateFieldPr
           isYearInvalid={isYearInvalid}
         />
         {isYearInvalid && (
-          <View style={[styles.notice, styles.errorNotice]} testID="night-date-error">
-            <InlineError
-              message={t(`nights.editor.${dateProblem}`, {
-                year: localTime.year,
-                minimum: MINIMUM_YEAR,
-                maximum: MAXIMUM_YEAR,
-              })}
-            />
-          </View>
+          <ScrollIntoView>
+            <View style={[styles.notice, styles.errorNotice]} testID="night-date-error">
+              <InlineError
+                message={t(`nights.editor.${dateProblem}`, {
+                  year: localTime.year,
+                  minimum: MINIMUM_YEAR,
+                  maximum: MAXIMUM_YEAR,
+                })}
+              />
+            </View>
+          </ScrollIntoView>
         )}
         {isTimeKnown && resolvedTime?.kind === 'gap' && (
-          <View style={styles.notice} aria-live="polite">
-            <AppText variant="label" color="accentHighlight">
-              {t('nights.editor.gap', {
-                town: town.name,
-                time,
-                shownTime: formatTime(resolvedTime.timeMs, town.timeZone),
-              })}
-            </AppText>
-          </View>
+          <ScrollIntoView>
+            <View style={styles.notice} aria-live="polite" testID="night-clock-change">
+              <AppText variant="label" color="accentHighlight">
+                {t('nights.editor.gap', {
+                  town: town.name,
+                  time,
+                  shownTime: formatTime(resolvedTime.timeMs, town.timeZone),
+                })}
+              </AppText>
+            </View>
+          </ScrollIntoView>
         )}
         {isTimeKnown && resolvedTime?.kind === 'overlap' && (
-          <View style={styles.notice} aria-live="polite">
-            <AppText variant="label" color="accentHighlight">
-              {t('nights.editor.overlap', { town: town.name, time })}
-            </AppText>
-            <View role="radiogroup" style={styles.occurrences}>
-              {OCCURRENCES.map((occurrence) => (
-                <Chip
-                  key={occurrence}
-                  label={t(`nights.editor.occurrences.${occurrence}`, { time })}
-                  isSelected={draft.occurrence === occurrence}
-                  onPress={() => onChange({ occurrence })}
-                  style={styles.occurrence}
-                  testID={`night-occurrence-${occurrence}`}
-                />
-              ))}
+          <ScrollIntoView isEnabled={dateProblem === 'ambiguous'}>
+            <View style={styles.notice} aria-live="polite" testID="night-clock-change">
+              <AppText variant="label" color="accentHighlight">
+                {t('nights.editor.overlap', { town: town.name, time })}
+              </AppText>
+              <View role="radiogroup" style={styles.occurrences}>
+                {OCCURRENCES.map((occurrence) => (
+                  <Chip
+                    key={occurrence}
+                    label={t(`nights.editor.occurrences.${occurrence}`, { time })}
+                    isSelected={draft.occurrence === occurrence}
+                    onPress={() => onChange({ occurrence })}
+                    style={styles.occurrence}
+                    testID={`night-occurrence-${occurrence}`}
+                  />
+                ))}
+              </View>
             </View>
-          </View>
+          </ScrollIntoView>
         )}
         <SwitchRow
           title={t('nights.editor.timeUnknown')}
