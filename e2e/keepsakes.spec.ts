@@ -113,7 +113,9 @@ test('a night in another town survives a restart, in that town’s time', async 
   await openApp(page);
   await page.getByTestId('tab-you').click();
   await page.getByRole('button', { name: /^Aroha was born/ }).click();
-  await expect(page.getByTestId('night-moment')).toHaveText('Auckland · 15 January 2027 · 22:00');
+  await expect(page.getByTestId('night-moment')).toHaveText(
+    /^Auckland · Friday,? 15 January 2027 · 22:00$/,
+  );
 });
 
 test('a night can be edited and then deleted', async ({ page }) => {

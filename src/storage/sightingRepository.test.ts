@@ -6,6 +6,9 @@ import {
   findFirstSighting,
   listSightedObjects,
   listSightingNights,
+  listSightings,
+  listSightingYears,
+  updateSighting,
 } from './sightingRepository';
 
 async function storeSightings(entries) {
@@ -31,7 +34,6 @@ test('sightings on both sides of local midnight belong to one night', async () =
   expect(await listSightingNights(storage, 2026)).toEqual([
     {
       nightDate: '2026-12-31',
-
       firstTimeMs: Date.parse('2026-12-31T10:00Z'),
       lastTimeMs: Date.parse('2026-12-31T13:00Z'),
     },
@@ -65,4 +67,12 @@ test('deleting the only sighting of a night removes it from the summaries', asyn
     await listSightingNights(storage, 2027),
     await listSightedObjects(storage, 2027),
   ]).toEqual([[], []]);
+});
+
+test('a sighting moved to another year leaves the summary of its old year', async () => {
+  const storage = await storeSightings([['mars', '2027-03-01T21:00+13:00']]);
+  const [sighting] = await listSightings(storage, 2027, 1);
+  const timeMs = Date.parse('2026-03-01T21:00+13:00');
+  await updateSighting(storage, sighting, { timeMs, townName: 'Auckland' });
+  expect(await listSightingYears(storage)).toEqual([2026]);
 });

@@ -74,6 +74,24 @@ export async function addSighting(
   });
 }
 
+/** A new `timeMs` can move `sighting` to another night and year. */
+export async function updateSighting(
+  storage: Storage,
+  sighting: Sighting,
+  changes: Pick<Sighting, 'timeMs' | 'townName'>,
+): Promise<void> {
+  const nightDate = getNightDate(changes.timeMs, sighting.timeZone);
+  await storage.write(async (queries) => {
+    await queries
+      .update(sightings)
+      .set({ ...changes, nightDate })
+      .where(eq(sightings.id, sighting.id));
+    for (const year of new Set([sighting.nightDate, nightDate].map(getNightYear))) {
+      await summarizeYear(queries, year);
+    }
+  });
+}
+
 export async function deleteSighting(storage: Storage, id: string): Promise<void> {
   await storage.write(async (queries) => {
     const [sighting] = await queries.delete(sightings).where(eq(sightings.id, id)).returning();
@@ -125,9 +143,10 @@ export function findFirstSighting(
   });
 }
 
-export async function findEarliestSightingDate(storage: Storage): Promise<string | null> {
-  const [row] = await storage.read((queries) =>
-    queries.select({ nightDate: min(sightings.nightDate) }).from(sightings),
+/** The years that have a sighting. */
+export async function listSightingYears(storage: Storage): Promise<number[]> {
+  const rows = await storage.read((queries) =>
+    queries.selectDistinct({ year: sightedObjects.year }).from(sightedObjects),
   );
-  return row?.nightDate ?? null;
+  return rows.map(({ year }) => year);
 }

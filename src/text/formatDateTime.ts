@@ -7,10 +7,14 @@ export const LOCALES: Record<Language, string> = { en: 'en-GB', tr: 'tr-TR' };
 const DATE_STYLES = {
   /** 15 Jan */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 15 January */
+  dayLongMonth: { day: 'numeric', month: 'long' },
   /** 15 Jan 2027 */
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 15 January 2027 */
   long: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** Friday 15 January 2027 */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** Friday 15 January */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Fri */

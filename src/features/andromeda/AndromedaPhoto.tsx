@@ -7,8 +7,14 @@ import { ObjectPhoto } from '../pictures';
 
 import { ANDROMEDA_ID } from './messageProgress';
 
+interface AndromedaPhotoProps {
+  /** Icon buttons in the photograph's upper corner. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
 /** A card with the galaxy's photograph above its children. */
-export function AndromedaPhoto({ children }: { children: ReactNode }): ReactElement {
+export function AndromedaPhoto({ actions, children }: AndromedaPhotoProps): ReactElement {
   const styles = useStyles();
   const { background } = useTheme().colors;
 
@@ -21,6 +27,7 @@ export function AndromedaPhoto({ children }: { children: ReactNode }): ReactElem
         style={styles.photo}
       />
       <View style={styles.content}>{children}</View>
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -36,5 +43,6 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.background,
   },
   photo: { position: 'absolute', top: 0, left: 0, right: 0, height: PHOTO_HEIGHT },
+  actions: { position: 'absolute', top: spacing.sm, right: spacing.sm, flexDirection: 'row' },
   content: { gap: spacing.sm, padding: spacing.lg, paddingTop: PHOTO_HEIGHT - spacing.xl },
 }));

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,19 +10,14 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { LoadFailedState, LoadingState } from '../../components/StateCard';
 import { useOpenSky } from '../../components/useOpenSky';
-import { useRecordDeletion } from '../../components/useRecordDeletion';
 import { useLanguage } from '../../i18n';
-import { useStorage } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
 import { setTimeTravel, startGuidance } from '../../state/skyStore';
-import { deleteAndromedaMessage } from '../../storage/andromedaRepository';
-import type { AndromedaMessage } from '../../storage/schema/andromedaMessages';
 import { formatDate } from '../../text/formatDateTime';
-import { spacing } from '../../theme';
 
 import { AndromedaPhoto } from './AndromedaPhoto';
+import { MessageCard } from './MessageCard';
 import { MilestoneTimeline } from './MilestoneTimeline';
-import { TravelledDistance } from './TravelledDistance';
 import { ANDROMEDA_ID } from './messageProgress';
 import { useAndromedaMessages } from './useAndromedaMessages';
 
@@ -31,15 +25,22 @@ export function AndromedaView(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const openSky = useOpenSky();
   const { timeZone } = useSite();
   const query = useAndromedaMessages();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const messages = query.data ?? [];
   const message = messages.find(({ id }) => id === selectedId) ?? messages[0];
 
-  function writeMessage(): void {
+  function openEditor(): void {
     setSelectedId(null);
     navigation.navigate('AndromedaEditor');
+  }
+
+  function guideToAndromeda(): void {
+    setTimeTravel(null);
+    startGuidance(ANDROMEDA_ID);
+    openSky();
   }
 
   return (
@@ -49,36 +50,46 @@ export function AndromedaView(): ReactElement {
       title={t('andromeda.title')}
       actions={
         message && (
-          <IconButton icon="add" accessibilityLabel={t('andromeda.write')} onPress={writeMessage} />
+          <IconButton
+            icon="add"
+            accessibilityLabel={t('andromeda.write')}
+            onPress={openEditor}
+            testID="andromeda-add"
+          />
         )
       }
       footer={
         query.status === 'ready' &&
-        !message && (
+        (message ? (
+          <Button label={t('andromeda.guide')} icon="compass-outline" onPress={guideToAndromeda} />
+        ) : (
           <Button
             label={t('andromeda.write')}
             icon="create-outline"
-            onPress={writeMessage}
+            onPress={openEditor}
             testID="andromeda-write"
           />
-        )
+        ))
       }
       testID="andromeda-screen"
     >
       {query.status === 'loading' && <LoadingState />}
       {query.status === 'failed' && <LoadFailedState onRetry={query.retry} />}
-      {query.status === 'ready' && !message && (
+      {query.status === 'ready' && (
         <>
-          <AndromedaPhoto>
-            <AppText variant="subheading">{t('andromeda.invitation')}</AppText>
-            <AppText>{t('andromeda.explanation')}</AppText>
-          </AndromedaPhoto>
+          {message ? (
+            <MessageCard message={message} />
+          ) : (
+            <AndromedaPhoto>
+              <AppText variant="subheading">{t('andromeda.invitation')}</AppText>
+              <AppText>{t('andromeda.explanation')}</AppText>
+            </AndromedaPhoto>
+          )}
           <Section title={t('andromeda.milestones')}>
-            <MilestoneTimeline />
+            <MilestoneTimeline sentAtMs={message?.sentAtMs} />
           </Section>
         </>
       )}
-      {message && <MessageProgress message={message} />}
       {messages.length > 1 && (
         <Section title={t('andromeda.otherMessages')}>
           <RowGroup>
@@ -98,66 +109,3 @@ export function AndromedaView(): ReactElement {
     </Screen>
   );
 }
-
-function MessageProgress({ message }: { message: AndromedaMessage }): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const navigation = useNavigation();
-  const storage = useStorage();
-  const openSky = useOpenSky();
-  const confirmDeletion = useRecordDeletion();
-  const { timeZone } = useSite();
-
-  function guideToAndromeda(): void {
-    setTimeTravel(null);
-    startGuidance(ANDROMEDA_ID);
-    openSky();
-  }
-
-  function requestDeletion(): void {
-    confirmDeletion({
-      title: t('andromeda.deleteTitle'),
-      message: t('andromeda.deleteMessage'),
-      deleteRecord: () => deleteAndromedaMessage(storage, message.id),
-    });
-  }
-
-  return (
-    <>
-      <AndromedaPhoto>
-        <AppText variant="prose">{`“${message.text}”`}</AppText>
-        <TravelledDistance sentAtMs={message.sentAtMs} variant="title" />
-        <AppText variant="caption">
-          {`${t('andromeda.since', { date: formatDate(message.sentAtMs, timeZone, language) })}. ${t('andromeda.private')}`}
-        </AppText>
-      </AndromedaPhoto>
-      <Section title={t('andromeda.milestones')}>
-        <MilestoneTimeline sentAtMs={message.sentAtMs} />
-      </Section>
-      <Button label={t('andromeda.guide')} icon="compass-outline" onPress={guideToAndromeda} />
-      <View style={styles.buttons}>
-        <Button
-          label={t('common.edit')}
-          icon="create-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('AndromedaEditor', { message })}
-          style={styles.button}
-          testID="andromeda-edit"
-        />
-        <Button
-          label={t('common.delete')}
-          icon="trash-outline"
-          variant="destructive"
-          onPress={requestDeletion}
-          style={styles.button}
-          testID="andromeda-delete"
-        />
-      </View>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

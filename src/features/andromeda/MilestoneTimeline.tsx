@@ -2,19 +2,16 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DAY_MS, YEAR_MS } from '../../astronomy/units';
+import { DAY_MS } from '../../astronomy/units';
 import { AppText } from '../../components/AppText';
 import { FigureValue } from '../../components/FigureValue';
-import { Icon } from '../../components/Icon';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
-import { formatSignificant } from '../../text/formatNumber';
-import { formatDuration } from '../../text/formatQuantity';
 import { defineStyles, radii, spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
 
-import { listMilestones } from './messageProgress';
+import { computeTravelTime, listMilestones } from './messageProgress';
 
 const MARKER_SIZE = 48;
 
@@ -28,17 +25,15 @@ export function MilestoneTimeline({ sentAtMs }: { sentAtMs?: number }): ReactEle
   const startMs = sentAtMs ?? nowMs;
   const milestones = useMemo(() => listMilestones(startMs), [startMs]);
 
-  function describeSpan(durationMs: number): string {
-    if (durationMs < 2 * DAY_MS) return formatDuration(durationMs / 1000, language);
-    return durationMs < 2 * YEAR_MS
-      ? t('andromeda.days', { amount: Math.round(durationMs / DAY_MS) })
-      : t('andromeda.years', { amount: formatSignificant(durationMs / YEAR_MS, language, 2) });
-  }
-
   return (
     <View>
-      {milestones.map(({ objectId, name, distance, reachedAtMs }, index) => {
-        const isPassed = reachedAtMs <= nowMs;
+      {milestones.map((milestone, index) => {
+        const { objectId, name, distance } = milestone;
+        const { isPassed, unit, figure } = computeTravelTime(milestone, nowMs - startMs);
+        const formatTravelTime = (amount: string) =>
+          t(isPassed ? 'andromeda.passedAfter' : 'andromeda.reachedIn', {
+            duration: unit === 'seconds' ? amount : t(`andromeda.${unit}`, { amount }),
+          });
         return (
           <View key={objectId}>
             {index > 0 && <View style={[styles.thread, isPassed && styles.passedThread]} />}
@@ -56,18 +51,17 @@ export function MilestoneTimeline({ sentAtMs }: { sentAtMs?: number }): ReactEle
               </View>
               <View style={styles.text}>
                 <AppText variant="rowTitle">{name[language]}</AppText>
-                <FigureValue figure={distance} variant="caption" />
+                <View style={styles.figures}>
+                  <FigureValue figure={distance} variant="caption" />
+                  <FigureValue
+                    figure={figure}
+                    formatPhrase={formatTravelTime}
+                    variant="caption"
+                    color={isPassed ? 'accent' : undefined}
+                    testID="milestone-time"
+                  />
+                </View>
               </View>
-              {isPassed && <Icon name="checkmark" size={16} color="accent" />}
-              <AppText
-                variant="caption"
-                color={isPassed ? 'accent' : undefined}
-                style={styles.status}
-              >
-                {isPassed
-                  ? t('andromeda.passedAfter', { duration: describeSpan(reachedAtMs - startMs) })
-                  : t('andromeda.reachedIn', { duration: describeSpan(reachedAtMs - nowMs) })}
-              </AppText>
             </View>
           </View>
         );
@@ -77,7 +71,7 @@ export function MilestoneTimeline({ sentAtMs }: { sentAtMs?: number }): ReactEle
 }
 
 const useStyles = defineStyles((colors) => ({
-  milestone: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  milestone: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thread: {
     width: 1,
     height: spacing.lg,
@@ -96,6 +90,11 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.background,
   },
   passedMarker: { borderColor: colors.accent },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2, marginLeft: spacing.sm },
-  status: { maxWidth: '36%', textAlign: 'right' },
+  text: { flex: 1, gap: 2 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 }));

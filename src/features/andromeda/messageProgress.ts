@@ -1,6 +1,6 @@
 import { createEarthDistanceFigure } from '../../astronomy/figures/earthDistanceFigure';
-import { KM_PER_LIGHT_YEAR, SPEED_OF_LIGHT_KM_PER_S } from '../../astronomy/units';
-import type { Figure, Method } from '../../catalog/figure';
+import { DAY_MS, KM_PER_LIGHT_YEAR, SPEED_OF_LIGHT_KM_PER_S, YEAR_MS } from '../../astronomy/units';
+import type { Figure, Method, Quantity } from '../../catalog/figure';
 import { getSkyObject } from '../../catalog/objects';
 import type { LocalizedText } from '../../text/language';
 
@@ -46,7 +46,7 @@ export interface Milestone {
   objectId: string;
   name: LocalizedText;
   distance: Figure;
-  reachedAtMs: number;
+  lightTimeMs: number;
 }
 
 /** A clock that was set back before `sentAtMs` gives zero, never a negative distance. */
@@ -74,8 +74,54 @@ export function listMilestones(sentAtMs: number): Milestone[] {
         objectId,
         name: object.name,
         distance,
-        reachedAtMs: sentAtMs + (1000 * distanceKm) / SPEED_OF_LIGHT_KM_PER_S,
+        lightTimeMs: (1000 * distanceKm) / SPEED_OF_LIGHT_KM_PER_S,
       },
     ];
   });
+}
+
+type DurationUnit = keyof typeof DURATION_CAPTIONS;
+
+const DURATION_CAPTIONS = {
+  seconds: { en: 'at the speed of light', tr: 'ışık hızıyla' },
+  days: { en: 'days at the speed of light', tr: 'gün, ışık hızıyla' },
+  years: { en: 'years at the speed of light', tr: 'yıl, ışık hızıyla' },
+};
+
+const TRAVEL_TIME_DESCRIPTION: LocalizedText = {
+  en: 'The distance, divided by the speed of light. For a milestone still ahead, the time since you sent the message is taken off.',
+  tr: 'Uzaklık, ışık hızına bölünür. Henüz varılmayan bir durak için, mesajı gönderdiğinden beri geçen süre düşülür.',
+};
+
+function selectDurationUnit(durationMs: number): [DurationUnit, Quantity] {
+  if (durationMs < 2 * DAY_MS) return ['seconds', { unit: 'seconds', value: durationMs / 1000 }];
+  return durationMs < 2 * YEAR_MS
+    ? ['days', { unit: 'count', value: durationMs / DAY_MS, fractionDigits: 0 }]
+    : ['years', { unit: 'count', value: durationMs / YEAR_MS }];
+}
+
+interface TravelTime {
+  isPassed: boolean;
+  unit: DurationUnit;
+  /** The time that a passed milestone took, or that remains. It is as uncertain as the distance. */
+  figure: Figure;
+}
+
+export function computeTravelTime(
+  { objectId, distance, lightTimeMs }: Milestone,
+  elapsedMs: number,
+): TravelTime {
+  const isPassed = elapsedMs >= lightTimeMs;
+  const [unit, quantity] = selectDurationUnit(
+    lightTimeMs - (isPassed ? 0 : Math.max(0, elapsedMs)),
+  );
+  const { provenance, sources } = distance.method;
+  const method: Method = {
+    ...distance.method,
+    provenance: provenance === 'measured' ? 'computed' : provenance,
+    description: TRAVEL_TIME_DESCRIPTION,
+    sources: [...sources, ...LIGHT_TRAVEL_METHOD.sources],
+  };
+  const caption = DURATION_CAPTIONS[unit];
+  return { isPassed, unit, figure: { ...quantity, caption, method, inputs: [distance], objectId } };
 }

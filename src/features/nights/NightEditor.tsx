@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -62,7 +63,7 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
   );
   const [draft, setDraft] = useState(initialDraft);
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saving' | 'failed'>('editing');
-  const allowLeaving = useDiscardConfirmation(draft !== initialDraft);
+  const allowLeaving = useDiscardConfirmation(!isEqual(draft, initialDraft));
 
   const validation = validateDraft(draft);
   const { titleProblem, timeMs } = validation;

@@ -31,7 +31,7 @@ export function NightHighlights({
       formatPhrase: (value: string) => t('nights.night.lit', { value }),
     },
     ...[sky.planet, sky.star]
-      .filter((placedObject) => placedObject !== undefined)
+      .filter((positionedObject) => positionedObject !== undefined)
       .map(({ object, position }) => ({
         objectId: object.id,
         name: object.name[language],

@@ -90,6 +90,7 @@ export function RecentNights(): ReactElement {
 export function NoNightsState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
 
   return (
     <View style={styles.empty} testID="no-nights">
@@ -101,7 +102,7 @@ export function NoNightsState(): ReactElement {
           onPress={() => navigation.navigate('NightEditor')}
         />
       </View>
-      <EmptyChart size={132} />
+      <EmptyChart size={width < 380 ? 100 : 132} />
     </View>
   );
 }

@@ -14,7 +14,6 @@ import { useRecordDeletion } from '../../components/useRecordDeletion';
 import { useLanguage } from '../../i18n';
 import { useServices, useStorage } from '../../state/servicesContext';
 import { lookAtObject, setTimeTravel } from '../../state/skyStore';
-import { useCurrentTime } from '../../state/useCurrentTime';
 import { deleteNight } from '../../storage/savedNightRepository';
 import type { SavedNight } from '../../storage/schema/savedNights';
 import { formatDate, formatTime } from '../../text/formatDateTime';
@@ -22,8 +21,8 @@ import { spacing } from '../../theme';
 import { deleteCharts, SkyChart } from '../pictures';
 
 import { NightHighlights } from './NightHighlights';
-import { surveyNightSky } from './nightSky';
-import { tellNightStory } from './nightStory';
+import { NightStory } from './NightStory';
+import { computeNightSky } from './nightSky';
 import { useSavedNight } from './useSavedNight';
 
 const MAX_CHART_SIZE = 440;
@@ -47,11 +46,10 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
   const confirmDeletion = useRecordDeletion();
   const { width, height } = useWindowDimensions();
   const { id: nightId, title, timeMs, timeZone } = night;
-  const tense = timeMs > useCurrentTime() ? 'future' : 'past';
-  const sky = useMemo(() => surveyNightSky(night.timeMs, night), [night]);
+  const sky = useMemo(() => computeNightSky(night.timeMs, night), [night]);
   const time = formatTime(timeMs, timeZone);
 
-  function lookAround(): void {
+  function openHistoricalSky(): void {
     setTimeTravel({ timeMs, site: night, title, isTimeUnknown: !night.isTimeKnown });
     lookAtObject((sky.planet ?? sky.star).object.id);
     openSky();
@@ -96,7 +94,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
             label={t('nights.night.lookAround')}
             icon="compass-outline"
             variant="secondary"
-            onPress={lookAround}
+            onPress={openHistoricalSky}
             style={styles.button}
             testID="night-look-around"
           />
@@ -110,14 +108,14 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
         <AppText variant="label" color="textSecondary" isCentered testID="night-moment">
           {[
             night.townName,
-            formatDate(timeMs, timeZone, language, 'long'),
+            formatDate(timeMs, timeZone, language, 'full'),
             night.isTimeKnown ? time : t('nights.night.timeUnknown', { time }),
           ].join(' · ')}
         </AppText>
       </View>
       <Touchable
         accessibilityLabel={t('nights.night.chart')}
-        onPress={lookAround}
+        onPress={openHistoricalSky}
         style={styles.chart}
       >
         <SkyChart
@@ -129,9 +127,7 @@ function NightDetails({ night }: { night: SavedNight }): ReactElement {
           isPersistent
         />
       </Touchable>
-      <AppText variant="prose" isCentered testID="night-story">
-        {tellNightStory(sky, tense, language)}
-      </AppText>
+      <NightStory night={night} sky={sky} />
       <NightHighlights night={night} sky={sky} />
       <Button
         label={t('nights.night.delete')}

@@ -32,7 +32,8 @@ export interface NightValidation {
   timeMs: number | null;
 }
 
-function getWallClock(timeMs: number, timeZone: string): LocalDateTime {
+/** The local date and time to the minute, as the date wheel shows it. */
+export function getWallClock(timeMs: number, timeZone: string): LocalDateTime {
   const { year, month, day, hour, minute } = getLocalParts(timeMs, timeZone);
   return { year, month, day, hour, minute };
 }

@@ -34,7 +34,7 @@ export interface NightSky {
   milkyWayAltitudeDeg: number;
 }
 
-export function surveyNightSky(timeMs: number, observer: Observer): NightSky {
+export function computeNightSky(timeMs: number, observer: Observer): NightSky {
   const frame = computeSkyFrame(timeMs, observer);
 
   function locateBody(id: BodyId): PositionedObject<SolarSystemBody> {

@@ -1,23 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
+import { Icon } from '../../components/Icon';
 import { StateCard } from '../../components/StateCard';
 import { StoredList } from '../../components/StoredList';
-import { useRecordDeletion } from '../../components/useRecordDeletion';
+import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../i18n';
-import { findObject } from '../../state/findObject';
-import { useStorage } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
 import { type Sighting, sightings } from '../../storage/schema/sightings';
-import { deleteSighting, listSightings } from '../../storage/sightingRepository';
+import { listSightings } from '../../storage/sightingRepository';
 import type { Storage } from '../../storage/storage';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 import { ObjectPicture } from '../pictures';
+
+import { useSightingName } from './useSightingName';
 
 const SIGHTING_TABLES = [sightings];
 
@@ -46,43 +47,29 @@ export function SightingList({ year }: { year: number }): ReactElement {
 }
 
 function SightingRow({ sighting }: { sighting: Sighting }): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
-  const storage = useStorage();
+  const navigation = useNavigation();
   const site = useSite();
-  const confirmDeletion = useRecordDeletion();
-  const { id, objectId, timeMs, timeZone, townName } = sighting;
-  const liveKind = objectId.startsWith('aircraft-') ? 'aircraft' : 'satellite';
-  const name = findObject(objectId)?.name[language] ?? t(`yearInLight.sightings.${liveKind}`);
-
-  function requestDeletion(): void {
-    confirmDeletion({
-      title: t('yearInLight.sightings.deleteTitle'),
-      message: t('yearInLight.sightings.deleteMessage'),
-      deleteRecord: () => deleteSighting(storage, id),
-    });
-  }
+  const name = useSightingName(sighting);
+  const { objectId, timeMs, timeZone, townName } = sighting;
+  const date = formatDate(timeMs, timeZone, language, 'dayMonth');
+  const detail = `${date} · ${formatTime(timeMs, timeZone)} · ${townName}`;
 
   return (
-    <Card style={styles.row} testID="sighting-row">
-      <ObjectPicture objectId={objectId} size={40} timeMs={timeMs} observer={site} />
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{name}</AppText>
-        <AppText variant="caption">
-          {[
-            formatDate(timeMs, timeZone, language, 'dayMonth'),
-            formatTime(timeMs, timeZone),
-            townName,
-          ].join(' · ')}
-        </AppText>
-      </View>
-      <IconButton
-        icon="trash-outline"
-        accessibilityLabel={`${t('common.delete')}: ${name}`}
-        onPress={requestDeletion}
-        testID="sighting-delete"
-      />
-    </Card>
+    <Touchable
+      accessibilityLabel={`${name}, ${detail}`}
+      onPress={() => navigation.navigate('SightingEditor', { sighting })}
+      testID="sighting-row"
+    >
+      <Card style={styles.row}>
+        <ObjectPicture objectId={objectId} size={40} timeMs={timeMs} observer={site} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText variant="caption">{detail}</AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color="textCaption" />
+      </Card>
+    </Touchable>
   );
 }
 

@@ -127,7 +127,7 @@ function OldestLightCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const site = useSite();
-  const date = formatDate(sighting.timeMs, sighting.timeZone, language, 'dayMonth');
+  const date = formatDate(sighting.timeMs, sighting.timeZone, language, 'dayLongMonth');
 
   return (
     <PictureCard

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,9 @@ export function YearInLightView(): ReactElement {
     useCallback((storage: Storage) => readYearSummary(storage, year), [year]),
   );
   const summary = query.data;
-  const yearCount = currentYear - (summary?.earliestYear ?? currentYear) + 1;
+  const years = union([currentYear, year], summary?.recordedYears ?? []).sort(
+    (first, second) => second - first,
+  );
 
   async function shareSummary(sharedSummary: YearSummary): Promise<void> {
     try {
@@ -62,9 +65,9 @@ export function YearInLightView(): ReactElement {
         }
         testID="year-in-light"
       >
-        {yearCount > 1 && (
+        {years.length > 1 && (
           <View role="radiogroup" aria-label={t('common.dateTime.year')} style={styles.years}>
-            {Array.from({ length: yearCount }, (_, index) => currentYear - index).map((option) => (
+            {years.map((option) => (
               <Chip
                 key={option}
                 label={String(option)}

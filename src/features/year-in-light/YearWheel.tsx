@@ -12,9 +12,9 @@ import {
   getYearAngleRad,
   MOONLIGHT_LEVEL_COUNT,
   toWheelPoint,
-  traceMoonlight,
-  traceNights,
-  traceSpoke,
+  createMoonlightPaths,
+  createNightPaths,
+  createSpokePath,
   WHEEL_RADII,
 } from './wheelGeometry';
 import { findBusiestMonth, type ObservedNight } from './yearSummary';
@@ -44,12 +44,12 @@ export function YearWheel({
   children,
 }: YearWheelProps): ReactElement {
   const { colors, adaptColor } = useTheme();
-  const moonlightPaths = useMemo(() => traceMoonlight(year), [year]);
-  const { spokes, tips } = useMemo(() => traceNights(year, nights), [year, nights]);
+  const moonlightPaths = useMemo(() => createMoonlightPaths(year), [year]);
+  const { spokes, tips } = useMemo(() => createNightPaths(year, nights), [year, nights]);
   const extent = isCompact ? WHEEL_RADII.rim + 2 : 100;
   const weight = isCompact ? 2 : 1;
   const monthTicks = MONTHS.map((month) =>
-    traceSpoke(
+    createSpokePath(
       getYearAngleRad(year, Date.UTC(year, month)),
       WHEEL_RADII.rim,
       WHEEL_RADII.rim + 3.5,

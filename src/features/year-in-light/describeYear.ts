@@ -18,6 +18,10 @@ interface YearStatistic {
   label: string;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** One or two sentences on the year's best month and longest night. */
 export function describeYear({ year, nights }: YearSummary, lng: Language): string {
   const [firstNight] = nights;
@@ -26,7 +30,7 @@ export function describeYear({ year, nights }: YearSummary, lng: Language): stri
   if (!firstNight || !longestNight || busiestMonth === null)
     return i18n.t('yearInLight.firstDay', { lng });
   const formatNightDate = (nightDate: string) =>
-    formatDate(Date.parse(nightDate), 'UTC', lng, 'dayMonth');
+    preventLineBreaks(formatDate(Date.parse(nightDate), 'UTC', lng, 'dayLongMonth'));
 
   const opening =
     nights.length < MINIMUM_NIGHTS_FOR_MONTH
@@ -37,8 +41,13 @@ export function describeYear({ year, nights }: YearSummary, lng: Language): stri
         });
   if (longestNight.durationMs < MINIMUM_MENTIONED_DURATION_MS) return opening;
 
-  const duration = formatDuration(Math.round(longestNight.durationMs / MINUTE_MS) * 60, lng);
-  return `${opening} ${i18n.t('yearInLight.longestNight', { lng, date: formatNightDate(longestNight.nightDate), duration })}`;
+  const durationSeconds = Math.round(longestNight.durationMs / MINUTE_MS) * 60;
+  const closing = i18n.t('yearInLight.longestNight', {
+    lng,
+    date: formatNightDate(longestNight.nightDate),
+    duration: preventLineBreaks(formatDuration(durationSeconds, lng)),
+  });
+  return `${opening} ${closing}`;
 }
 
 export function listYearStatistics(

@@ -25,7 +25,11 @@ export function toWheelPoint(angleRad: number, radius: number): WheelPoint {
   return { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
 }
 
-export function traceSpoke(angleRad: number, innerRadius: number, outerRadius: number): string {
+export function createSpokePath(
+  angleRad: number,
+  innerRadius: number,
+  outerRadius: number,
+): string {
   const start = toWheelPoint(angleRad, innerRadius);
   const end = toWheelPoint(angleRad, outerRadius);
   return `M${start.x.toFixed(2)} ${start.y.toFixed(2)}L${end.x.toFixed(2)} ${end.y.toFixed(2)}`;
@@ -37,13 +41,13 @@ function estimateMoonIllumination(timeMs: number): number {
 }
 
 /** One spoke per night of `year`, joined into one path per level of moonlight, darkest first. */
-export function traceMoonlight(year: number): string[] {
+export function createMoonlightPaths(year: number): string[] {
   const paths = Array.from({ length: MOONLIGHT_LEVEL_COUNT }, () => '');
   for (let dateMs = Date.UTC(year, 0); dateMs < Date.UTC(year + 1, 0); dateMs += DAY_MS) {
     const level = Math.round(
       estimateMoonIllumination(dateMs + DAY_MS) * (MOONLIGHT_LEVEL_COUNT - 1),
     );
-    paths[level] += traceSpoke(
+    paths[level] += createSpokePath(
       getYearAngleRad(year, dateMs + DAY_MS / 2),
       WHEEL_RADII.hub,
       WHEEL_RADII.moonlight,
@@ -53,7 +57,7 @@ export function traceMoonlight(year: number): string[] {
 }
 
 /** A spoke per night, longer for a longer night, and a segment at each tip that a round cap makes a dot. */
-export function traceNights(
+export function createNightPaths(
   year: number,
   nights: ObservedNight[],
 ): { spokes: string; tips: string } {
@@ -66,8 +70,10 @@ export function traceNights(
   }));
   return {
     spokes: rays
-      .map(({ angleRad, radius }) => traceSpoke(angleRad, WHEEL_RADII.hub, radius))
+      .map(({ angleRad, radius }) => createSpokePath(angleRad, WHEEL_RADII.hub, radius))
       .join(''),
-    tips: rays.map(({ angleRad, radius }) => traceSpoke(angleRad, radius - 0.05, radius)).join(''),
+    tips: rays
+      .map(({ angleRad, radius }) => createSpokePath(angleRad, radius - 0.05, radius))
+      .join(''),
   };
 }

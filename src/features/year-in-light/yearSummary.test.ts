@@ -23,24 +23,28 @@ async function storeSightings(entries) {
   return storage;
 }
 
-const summarize = async (entries) => readYearSummary(await storeSightings(entries), 2026);
+const readSummary = async (entries) => readYearSummary(await storeSightings(entries), 2026);
 
 test('a year with no records has the first-day text', async () => {
-  const summary = await summarize([]);
+  const summary = await readSummary([]);
   expect(summary).toMatchObject({ nights: [], objectCount: 0, favorite: null, farthest: null });
   expect(describeYear(summary, 'en')).toMatch(/^Each night you/);
 });
 
-test('records of other years count only toward the earliest year', async () => {
-  const summary = await summarize([
+test('records of other years are not counted', async () => {
+  const summary = await readSummary([
     ['mars', '2024-05-01T22:00'],
     ['moon', '2026-05-01T22:00'],
   ]);
-  expect(summary).toMatchObject({
-    earliestYear: 2024,
-    objectCount: 1,
-    nights: [{ nightDate: '2026-05-01' }],
-  });
+  expect(summary).toMatchObject({ objectCount: 1, nights: [{ nightDate: '2026-05-01' }] });
+});
+
+test('the years that a wrong clock recorded are listed, and none between them', async () => {
+  const { recordedYears } = await readSummary([
+    ['mars', '1970-01-02T22:00'],
+    ['moon', '2099-05-01T22:00'],
+  ]);
+  expect(recordedYears).toEqual([1970, 2099]);
 });
 
 test('a meteor session and a sighting on one night make one night', async () => {
@@ -62,8 +66,21 @@ test('a meteor session and a sighting on one night make one night', async () => 
   });
 });
 
+test('a meteor session that ends before its start has no negative duration', async () => {
+  const storage = await openMemoryStorage();
+  const startedAtMs = Date.parse('2026-08-12T22:00+03:00');
+  await storage.write((queries) =>
+    queries.insert(meteorSessions).values({
+      ...createSampleRow(meteorSessions),
+      startedAtMs,
+      endedAtMs: startedAtMs - HOUR_MS,
+    }),
+  );
+  expect(await readYearSummary(storage, 2026)).toMatchObject({ nights: [{ durationMs: 0 }] });
+});
+
 test('the favourite is the object found on the most nights, not the most times', async () => {
-  const { favorite } = await summarize([
+  const { favorite } = await readSummary([
     ['mars', '2026-05-01T21:00'],
     ['mars', '2026-05-01T22:00'],
     ['mars', '2026-05-01T23:00'],
@@ -74,7 +91,7 @@ test('the favourite is the object found on the most nights, not the most times',
 });
 
 test('the oldest light ignores targets that no eye can see', async () => {
-  const { farthest } = await summarize([
+  const { farthest } = await readSummary([
     ['sagittarius-a-star', '2026-08-01T22:00'],
     ['satellite-25544', '2026-08-01T22:05'],
     ['hip-91262', '2026-08-01T22:10'],
@@ -84,7 +101,7 @@ test('the oldest light ignores targets that no eye can see', async () => {
 });
 
 test('with only planets found, the oldest light is given in hours and minutes', async () => {
-  const { farthest } = await summarize([
+  const { farthest } = await readSummary([
     ['moon', '2026-10-04T22:00'],
     ['saturn', '2026-10-04T22:20'],
   ]);
@@ -92,13 +109,13 @@ test('with only planets found, the oldest light is given in hours and minutes', 
 });
 
 test('the description names the busiest month and the longest night', async () => {
-  const summary = await summarize([
+  const summary = await readSummary([
     ['moon', '2026-03-01T22:00'],
     ['moon', '2026-08-02T22:00'],
     ['moon', '2026-08-12T22:00'],
     ['saturn', '2026-08-13T01:00'],
   ]);
   expect(describeYear(summary, 'en')).toBe(
-    'August was yours. Your longest night was 12 Aug: 3 h from first look to last.',
+    'August was yours. Your longest night was 12\u00A0August: 3\u00A0h from first look to last.',
   );
 });

@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { groupBy, maxBy, sortBy, sumBy, union } from 'es-toolkit';
 
 import { createEarthDistanceFigure } from '../../astronomy/figures/earthDistanceFigure';
 import { isSolarSystemBody } from '../../astronomy/objectPosition';
@@ -13,10 +13,10 @@ import { meteors } from '../../storage/schema/meteors';
 import type { SightedObject, SightingNight } from '../../storage/schema/sightingSummaries';
 import { type Sighting, sightings } from '../../storage/schema/sightings';
 import {
-  findEarliestSightingDate,
   findFirstSighting,
   listSightedObjects,
   listSightingNights,
+  listSightingYears,
 } from '../../storage/sightingRepository';
 import type { Storage } from '../../storage/storage';
 
@@ -31,7 +31,8 @@ export interface ObservedNight {
 
 export interface YearSummary {
   year: number;
-  earliestYear: number;
+  /** Every year that has a record. */
+  recordedYears: number[];
   /** In date order. */
   nights: ObservedNight[];
   objectCount: number;
@@ -43,21 +44,14 @@ export interface YearSummary {
 }
 
 function mergeNights(spans: SightingNight[]): ObservedNight[] {
-  const spansByDate = new Map<string, SightingNight>();
-  for (const span of spans) {
-    const merged = spansByDate.get(span.nightDate) ?? span;
-    spansByDate.set(span.nightDate, {
-      nightDate: span.nightDate,
-      firstTimeMs: Math.min(merged.firstTimeMs, span.firstTimeMs),
-      lastTimeMs: Math.max(merged.lastTimeMs, span.lastTimeMs),
-    });
-  }
-  return [...spansByDate.values()]
-    .map(({ nightDate, firstTimeMs, lastTimeMs }) => ({
-      nightDate,
-      durationMs: lastTimeMs - firstTimeMs,
-    }))
-    .sort((first, second) => (first.nightDate < second.nightDate ? -1 : 1));
+  const spansByDate = groupBy(spans, ({ nightDate }) => nightDate);
+  const nights = Object.entries(spansByDate).map(([nightDate, nightSpans]) => {
+    const firstTimeMs = Math.min(...nightSpans.map((span) => span.firstTimeMs));
+    const lastTimeMs = Math.max(...nightSpans.map((span) => span.lastTimeMs));
+    // A meteor session ends before its start if the clock was set back during it.
+    return { nightDate, durationMs: Math.max(0, lastTimeMs - firstTimeMs) };
+  });
+  return sortBy(nights, ['nightDate']);
 }
 
 function selectYear(totals: MeteorTotal[], year: number): MeteorTotal[] {
@@ -103,22 +97,19 @@ async function findFarthest(
 }
 
 export async function readYearSummary(storage: Storage, year: number): Promise<YearSummary> {
-  const [sightingNights, sightedObjects, meteorTotals, earliestSightingDate] = await Promise.all([
+  const [sightingNights, sightedObjects, meteorTotals, sightingYears] = await Promise.all([
     listSightingNights(storage, year),
     listSightedObjects(storage, year),
     listMeteorTotals(storage),
-    findEarliestSightingDate(storage),
+    listSightingYears(storage),
   ]);
   const yearMeteorTotals = selectYear(meteorTotals, year);
   const catalogObjects = resolveObjects(sightedObjects);
-  const nightDates = [
-    earliestSightingDate ?? `${year}`,
-    ...meteorTotals.map(({ nightDate }) => nightDate),
-  ];
+  const meteorYears = meteorTotals.map(({ nightDate }) => getNightYear(nightDate));
 
   return {
     year,
-    earliestYear: Math.min(year, ...nightDates.map(getNightYear)),
+    recordedYears: union(sightingYears, meteorYears),
     nights: mergeNights([...sightingNights, ...yearMeteorTotals]),
     objectCount: sightedObjects.length,
     meteorCount: sumBy(yearMeteorTotals, ({ meteorCount }) => meteorCount),

@@ -10,8 +10,8 @@ export const poster: typeof english = {
   findInStore: 'Kendi gökyüzünü bulmak için uygulama mağazasında ara',
   timeUnknown: 'Saat bilinmiyor, 22:00 gösteriliyor',
   imageCredit: 'Samanyolu: ESO/S. Brunier, CC BY 3.0',
-  belowHorizon: 'Bu anda ufkun altında olduğu için poster bütün gökyüzünü gösteriyor.',
-  privacy: 'Posterde yalnızca şehrin adı yer alır, koordinatların asla.',
+  belowHorizon: 'O sırada ufkun altında olduğu için poster bütün gökyüzünü gösteriyor.',
+  privacy: 'Posterde yalnızca şehrin adı yazar; koordinatların hiçbir zaman yer almaz.',
   saved: 'Fotoğraflarına kaydedildi.',
   fields: {
     title: 'Başlık',

@@ -31,7 +31,7 @@ export const settings: typeof english = {
   units: { title: 'Birimler', metric: 'Kilometre', imperial: 'Mil' },
   about: 'Starthread {{version}}\nHesap yok, reklam yok, takip yok.',
   backup: {
-    title: 'Yedekle ve geri yükle',
+    title: 'Yedekleme',
     introduction:
       'Hatıraların bu telefonda durur; hesap gerekmez. Tek dosya hepsini yeni telefonuna taşır.',
     contents: 'Bu telefonda',
@@ -40,12 +40,12 @@ export const settings: typeof english = {
       posters: 'Posterler',
       sentSkies: 'Gönderilen gökyüzleri',
       people: 'Kişiler',
-      sightings: 'Buldukların',
+      sightings: 'Keşifler',
       meteorSessions: 'Göktaşı sayımları',
       messages: 'Andromeda mesajları',
     },
     privacy:
-      'Dosyada adların, konumların ve posterlerin şifresiz durur; güvenli bir yerde sakla. Geri yükleme yalnızca eksikleri ekler, hiçbir şeyin üzerine yazmaz.',
+      'Adlar, konumlar ve posterler dosyada şifresiz durur; dosyayı güvenli bir yerde sakla. Geri yükleme yalnızca eksikleri ekler, hiçbir şeyin üzerine yazmaz.',
     export: 'Yedek al',
     import: 'Dosyadan geri yükle',
     restored: 'Geri yüklendi',

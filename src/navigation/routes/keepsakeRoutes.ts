@@ -8,6 +8,7 @@ import { PostersScreen } from '../../screens/PostersScreen';
 import { SavedNightScreen } from '../../screens/SavedNightScreen';
 import { SavedNightsScreen } from '../../screens/SavedNightsScreen';
 import { SettingsScreen } from '../../screens/SettingsScreen';
+import { SightingEditorScreen } from '../../screens/SightingEditorScreen';
 import { SightingsScreen } from '../../screens/SightingsScreen';
 import { YearInLightScreen } from '../../screens/YearInLightScreen';
 
@@ -22,6 +23,7 @@ export const keepsakeRoutes = {
   SavedNight: SavedNightScreen,
   SavedNights: SavedNightsScreen,
   Settings: SettingsScreen,
+  SightingEditor: SightingEditorScreen,
   Sightings: SightingsScreen,
   YearInLight: YearInLightScreen,
 };

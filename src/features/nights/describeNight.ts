@@ -19,11 +19,10 @@ import type { NightSky } from './nightSky';
 
 const COMPANION_SEPARATION_DEG = 20;
 
-export type Tense = 'past' | 'future';
+type Tense = 'past' | 'future';
 
 /** A sentence about one object on one night, with the provenance of the number in it. */
-export interface NightFact extends Fact {
-  objectId: string;
+interface NightFact extends Fact {
   label: LocalizedText;
   provenance: Provenance;
 }
@@ -97,7 +96,7 @@ function describeMoonAndPlanet({ moon, planet }: NightSky, tense: Tense, lng: La
 }
 
 /** Two or three sentences, each of which follows from the computed positions in `sky`. */
-export function tellNightStory(sky: NightSky, tense: Tense, language: Language): string {
+export function describeNight(sky: NightSky, tense: Tense, language: Language): string {
   const starSentence = i18n.t(`nights.story.${tense}.star`, {
     lng: language,
     name: sky.star.object.name[language],
@@ -112,8 +111,27 @@ export function tellNightStory(sky: NightSky, tense: Tense, language: Language):
     .join(' ');
 }
 
-function createLocalizedText(translate: (language: Language) => string): LocalizedText {
-  return { en: translate('en'), tr: translate('tr') };
+/** `getValues` supplies the placeholders of the fact's translation, besides name and position. */
+function createFact(
+  kind: 'moon' | 'star' | 'planet',
+  tense: Tense,
+  { object, position }: NightSky['sun' | 'star'],
+  getValues: (language: Language) => Record<string, string | number>,
+): NightFact {
+  const translate = (lng: Language) =>
+    i18n.t(`nights.story.${tense}.${kind}Fact`, {
+      lng,
+      name: object.name[lng],
+      position: describePosition(position, lng),
+      ...getValues(lng),
+    });
+  return {
+    id: `night.${kind}`,
+    label: object.name,
+    text: { en: translate('en'), tr: translate('tr') },
+    provenance: object.kind === 'star' ? object.distanceProvenance : 'computed',
+    source: object.kind === 'star' ? HIPPARCOS : ASTRONOMY_ENGINE,
+  };
 }
 
 /** The facts that a night's poster can carry. */
@@ -121,51 +139,17 @@ export function listNightFacts(
   { moon, planet, star }: NightSky,
   tense: Tense,
 ): [NightFact, ...NightFact[]] {
-  const moonFact: NightFact = {
-    id: 'night.moon',
-    objectId: 'moon',
-    label: moon.object.name,
-    text: createLocalizedText((lng) =>
-      i18n.t(`nights.story.${tense}.moonFact`, {
-        lng,
-        moon: i18n.t(`nights.story.moons.${moon.phase}`, { lng }),
-        share: formatQuantity({ unit: 'fraction', value: moon.illuminatedFraction }, lng, 'metric'),
-      }),
-    ),
-    provenance: 'computed',
-    source: ASTRONOMY_ENGINE,
-  };
-  const starFact: NightFact = {
-    id: 'night.star',
-    objectId: star.object.id,
-    label: star.object.name,
-    text: createLocalizedText((lng) =>
-      i18n.t(`nights.story.${tense}.starFact`, {
-        lng,
-        name: star.object.name[lng],
-        position: describePosition(star.position, lng),
-        years: formatSignificant(Number(star.object.distanceLy), lng, 2),
-      }),
-    ),
-    provenance: star.object.distanceProvenance,
-    source: HIPPARCOS,
-  };
+  const moonFact = createFact('moon', tense, moon, (lng) => ({
+    moon: i18n.t(`nights.story.moons.${moon.phase}`, { lng }),
+    share: formatQuantity({ unit: 'fraction', value: moon.illuminatedFraction }, lng, 'metric'),
+  }));
+  const starFact = createFact('star', tense, star, (lng) => ({
+    years: formatSignificant(Number(star.object.distanceLy), lng, 2),
+  }));
   if (!planet) return [starFact, moonFact];
 
-  const planetFact: NightFact = {
-    id: 'night.planet',
-    objectId: planet.object.id,
-    label: planet.object.name,
-    text: createLocalizedText((lng) =>
-      i18n.t(`nights.story.${tense}.planetFact`, {
-        lng,
-        name: planet.object.name[lng],
-        position: describePosition(planet.position, lng),
-        minutes: Math.round(Number(planet.position.distanceKm) / SPEED_OF_LIGHT_KM_PER_S / 60),
-      }),
-    ),
-    provenance: 'computed',
-    source: ASTRONOMY_ENGINE,
-  };
+  const planetFact = createFact('planet', tense, planet, () => ({
+    minutes: Math.round(Number(planet.position.distanceKm) / SPEED_OF_LIGHT_KM_PER_S / 60),
+  }));
   return [planetFact, moonFact, starFact];
 }
