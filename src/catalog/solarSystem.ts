@@ -17,6 +17,6 @@ export const SOLAR_SYSTEM_BODIES: readonly SolarSystemBody[] = [
 export const GALILEAN_MOONS: readonly GalileanMoonObject[] = [
   { id: 'io', kind: 'galileanMoon', name: { en: 'Io', tr: 'İo' }, radiusKm: 1821.5, geometricAlbedo: 0.62, orbitalPeriodDays: 1.769 },
   { id: 'europa', kind: 'galileanMoon', name: { en: 'Europa', tr: 'Europa' }, radiusKm: 1560.8, geometricAlbedo: 0.68, orbitalPeriodDays: 3.551 },
-  { id: 'ganymede', kind: 'galileanMoon', name: { en: 'Ganymede', tr: 'Ganimet' }, radiusKm: 2631.2, geometricAlbedo: 0.44, orbitalPeriodDays: 7.155 },
+  { id: 'ganymede', kind: 'galileanMoon', name: { en: 'Ganymede', tr: 'Ganymede' }, radiusKm: 2631.2, geometricAlbedo: 0.44, orbitalPeriodDays: 7.155 },
   { id: 'callisto', kind: 'galileanMoon', name: { en: 'Callisto', tr: 'Kallisto' }, radiusKm: 2410.3, geometricAlbedo: 0.19, orbitalPeriodDays: 16.689 },
 ];

@@ -56,11 +56,14 @@ const PHOTOGRAPHED_IDS = [
   'NGC 3370', 'NGC 3603', 'NGC 3621', 'NGC 4945', 'NGC 6769',
 ];
 
-/** Where the source describes only a part of the object, or has a placeholder magnitude. */
+/** Where the source describes only a part of the object, or has a placeholder or photographic magnitude. */
 const CORRECTIONS: Record<string, object> = {
   NGC6960: { rightAscensionDeg: 312.75, declinationDeg: 30.7 },
   NGC1499: { magnitude: 6 },
   NGC2736: { magnitude: 12 },
+  M17: { magnitude: 6 },
+  M76: { magnitude: 10.1 },
+  M97: { magnitude: 9.9 },
   M40: { majorAxisArcmin: 0.8, minorAxisArcmin: 0.8 },
   M73: { majorAxisArcmin: 2.8, minorAxisArcmin: 2.8 },
   IC1396: { majorAxisArcmin: 170, minorAxisArcmin: 140 },
@@ -136,12 +139,12 @@ const DISTANCES_LY: Record<string, number> = {
   M68: 33_000, M69: 29_000, M70: 29_000, M71: 13_000, M72: 55_000, M74: 32e6, M75: 67_000,
   M76: 3400, M77: 47e6, M78: 1400, M79: 42_000, M80: 33_000, M81: 11.8e6, M82: 12e6, M83: 15e6,
   M84: 60e6, M85: 60e6, M86: 52e6, M87: 54e6, M88: 50e6, M89: 50e6, M90: 59e6, M91: 63e6,
-  M92: 27_000, M93: 3400, M94: 16e6, M95: 33e6, M96: 33e6, M97: 2600, M98: 44e6, M99: 50e6,
+  M92: 27_000, M93: 3400, M94: 16e6, M95: 33e6, M96: 33e6, M97: 2000, M98: 44e6, M99: 50e6,
   M100: 55e6, M101: 21e6, M102: 50e6, M103: 8500, M104: 29e6, M105: 34e6, M106: 24e6,
   M107: 21_000, M108: 45e6, M109: 60e6, M110: 2.7e6, LMC: 163_000, SMC: 200_000, NGC5139: 15_800,
   NGC104: 15_000, NGC869: 7500, NGC3372: 7500, NGC3532: 1500, IC2602: 490, Mel25: 153, Mel20: 570,
   Mel111: 280, NGC253: 11e6, NGC1499: 1500, NGC2264: 2400, NGC4755: 6400, NGC5128: 12e6,
-  NGC6231: 5600, NGC6752: 13_000, NGC6960: 2400, NGC7293: 650, IC1396: 3000, IC2944: 6500,
+  NGC6231: 5600, NGC6752: 13_000, NGC6960: 2400, NGC7293: 650, IC1396: 2400, IC2944: 6500,
   B33: 1400, NGC300: 6e6, NGC908: 65e6, NGC1313: 15e6, NGC2736: 800, NGC3293: 8000, NGC3370: 98e6,
   NGC3603: 20_000, NGC3621: 22e6, NGC4945: 13e6, NGC6769: 190e6,
 };

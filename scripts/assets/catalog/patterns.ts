@@ -39,6 +39,7 @@ const CONSTELLATION_CORRECTIONS: Record<string, Partial<ConstellationProperties>
   Pic: { en: 'Easel' },
   Psc: { tr: 'Balıklar' },
   Pup: { en: 'Stern' },
+  Pyx: { tr: 'Pusula' },
   Ret: { en: 'Reticle' },
   Scl: { tr: 'Heykeltıraş' },
   Ser: { name: 'Serpens' },

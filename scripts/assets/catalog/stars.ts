@@ -18,6 +18,8 @@ const DUPLICATE_NAME_OWNERS = new Set([
   20535, 72622,
 ]);
 const NAME_CORRECTIONS: Record<number, string> = { 3179: 'Schedar' };
+/** Hadar's 2007 Hipparcos value. The source has the 1997 one, which puts it a third too far away. */
+const PARALLAX_CORRECTIONS_MAS: Record<number, number> = { 68702: 8.32 };
 
 export interface StarNames {
   name?: string;
@@ -77,7 +79,7 @@ export function buildStars(): void {
       flam,
       variable.startsWith('NSV') ? '' : variable.replace(/^V0+/, 'V'),
       records.get(hip)?.spectralType,
-      records.get(hip)?.parallaxMas,
+      PARALLAX_CORRECTIONS_MAS[hip] ?? records.get(hip)?.parallaxMas,
       parallaxErrors.get(hip)?.[0],
     ].join('\t');
   });

@@ -57,7 +57,7 @@ export const PATAT_2006: Source = {
     en: 'How bright the sky is in twilight',
     tr: 'Alacakaranlıkta gökyüzünün parlaklığı',
   },
-  url: 'https://ui.adsabs.harvard.edu/abs/2006A%26A...455..385P',
+  url: 'https://arxiv.org/abs/astro-ph/0604128',
 };
 
 export const ORBITAL_ELEMENTS: Source = {

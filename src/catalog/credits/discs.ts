@@ -23,7 +23,7 @@ export const DISC_CREDITS: readonly Credit[] = [
   createImageCredit('Andromeda Galaxy', 'Andromeda Gökadası', 'LEE and HG731GZ', 'CC BY 3.0'),
   createImageCredit(
     'Orion Nebula, Pleiades, M33 and NGC 253',
-    'Orion Bulutsusu, Ülker, M33 ve NGC 253',
+    'Avcı Bulutsusu, Ülker, M33 ve NGC 253',
     'HG731GZ',
     'CC BY 3.0',
   ),

@@ -9,7 +9,7 @@ export const SOLAR_SYSTEM_FACTS: FactTable = {
   },
   moon: {
     drift: ['The Moon drifts about 3.8 centimetres farther from Earth every year.', 'Ay her yıl Dünya’dan yaklaşık 3,8 santimetre uzaklaşır.'],
-    face: ['The Moon turns once per orbit, so everyone who ever looked up saw this same face.', 'Ay her turunda kendi çevresinde bir kez döner; göğe bakan herkes hep bu yüzünü gördü.'],
+    face: ['The Moon turns once per orbit, so everyone who ever looked up saw this same face.', 'Ay her turunda kendi çevresinde de bir kez döner; bu yüzden bize hep aynı yüzünü gösterir.'],
     visitors: ['Twelve people walked on the Moon between 1969 and 1972. No wind disturbs their footprints.', '1969 ile 1972 arasında Ay’da on iki kişi yürüdü. Ayak izlerini silecek bir rüzgâr yok.'],
   },
   mercury: {
@@ -17,7 +17,7 @@ export const SOLAR_SYSTEM_FACTS: FactTable = {
     ice: ['The planet nearest the Sun hides ice in polar craters that sunlight never reaches.', 'Güneş’e en yakın gezegen, kutuplarındaki hiç ışık almayan kraterlerde buz saklar.'],
   },
   venus: {
-    spin: ['Venus takes longer to spin once than to go around the Sun.', 'Venüs’ün kendi çevresinde dönmesi, Güneş’in çevresini dolanmasından uzun sürer.'],
+    spin: ['Venus takes longer to spin once than to go around the Sun.', 'Venüs’ün kendi çevresinde bir kez dönmesi, Güneş’in çevresinde bir tur atmasından uzun sürer.'],
     heat: ['Under those bright clouds, the ground is hot enough to melt lead.', 'O parlak bulutların altındaki yüzey, kurşunu eritecek kadar sıcaktır.'],
     sunrise: ['Venus spins backwards: there, the Sun rises in the west.', 'Venüs ters yönde döner: orada Güneş batıdan doğar.'],
   },
@@ -32,7 +32,7 @@ export const SOLAR_SYSTEM_FACTS: FactTable = {
     moons: ['Binoculars show the four moons that Galileo found here in 1610.', 'Galileo’nun 1610’da burada bulduğu dört uydu dürbünle görülebilir.'],
   },
   saturn: {
-    rings: ['Saturn’s main rings are mostly ice, and in most places only about ten metres thick.', 'Satürn’ün ana halkaları çoğunlukla buzdur ve çoğu yerde yalnızca on metre kadar kalındır.'],
+    rings: ['Saturn’s main rings are mostly ice, and in most places only about ten metres thick.', 'Satürn’ün ana halkaları büyük ölçüde buzdandır; kalınlıkları çoğu yerde yalnızca on metre kadardır.'],
     density: ['Saturn is the only planet that is less dense than water.', 'Satürn, yoğunluğu sudan düşük olan tek gezegendir.'],
     titan: ['On its moon Titan, methane falls as rain and gathers in lakes.', 'Uydusu Titan’da metan yağmur olup yağar ve göllerde birikir.'],
   },

@@ -3,7 +3,7 @@ import type { FactTable } from './fact';
 // prettier-ignore
 export const STAR_FACTS: FactTable = {
   'hip-32349': {
-    brightest: ['Sirius is the brightest star of the night, about twice as bright as the runner-up.', 'Sirius gecenin en parlak yıldızıdır; ikincinin yaklaşık iki katı parlaklıktadır.'],
+    brightest: ['Sirius is the brightest star of the night, about twice as bright as the runner-up.', 'Sirius gecenin en parlak yıldızıdır; en yakın rakibinden yaklaşık iki kat parlaktır.'],
     companion: ['Its companion is a white dwarf: the mass of the Sun in a ball the size of Earth.', 'Eşi bir beyaz cücedir: Dünya büyüklüğünde bir küreye sığmış bir Güneş kütlesi.'],
   },
   'hip-30438': {
@@ -15,11 +15,11 @@ export const STAR_FACTS: FactTable = {
     name: ['Arcturus means “guardian of the bear”: it follows the Great Bear around the pole.', 'Arcturus “ayının bekçisi” demektir: kutbun çevresinde Büyük Ayı’yı izler.'],
   },
   'hip-71683': {
-    nearest: ['This is Alpha Centauri, the nearest star system to the Sun.', 'Bu, Güneş’e en yakın yıldız sistemi olan Alfa Centauri’dir.'],
+    nearest: ['This is Alpha Centauri, the nearest star system to the Sun.', 'Güneş’e en yakın yıldız sistemi olan Alfa Centauri’ye bakıyorsun.'],
     twin: ['It is almost a twin of the Sun. From there, we would be a bright star in Cassiopeia.', 'Neredeyse Güneş’in ikizidir. Oradan bakınca Güneş, Kraliçe takımyıldızında parlak bir yıldızdır.'],
   },
   'hip-91262': {
-    pole: ['In about 12,000 years, the slow wobble of Earth’s axis will make Vega our pole star.', 'Dünya ekseninin yavaş yalpası, yaklaşık 12.000 yıl sonra Vega’yı kutup yıldızımız yapacak.'],
+    pole: ['In about 12,000 years, Earth’s wobbling axis will point near Vega, and make it our pole star.', 'Dünya’nın yalpalayan ekseni yaklaşık 12.000 yıl sonra Vega’nın yakınını gösterecek; kutup yıldızımız o olacak.'],
     photograph: ['In 1850 Vega became the first star of the night sky to be photographed.', 'Vega, 1850’de gece göğünün fotoğrafı çekilen ilk yıldızı oldu.'],
   },
   'hip-24608': {
@@ -39,7 +39,7 @@ export const STAR_FACTS: FactTable = {
   },
   'hip-27989': {
     size: ['Put in the Sun’s place, Betelgeuse would swallow the orbit of Mars.', 'Betelgeuse Güneş’in yerinde olsaydı Mars’ın yörüngesini yutardı.'],
-    supernova: ['One day Betelgeuse will explode as a supernova, bright enough to see in daylight.', 'Betelgeuse bir gün süpernova olarak patlayacak ve gündüz bile görülecek.'],
+    supernova: ['Betelgeuse is expected to end as a supernova, bright enough to see in daylight.', 'Betelgeuse’ün bir gün, gündüz bile görülecek bir süpernova olarak patlaması bekleniyor.'],
   },
   'hip-68702': { pointer: ['With Alpha Centauri, Hadar points the way to the Southern Cross.', 'Hadar, Alfa Centauri ile birlikte Güneyhaçı’nın yolunu gösterir.'] },
   'hip-97649': {
@@ -48,7 +48,7 @@ export const STAR_FACTS: FactTable = {
   },
   'hip-60718': { foot: ['Acrux, the foot of the Southern Cross, is the southernmost star of the first magnitude.', 'Güneyhaçı’nın ayağı Acrux, birinci kadirden yıldızların en güneyde olanıdır.'] },
   'hip-21421': {
-    name: ['Aldebaran means “the follower”: it trails the Pleiades across the sky.', 'Aldebaran “izleyen” demektir: gökyüzü boyunca Ülker’in peşinden gider.'],
+    name: ['Aldebaran means “the follower”: it trails the Pleiades across the sky.', 'Aldebaran “ardından gelen” demektir: gökyüzü boyunca Ülker’in peşinden gider.'],
     hyades: ['It seems to sit in the Hyades cluster, but it is less than half as far away.', 'Hyades kümesinin içinde gibi görünür, oysa uzaklığı kümeninkinin yarısından azdır.'],
   },
   'hip-65474': {
@@ -56,12 +56,12 @@ export const STAR_FACTS: FactTable = {
     name: ['Its name is Latin for the ear of wheat that the Maiden holds.', 'Adı Latincede “buğday başağı” demektir.'],
   },
   'hip-80763': {
-    name: ['Antares means “rival of Mars”, for its red colour.', 'Antares, kızıl rengi yüzünden “Mars’ın rakibi” anlamına gelen bir ad taşır.'],
+    name: ['Antares means “rival of Mars”, for its red colour.', 'Antares “Mars’ın rakibi” demektir; bu adı kızıl rengine borçludur.'],
     size: ['In the Sun’s place, Antares would reach beyond the orbit of Mars.', 'Antares Güneş’in yerinde olsaydı Mars’ın yörüngesinin ötesine uzanırdı.'],
   },
   'hip-37826': { giant: ['Pollux is the nearest giant star to the Sun.', 'Pollux, Güneş’e en yakın dev yıldızdır.'] },
   'hip-113368': { ring: ['A vast ring of icy dust surrounds Fomalhaut.', 'Fomalhaut’un çevresinde buzlu tozdan dev bir halka vardır.'] },
-  'hip-62434': { cross: ['Mimosa, the second brightest star of the Southern Cross, is over four times as hot as the Sun.', 'Güneyhaçı’nın ikinci en parlak yıldızı Mimosa’nın yüzeyi Güneş’inkinin dört katından sıcaktır.'] },
+  'hip-62434': { cross: ['Mimosa, the second brightest star of the Southern Cross, is over four times as hot as the Sun.', 'Güneyhaçı’nın ikinci en parlak yıldızı Mimosa’nın yüzey sıcaklığı, Güneş’inkinin dört katını aşar.'] },
   'hip-102098': {
     far: ['Deneb is well over a thousand light-years away, and still among the twenty brightest stars.', 'Deneb bin ışık yılından çok daha uzaktadır, yine de en parlak yirmi yıldızdan biridir.'],
     name: ['Its name comes from the Arabic for “tail”: it marks the tail of the Swan.', 'Adı Arapça “kuyruk” sözcüğünden gelir: Kuğu’nun kuyruğunu gösterir.'],
@@ -70,7 +70,7 @@ export const STAR_FACTS: FactTable = {
   'hip-49669': { name: ['Regulus, “the little king”, lies so near the Moon’s path that the Moon sometimes covers it.', '“Küçük kral” Regulus, Ay’ın yoluna öyle yakındır ki Ay zaman zaman onu örter.'] },
   'hip-33579': { ultraviolet: ['In extreme ultraviolet light, Adhara is the brightest star of the night sky.', 'Aşırı morötesi ışıkta gece göğünün en parlak yıldızı Adhara’dır.'] },
   'hip-36850': { six: ['Castor looks like one star, but it is six: three pairs bound together.', 'Castor tek yıldız gibi görünür, oysa birbirine bağlı üç çiftten, yani altı yıldızdan oluşur.'] },
-  'hip-61084': { red: ['Gacrux is the one red star among the four that draw the Southern Cross.', 'Gacrux, Güneyhaçı’nı çizen dört yıldız içinde kırmızı olan tek yıldızdır.'] },
+  'hip-61084': { red: ['Gacrux is the one red star among the four that draw the Southern Cross.', 'Güneyhaçı’nı çizen dört yıldızdan yalnızca Gacrux kırmızıdır.'] },
   'hip-85927': { sting: ['Shaula marks the sting at the tip of the Scorpion’s tail.', 'Shaula, Akrep’in kuyruğunun ucundaki iğneyi gösterir.'] },
   'hip-25336': { name: ['Bellatrix, on Orion’s shoulder, is Latin for “woman warrior”.', 'Avcı’nın omzundaki Bellatrix’in adı Latincede “kadın savaşçı” demektir.'] },
   'hip-25428': { anticenter: ['Look at Elnath and you face almost straight away from the centre of our galaxy.', 'Elnath’a baktığında gökadamızın merkezi neredeyse tam arkanda kalır.'] },
@@ -81,7 +81,7 @@ export const STAR_FACTS: FactTable = {
   'hip-39953': { wolfRayet: ['It holds the sky’s brightest Wolf-Rayet star, a hot star that is blowing its own layers away.', 'Gökyüzünün en parlak Wolf-Rayet yıldızı buradadır: kendi katmanlarını uzaya savuran sıcak bir yıldız.'] },
   'hip-62956': { dipper: ['Alioth, in the handle of the Big Dipper, is the brightest star of the Great Bear.', 'Büyük Kepçe’nin sapındaki Alioth, Büyük Ayı’nın en parlak yıldızıdır.'] },
   'hip-15863': { cluster: ['Mirfak leads a whole cluster of young stars. Binoculars show them scattered around it.', 'Mirfak genç bir yıldız kümesinin en parlak üyesidir. Ötekiler dürbünle çevresinde görülür.'] },
-  'hip-90185': { name: ['Its name joins Arabic and Latin, and means the southern end of the Archer’s bow.', 'Adı Arapça ile Latinceyi birleştirir ve “yayın güney ucu” anlamına gelir.'] },
+  'hip-90185': { name: ['Its name joins Arabic and Latin, and means the southern part of the Archer’s bow.', 'Adı Arapça ile Latinceyi birleştirir ve “yayın güney kısmı” anlamına gelir.'] },
   'hip-54061': { pointer: ['A line from Merak through Dubhe leads to the Pole Star.', 'Merak’tan Dubhe’ye çizilen çizgi uzatılınca Kutup Yıldızı’na varır.'] },
   'hip-34444': { name: ['Wezen means “weight” in Arabic. Fittingly, it is a supergiant many times the Sun’s mass.', 'Wezen Arapçada “ağırlık” demektir. Gerçekten de Güneş’ten kat kat ağır bir üstdevdir.'] },
   'hip-67301': { handle: ['Alkaid ends the Big Dipper’s handle, but it does not travel with the five middle stars.', 'Alkaid, Büyük Kepçe’nin sapının ucundadır, ama ortadaki beş yıldızla birlikte yol almaz.'] },
@@ -98,6 +98,6 @@ export const STAR_FACTS: FactTable = {
   },
   'hip-30324': { name: ['Arab stargazers gave the name Mirzam to a star that leads a brighter one: here, Sirius.', 'Araplar, parlak bir yıldızın önünden giden yıldıza Mirzam derdi. Bu yıldız da Sirius’un önünden gider.'] },
   'hip-46390': { name: ['Alphard means “the solitary one”: no other bright star lies near it.', 'Alphard “yalnız olan” demektir: yakınında başka parlak yıldız yoktur.'] },
-  'hip-9884': { equinox: ['Over two thousand years ago, the Sun stood near Hamal as northern spring began.', 'İki bin yılı aşkın süre önce, kuzeyde bahar başlarken Güneş Hamal’ın yakınında olurdu.'] },
+  'hip-9884': { equinox: ['Over two thousand years ago, northern spring began as the Sun passed Hamal.', 'İki bin yılı aşkın süre önce kuzeyde bahar, Güneş Hamal’ın hizasından geçerken başlardı.'] },
   'hip-65378': { alcor: ['Sharp eyes can see a second star, Alcor, right beside Mizar.', 'Keskin gözler Mizar’ın hemen yanında ikinci bir yıldızı, Alcor’u seçebilir.'] },
 };
