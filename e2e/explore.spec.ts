@@ -1,6 +1,13 @@
 import { SERVER_URL } from './support/addresses';
 import { expect, openApp, test } from './support/app';
-import { openExplore, openExploreCard, tapMarker, toggleLayer } from './support/explore';
+import {
+  openExplore,
+  openExploreCard,
+  tapMarker,
+  toggleLayer,
+  waitForStillMap,
+} from './support/explore';
+import { pinchOut } from './support/sky';
 
 const LIVE_LAYERS = ['station', 'planes', 'deepSpace', 'sun'];
 
@@ -78,6 +85,40 @@ test.describe('the map', () => {
     await page.unrouteAll();
     await page.getByTestId('layer-retry').click();
     await expect(page.getByTestId('marker-planes')).not.toHaveCount(0);
+  });
+});
+
+test.describe('the map under touch', () => {
+  test.use({ hasTouch: true });
+
+  /** How many times farther the user's pin is from `focus` after `zoom` than before it. */
+  async function measureScale(page, focus, zoom) {
+    const measureDistance = async () => {
+      await waitForStillMap(page);
+      const { x, y, width, height } = await page.getByTestId('map-user').boundingBox();
+      return Math.hypot(x + width / 2 - focus.x, y + height / 2 - focus.y);
+    };
+    const startDistance = await measureDistance();
+    await zoom();
+    return (await measureDistance()) / startDistance;
+  }
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await openExplore(page);
+  });
+
+  test('zooms around a double tap', async ({ page }) => {
+    const focus = { x: 120, y: 420 };
+    const scale = await measureScale(page, focus, () =>
+      Promise.all([page.touchscreen.tap(focus.x, focus.y), page.touchscreen.tap(focus.x, focus.y)]),
+    );
+    expect(scale).toBeCloseTo(2, 1);
+  });
+
+  test('zooms around the middle of a pinch', async ({ page }) => {
+    const scale = await measureScale(page, { x: 195, y: 260 }, () => pinchOut(page, 4));
+    expect(scale).toBeGreaterThan(2);
   });
 });
 

@@ -1,3 +1,4 @@
+import type { Kp } from '../../src/api/liveSchemas';
 import { MINUTE_MS } from '../../src/astronomy/units';
 import { advanceClock } from '../support/app';
 import { openExploreCard } from '../support/explore';
@@ -5,10 +6,11 @@ import { goBack } from '../support/keepsakes';
 import {
   addCenteredPlane,
   CENTERED_PLANE,
+  editLiveData,
   failLiveRequests,
-  tapCenteredObject,
   turnLiveOn,
 } from '../support/live';
+import { tapCenteredObject } from '../support/sky';
 
 import type { Scene } from './scene';
 
@@ -28,6 +30,10 @@ export const scenes: Scene[] = [
       await page.getByTestId('pass-row').nth(2).scrollIntoViewIfNeeded();
       await capture('passes-list');
       await goBack(page);
+      await page.getByTestId('events-card').click();
+      await page.getByTestId('pass-strip').waitFor();
+      await capture('pass-strip');
+      await goBack(page);
       await page.getByTestId('sun-card').scrollIntoViewIfNeeded();
       await capture('cards');
       await page.getByTestId('deep-space-card').click();
@@ -41,10 +47,13 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'unavailable',
+    name: 'aurora-without-sun',
     parameters: { lat: 69.65, lon: 18.96 },
     async prepare(page, capture) {
       await failLiveRequests(page, 'sun');
+      await editLiveData(page, 'kp', ({ intervals }: Kp) => ({
+        intervals: intervals.map((interval) => ({ ...interval, kp: interval.kp + 3 })),
+      }));
       await turnLiveOn(page);
       await openExploreCard(page, 'passes-card');
       await page.getByTestId('passes-empty').waitFor();

@@ -1,8 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Planes } from '../../src/api/liveSchemas';
-
-const RING_CENTER_ABOVE_LABEL = 40;
 
 /** Turns live on from the sky's menu, and leaves the Sky tab in front. */
 export async function turnLiveOn(page: Page) {
@@ -66,12 +64,4 @@ export async function addCenteredPlane(page: Page) {
   await editLiveData(page, `routes/${CENTERED_PLANE.callsign}`, () => ({
     airports: CENTERED_PLANE_AIRPORTS,
   }));
-}
-
-/** Waits until the centre ring names the object, and taps it. */
-export async function tapCenteredObject(page: Page, name: string) {
-  const label = page.getByTestId('center-ring-label');
-  await expect(label).toHaveText(name, { ignoreCase: true });
-  const { x, y, width } = (await label.boundingBox())!;
-  await page.mouse.click(x + width / 2, y - RING_CENTER_ABOVE_LABEL);
 }

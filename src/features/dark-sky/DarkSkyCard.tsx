@@ -18,7 +18,6 @@ import { useNearestDarkArea } from './useNearestDarkArea';
 export function DarkSkyCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-
   const navigation = useNavigation();
   const area = useNearestDarkArea();
   return (

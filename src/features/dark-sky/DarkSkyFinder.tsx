@@ -24,7 +24,7 @@ export function DarkSkyFinder(): ReactElement {
   return (
     <>
       <DestinationCard
-        destination={area.containsUser ? site : area}
+        destination={area.containsUser ? undefined : area}
         note={t(area.containsUser ? 'darkSky.inside.note' : 'darkSky.nearest.note')}
       >
         <AppText variant="overline">{t('darkSky.nearest.overline')}</AppText>

@@ -10,8 +10,16 @@ import { spacing } from '../../theme';
 
 const MAP_HEIGHT = 200;
 
+/** The form that map apps accept when it is pasted, whatever the interface's language. */
+function formatCoordinates({ latitudeDeg, longitudeDeg }: GroundPosition): string {
+  const latitude = `${Math.abs(latitudeDeg).toFixed(2)}°${latitudeDeg < 0 ? 'S' : 'N'}`;
+  const longitude = `${Math.abs(longitudeDeg).toFixed(2)}°${longitudeDeg < 0 ? 'W' : 'E'}`;
+  return `${latitude} ${longitude}`;
+}
+
 interface DestinationCardProps {
-  destination: GroundPosition;
+  /** Omitted when the user is already there. */
+  destination?: GroundPosition;
   children: ReactNode;
   note: string;
 }
@@ -22,11 +30,17 @@ export function DestinationCard({
   children,
   note,
 }: DestinationCardProps): ReactElement {
+  const site = useSite();
   return (
     <Card isLead style={styles.card}>
-      <CourseMap origin={useSite()} destination={destination} height={MAP_HEIGHT} />
+      <CourseMap origin={site} destination={destination ?? site} height={MAP_HEIGHT} />
       <View style={styles.text}>
         {children}
+        {destination && (
+          <AppText variant="label" selectable testID="destination-coordinates">
+            {formatCoordinates(destination)}
+          </AppText>
+        )}
         <AppText variant="caption">{note}</AppText>
       </View>
     </Card>

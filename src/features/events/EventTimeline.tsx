@@ -20,6 +20,10 @@ import { EclipseCard } from './EclipseCard';
 import { EventRow } from './EventRow';
 import { useSkyEvents } from './useSkyEvents';
 
+function hasOwnCard(event: SkyEvent): boolean {
+  return isEclipseEvent(event) && (event.kind === 'solarEclipse' || event.visibleKind === 'total');
+}
+
 /** The coming events at the user's site. `header` scrolls with them. */
 export function EventTimeline({ header }: { header: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -30,8 +34,8 @@ export function EventTimeline({ header }: { header: ReactNode }): ReactElement {
   const getYear = (event?: SkyEvent) => event && getLocalParts(event.viewing.timeMs, timeZone).year;
 
   const renderEvent: ListRenderItem<SkyEvent> = ({ item: event, index }) => {
-    if (isEclipseEvent(event) && (event.visibleKind === 'total' || event.kind === 'solarEclipse')) {
-      const followsCard = index > 0 && isEclipseEvent(events[index - 1]!);
+    if (isEclipseEvent(event) && hasOwnCard(event)) {
+      const followsCard = index > 0 && hasOwnCard(events[index - 1]!);
       return (
         <View style={followsCard && styles.spaced}>
           <EclipseCard event={event} />

@@ -24,7 +24,8 @@ const PICTURE_SIZE = 52;
 export function EventsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { events } = useSkyEvents('highlights', PREVIEW_COUNT);
+  const { townName } = useSite();
+  const { events, isComplete } = useSkyEvents('highlights', PREVIEW_COUNT);
   return (
     <Touchable
       accessibilityLabel={t('events.screenTitle')}
@@ -39,11 +40,15 @@ export function EventsCard(): ReactElement {
           </View>
           <Icon name="chevron-forward" size={18} color="textCaption" />
         </View>
-        <View style={styles.previews}>
-          {events.map((event) => (
-            <EventPreview key={event.timeMs} event={event} />
-          ))}
-        </View>
+        {isComplete && events.length === 0 ? (
+          <AppText variant="label">{t('events.empty.highlights', { town: townName })}</AppText>
+        ) : (
+          <View style={styles.previews}>
+            {events.map((event) => (
+              <EventPreview key={event.timeMs} event={event} />
+            ))}
+          </View>
+        )}
       </Card>
     </Touchable>
   );

@@ -8,7 +8,6 @@ import type { AircraftReport } from '../../astronomy/aircraft/aircraftReport';
 import { createLocalFrame } from '../../astronomy/earthFixedFrame';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { FigureGrid } from '../../components/FigureGrid';
 import { useOpenSky } from '../../components/useOpenSky';
 import { setFollowedFlight, useLiveObjectsStore } from '../../state/liveObjectsStore';
@@ -46,7 +45,7 @@ export function AircraftDetails({ report }: { report: AircraftReport }): ReactEl
   }
 
   return (
-    <Card style={styles.card} testID="aircraft-details">
+    <View style={styles.card} testID="aircraft-details">
       <FlightRoute report={report} />
       <View style={styles.divider} />
       <FigureGrid
@@ -108,6 +107,6 @@ export function AircraftDetails({ report }: { report: AircraftReport }): ReactEl
         )}
         <LiveNote live={planes} />
       </View>
-    </Card>
+    </View>
   );
 }

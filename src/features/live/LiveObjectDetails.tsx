@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getAircraftId } from '../../astronomy/aircraft/aircraftObjects';
+import { Card } from '../../components/Card';
 import { useLiveObjectsStore } from '../../state/liveObjectsStore';
 import { useSkyStore } from '../../state/skyStore';
 
@@ -17,7 +18,13 @@ export function LiveObjectDetails({ objectId }: { objectId: string }): ReactElem
   const [kind, catalogNumber] = objectId.split('-');
 
   if (!isNow) return null;
-  if (report) return <AircraftDetails report={report} />;
+  if (report) {
+    return (
+      <Card>
+        <AircraftDetails report={report} />
+      </Card>
+    );
+  }
   if (kind === 'satellite') return <SatelliteDetails noradId={Number(catalogNumber)} />;
   return kind === 'hip' ? <PlanetHostDetails starId={objectId} /> : null;
 }

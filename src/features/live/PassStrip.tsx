@@ -13,6 +13,7 @@ import { useSite } from '../../state/siteStore';
 import { formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
+import { ElementAgeNote } from './ElementAgeNote';
 import { LiveNote } from './LiveNote';
 import { SkyPathDiagram } from './SkyPathDiagram';
 import { describeMissingData } from './describeMissingData';
@@ -49,6 +50,7 @@ export function PassStrip(): ReactElement {
           />
         </RowGroup>
       )}
+      {live.data && <ElementAgeNote elements={live.data.elements} />}
     </Section>
   );
 }

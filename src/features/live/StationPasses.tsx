@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { VisiblePass } from '../../astronomy/satellites/visiblePasses';
 import { MINUTE_MS } from '../../astronomy/units';
+import { Card } from '../../components/Card';
 import { StateCard } from '../../components/StateCard';
+import { spacing } from '../../theme';
 
 import { ElementAgeNote } from './ElementAgeNote';
 import { LiveContent } from './LiveContent';
@@ -57,14 +60,17 @@ function PassList({ passes }: { passes: VisiblePass[] }): ReactElement {
         index === 0 || isOpened(pass) ? (
           <PassCard key={pass.startMs} pass={pass} cloudForecast={cloudForecast.data ?? null} />
         ) : (
-          <PassRow
-            key={pass.startMs}
-            pass={pass}
-            onPress={() => setOpenedTimesMs([...openedTimesMs, pass.startMs])}
-          />
+          <Card key={pass.startMs} style={styles.row}>
+            <PassRow
+              pass={pass}
+              onPress={() => setOpenedTimesMs([...openedTimesMs, pass.startMs])}
+            />
+          </Card>
         ),
       )}
       <LiveNote live={cloudForecast} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingLeft: spacing.sm, paddingVertical: spacing.sm } });

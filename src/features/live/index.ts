@@ -3,6 +3,7 @@ export { isAuroraPossible } from './auroraOutlook';
 export { AuroraReach } from './AuroraReach';
 export { DeepSpaceLinks } from './DeepSpaceLinks';
 export { DEEP_SPACE_STATIONS } from './deepSpaceStations';
+export { ElementAgeNote } from './ElementAgeNote';
 export { DeepSpaceLinkCard, PassesCard, SunCard } from './LiveCards';
 export { useCloudForecast, useDeepSpaceNetwork, useNearbyPlanes, useSunImage } from './liveHooks';
 export { DEAD_RECKONING_METHOD } from './liveMethods';

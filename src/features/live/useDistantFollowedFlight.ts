@@ -42,7 +42,7 @@ export function useDistantFollowedFlight(
 
   useEffect(() => {
     if (!isLost) return;
-    showToast('info', t('live.aircraft.lost', { name: getFlightName(followed) }));
+    showToast('info', t('live.lost', { name: getFlightName(followed) }));
     setFollowedFlight(null);
   }, [isLost, followed, t]);
 

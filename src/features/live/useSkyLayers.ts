@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import { useEffect } from 'react';
 
 import { PLANET_HOSTS_REQUEST, SATELLITES_REQUEST } from '../../api/liveRequests';
@@ -15,7 +16,7 @@ import { useSkyStore } from '../../state/skyStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
 
 import { useNearbyPlanes } from './liveHooks';
-import { releaseObjects } from './releaseObjects';
+import { releaseLostObjects } from './releaseObjects';
 import { useDistantFollowedFlight } from './useDistantFollowedFlight';
 import { type LiveQuery, replaceLiveData, useLiveData } from './useLiveData';
 
@@ -30,11 +31,7 @@ function replaceObjects(kind: ObjectKind, objects: readonly MovingObject[]): voi
 
   const nextObjects = [...otherObjects, ...objects];
   useLiveObjectsStore.setState({ movingObjects: nextObjects });
-  releaseObjects(
-    (objectId) =>
-      movingObjects.some(({ id }) => id === objectId) &&
-      !nextObjects.some(({ id }) => id === objectId),
-  );
+  releaseLostObjects(differenceBy(movingObjects, nextObjects, ({ id }) => id));
 }
 
 /** Publishes the objects that `task` builds. Returns the function that cancels it. */

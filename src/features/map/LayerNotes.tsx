@@ -53,7 +53,9 @@ function LayerStatus({ layer, live }: { layer: LiveLayer; live: LiveLayers }): R
       </Touchable>
     );
   }
-  if (layer === 'planes' && !live.markers.some((marker) => marker.layer === 'planes')) {
+  const isEmpty = !live.markers.some((marker) => marker.layer === layer);
+  // Stale reports expire, which says nothing about the sky: they keep their "as of" note.
+  if (layer === 'planes' && isEmpty && query.status === 'fresh') {
     return <AppText variant="caption">{t('explore.note.noPlanes')}</AppText>;
   }
   return <LiveNote live={query} />;
@@ -61,19 +63,16 @@ function LayerStatus({ layer, live }: { layer: LiveLayer; live: LiveLayers }): R
 
 const useStyles = defineStyles((colors) => ({
   notes: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 2,
-    paddingHorizontal: spacing.screen,
+    columnGap: spacing.md,
+    marginHorizontal: spacing.screen,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.input - 2,
+    backgroundColor: colors.background,
     pointerEvents: 'box-none',
   },
-  note: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs + 2,
-    borderRadius: radii.input,
-    backgroundColor: colors.background,
-  },
+  note: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

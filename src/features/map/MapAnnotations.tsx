@@ -1,19 +1,19 @@
+import { uniqBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { GroundPosition } from '../../astronomy/geodesy';
-import { computeHalfDayArcDeg } from '../../astronomy/subsolarPoint';
 import { AppText } from '../../components/AppText';
 import { useSite } from '../../state/siteStore';
 import { applyOpacity, defineStyles, radii, spacing } from '../../theme';
 
 import { MapPin, type MapView } from './MapCanvas';
-import { MAX_LABEL_WIDTH } from './markerLayout';
+import { type MarkerLayout, MAX_LABEL_WIDTH } from './markerLayout';
+import { listTerminatorLabels } from './terminatorLabels';
 
-const LABEL_LATITUDE_SHARE = 0.5;
 const HALO_SIZE = { width: 28, height: 28 };
-const DAY_NIGHT_SIZE = { width: 200, height: 20 };
+const DAY_NIGHT_SIZE = { width: 170, height: 20 };
 
 export function UserPin({ view }: { view: MapView }): ReactElement {
   const styles = useStyles();
@@ -38,29 +38,23 @@ export function UserPin({ view }: { view: MapView }): ReactElement {
   );
 }
 
-/** "Day" and "Night" beside the terminator, where it crosses a parallel between the user and the equator. */
+/** "Day" and "Night" on either side of the terminator, at dawn and at dusk, clear of the markers. */
 export function DayNightLabels({
   view,
   subsolarPoint,
+  isAreaFree,
 }: {
   view: MapView;
   subsolarPoint: GroundPosition;
+  isAreaFree: MarkerLayout['isAreaFree'];
 }): ReactElement[] {
   const { t } = useTranslation();
   const styles = useStyles();
-  const latitudeDeg = useSite().latitudeDeg * LABEL_LATITUDE_SHARE;
-  const halfDayDeg = computeHalfDayArcDeg(subsolarPoint, latitudeDeg);
-  const boundaries = [
-    { offsetDeg: -halfDayDeg, west: 'night', east: 'day' },
-    { offsetDeg: halfDayDeg, west: 'day', east: 'night' },
-  ] as const;
-  return boundaries.map(({ offsetDeg, west, east }) => (
-    <MapPin
-      key={west}
-      view={view}
-      position={{ latitudeDeg, longitudeDeg: subsolarPoint.longitudeDeg + offsetDeg }}
-      size={DAY_NIGHT_SIZE}
-    >
+  const freeLabels = listTerminatorLabels(subsolarPoint, useSite(), view.viewport).filter(
+    ({ position }) => isAreaFree(position, DAY_NIGHT_SIZE),
+  );
+  return uniqBy(freeLabels, ({ west }) => west).map(({ position, west, east }) => (
+    <MapPin key={west} view={view} position={position} size={DAY_NIGHT_SIZE}>
       <View style={styles.dayNight} aria-hidden>
         {[west, east].map((side) => (
           <AppText

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { createTimeFigure, ORBIT_METHOD } from '../../astronomy/figures/positionFigures';
 import { AppText } from '../../components/AppText';
@@ -11,10 +11,10 @@ import { Photo } from '../../components/Photo';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { formatDate } from '../../text/formatDateTime';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { DarkSiteCard } from '../dark-sky';
 import { EclipsePathCard } from '../events';
-import { AircraftDetails, LiveNote, useStationPasses } from '../live';
+import { AircraftDetails, ElementAgeNote, LiveNote, useStationPasses } from '../live';
 
 import type { MapMarker } from './mapMarker';
 import type { LiveLayers } from './useLiveLayers';
@@ -41,9 +41,7 @@ export function MarkerCard({
     case 'planes':
       return (
         <MarkerSummary overline={t('explore.card.plane')} title={marker.title}>
-          <View style={styles.aircraft}>
-            <AircraftDetails report={marker.report} />
-          </View>
+          <AircraftDetails report={marker.report} />
         </MarkerSummary>
       );
     case 'station':
@@ -99,15 +97,17 @@ function NextPass(): ReactElement {
     );
   const date = formatDate(pass.startMs, timeZone, language, 'dayMonth');
   return (
-    <FigureValue
-      variant="label"
-      figure={createTimeFigure(pass.startMs, timeZone, PASS_START_CAPTION, ORBIT_METHOD)}
-      formatPhrase={(time) => t('explore.card.nextPass', { date, time })}
-    />
+    <>
+      <FigureValue
+        variant="label"
+        figure={createTimeFigure(pass.startMs, timeZone, PASS_START_CAPTION, ORBIT_METHOD)}
+        formatPhrase={(time) => t('explore.card.nextPass', { date, time })}
+      />
+      <ElementAgeNote elements={forecast.elements} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  aircraft: { margin: -spacing.md, marginTop: 0 },
   sun: { width: 64, height: 64, borderRadius: radii.round },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SheetGrip } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
+import { sizes } from '../../theme';
 
 export const TOGGLE_HEIGHT = 28;
 
@@ -19,7 +20,6 @@ export function SheetToggle({ isExpanded, onPress }: SheetToggleProps): ReactEle
     <Touchable
       accessibilityLabel={t(isExpanded ? 'explore.showMap' : 'explore.showCards')}
       aria-expanded={isExpanded}
-      hitSlop={8}
       onPress={onPress}
       style={styles.toggle}
       testID="explore-sheet-toggle"
@@ -29,4 +29,7 @@ export function SheetToggle({ isExpanded, onPress }: SheetToggleProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ toggle: { height: TOGGLE_HEIGHT } });
+const styles = StyleSheet.create({
+  // The sheet clips a hitSlop, so the target extends over the top edge of the cards instead.
+  toggle: { zIndex: 1, height: sizes.touchTarget, marginBottom: TOGGLE_HEIGHT - sizes.touchTarget },
+});

@@ -40,6 +40,7 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
     controls.flyTo(marker.position, (zoom) => zoom + (clusterSize > 1 ? CLUSTER_ZOOM_STEP : 0));
     if (clusterSize === 1) selection.selectMarker(marker.id);
   };
+  const { placedMarkers, isAreaFree } = layOutMarkers(markers, frame, site);
   const emphasizedEclipse =
     selectedMarker?.layer === 'events' ? selectedMarker.eclipse : eclipses?.featuredPath;
 
@@ -56,20 +57,17 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
               stationTrack={live.stationTrack}
             />
           </MapCanvas>
-          <DayNightLabels view={view} subsolarPoint={subsolarPoint} />
-
-          {layOutMarkers(markers, frame, site)
-            .reverse()
-            .map((placed) => (
-              <MarkerButton
-                key={placed.marker.id}
-                {...placed}
-                view={view}
-                isSelected={placed.marker === selectedMarker}
-                sunImageUri={live.sunImageUri}
-                onPress={() => pressMarker(placed)}
-              />
-            ))}
+          <DayNightLabels view={view} subsolarPoint={subsolarPoint} isAreaFree={isAreaFree} />
+          {[...placedMarkers].reverse().map((placed) => (
+            <MarkerButton
+              key={placed.marker.id}
+              {...placed}
+              view={view}
+              isSelected={placed.marker === selectedMarker}
+              sunImageUri={live.sunImageUri}
+              onPress={() => pressMarker(placed)}
+            />
+          ))}
           <UserPin view={view} />
         </View>
       </GestureDetector>

@@ -14,7 +14,7 @@ function createMarker(longitudeDeg, layer = 'darkSites') {
 }
 
 /** At the default size, one degree is ten points. */
-function layOut(markers, worldSize = 3600) {
+function createLayout(markers, worldSize = 3600) {
   return layOutMarkers(
     markers,
     { centerX: 0.5, centerY: 0.5, worldSize, width: 600, height: 600 },
@@ -22,6 +22,7 @@ function layOut(markers, worldSize = 3600) {
   );
 }
 
+const layOut = (markers, worldSize) => createLayout(markers, worldSize).placedMarkers;
 const getClusterSizes = (placedMarkers) => placedMarkers.map(({ clusterSize }) => clusterSize);
 
 test('clusters nearby markers of one layer', () => {
@@ -60,3 +61,14 @@ test('leaves out an eclipse marker rather than the label of the station', () => 
     { labelSide: 'right' },
   ]);
 });
+
+test.each([
+  [-5, false],
+  [5, true],
+])(
+  'beside a marker at -10° with its label to the right, the area at %d° is free: %p',
+  (longitudeDeg, expected) => {
+    const { isAreaFree } = createLayout([createMarker(-10)]);
+    expect(isAreaFree({ latitudeDeg: 0, longitudeDeg }, { width: 20, height: 20 })).toBe(expected);
+  },
+);

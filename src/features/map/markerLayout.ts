@@ -1,5 +1,10 @@
 import type { GroundPosition } from '../../astronomy/geodesy';
-import { type MapPoint, type MapRegion, projectToMap } from '../../rendering/mapRegion';
+import {
+  type MapPoint,
+  type MapRegion,
+  type MapSize,
+  projectToMap,
+} from '../../rendering/mapRegion';
 
 import { MAX_ZOOM } from './mapCamera';
 import type { MapMarker } from './mapMarker';
@@ -13,6 +18,12 @@ export interface PlacedMarker {
   marker: MapMarker;
   clusterSize: number;
   labelSide: LabelSide | null;
+}
+
+export interface MarkerLayout {
+  placedMarkers: PlacedMarker[];
+  /** Whether a box of `size` centred on `position` would be clear of the markers and their labels. */
+  isAreaFree(position: GroundPosition, size: MapSize): boolean;
 }
 
 interface Box extends MapPoint {
@@ -89,7 +100,7 @@ export function layOutMarkers(
   markers: readonly MapMarker[],
   frame: MapRegion,
   user: GroundPosition & { townName: string },
-): PlacedMarker[] {
+): MarkerLayout {
   const clusters = clusterMarkers(markers, frame).filter(
     ({ x, y }) => x >= 0 && x <= frame.width && y >= 0 && y <= frame.height,
   );
@@ -101,8 +112,11 @@ export function layOutMarkers(
   ];
   const isFree = (box: Box) => !occupied.some((other) => isOverlapping(box, other));
 
-  return clusters.flatMap(({ marker, clusterSize, ...point }) => {
-    if (isExpendable(marker) && !isFree(createGlyphBox(point))) return [];
+  const placedMarkers = clusters.flatMap(({ marker, clusterSize, ...point }) => {
+    if (isExpendable(marker)) {
+      if (!isFree(createGlyphBox(point))) return [];
+      occupied.push(createGlyphBox(point));
+    }
     const isNamed =
       clusterSize === 1 && (marker.isProminent || frame.worldSize >= DETAILED_WORLD_SIZE);
     const lines = [marker.title, marker.subtitle].filter((line) => line !== undefined);
@@ -113,4 +127,9 @@ export function layOutMarkers(
     if (labelSide) occupied.push(createLabelBox(point, lines, labelSide));
     return { marker, clusterSize, labelSide: labelSide ?? null };
   });
+  return {
+    placedMarkers,
+    isAreaFree: (position, { width, height }) =>
+      isFree({ ...projectToMap(frame, position), halfWidth: width / 2, halfHeight: height / 2 }),
+  };
 }

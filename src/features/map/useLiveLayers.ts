@@ -8,12 +8,15 @@ import { computeGroundPoint, computeGroundTrack } from '../../astronomy/satellit
 import { computeSubsolarPoint } from '../../astronomy/subsolarPoint';
 import { MINUTE_MS } from '../../astronomy/units';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
+import { useSite } from '../../state/siteStore';
 import { useCurrentTime } from '../../state/useCurrentTime';
+import { formatTime } from '../../text/formatDateTime';
 import {
   DEEP_SPACE_STATIONS,
   useDeepSpaceNetwork,
   useNearbyPlanes,
   useStationOrbit,
+  useStationPasses,
   useSunImage,
 } from '../live';
 
@@ -38,6 +41,17 @@ export interface LiveLayers {
   sunImageUri: string | undefined;
 }
 
+/** Gives the time of the next visible pass, if that pass lies on the drawn track. */
+function useStationSubtitle(isEnabled: boolean, nowMs: number): string {
+  const { t } = useTranslation();
+  const { timeZone } = useSite();
+  const pass = useStationPasses(isEnabled).data?.passes.find(({ endMs }) => endMs > nowMs);
+  if (!pass || pass.startMs > nowMs + TRACK.futureMs) return t('explore.marker.stationNow');
+  return pass.startMs > nowMs
+    ? t('explore.marker.stationSoon', { time: formatTime(pass.startMs, timeZone) })
+    : t('live.passes.now');
+}
+
 /** Loads the live layers among `layers`. Without data, or with live off, a layer has no markers. */
 export function useLiveLayers(layers: readonly MapLayer[]): LiveLayers {
   const { t } = useTranslation();
@@ -47,6 +61,7 @@ export function useLiveLayers(layers: readonly MapLayer[]): LiveLayers {
   const sun = useSunImage(layers.includes('sun'));
   const isMoving = useIsScreenVisible() && Boolean(station.data ?? planes.data);
   const nowMs = useCurrentTime(isMoving ? MOTION_STEP_MS : MINUTE_MS);
+  const stationSubtitle = useStationSubtitle(layers.includes('station'), nowMs);
   const [orbit, aircraft, links, sunImageUri] = [
     station.data,
     planes.data?.aircraft,
@@ -74,7 +89,7 @@ export function useLiveLayers(layers: readonly MapLayer[]): LiveLayers {
         id: 'station',
         position: stationPosition,
         title: t('explore.marker.station'),
-        subtitle: t('explore.marker.stationNow'),
+        subtitle: stationSubtitle,
         isProminent: true,
       });
     }
@@ -113,7 +128,7 @@ export function useLiveLayers(layers: readonly MapLayer[]): LiveLayers {
       });
     }
     return list;
-  }, [orbit, aircraft, links, sunImageUri, nowMs, t]);
+  }, [orbit, stationSubtitle, aircraft, links, sunImageUri, nowMs, t]);
 
   return { queries: { station, planes, deepSpace, sun }, markers, stationTrack, sunImageUri };
 }

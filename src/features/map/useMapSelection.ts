@@ -47,6 +47,10 @@ export function useMapSelection(): MapSelection {
       setFocusRequest(isRequested ? { layer } : null);
     },
     selectMarker: (markerId) => setPanel({ markerId }),
-    closePanel: () => setPanel(null),
+    closePanel() {
+      // Dismissing the live-off card withdraws the request, or enabling live later would move the map.
+      if (blockedLayer) setFocusRequest(null);
+      setPanel(null);
+    },
   };
 }

@@ -8,6 +8,7 @@ export const events = {
   empty: {
     overline: 'Nothing to come',
     message: 'No more events of this kind can be seen from {{town}} before the end of 2030.',
+    highlights: 'No highlights are left for {{town}} before the end of 2030.',
   },
   notVisible: { overline: 'Out of sight', message: 'It cannot be seen from {{town}}.' },
   filter: {

@@ -22,6 +22,7 @@ export const explore = {
     annularEclipse: 'Annular eclipse',
     station: 'Space station',
     stationNow: 'Where it is now',
+    stationSoon: 'In your sky at {{time}}',
     sun: 'The Sun',
     sunOverhead: 'Straight overhead here',
   },

@@ -3,6 +3,7 @@ export const live = {
   privacy:
     'Your position leaves the phone rounded, to about 1 km for weather and 10 km for planes. No name or account goes with it.',
   asOf: 'as of {{time}}',
+  lost: '{{name}} is out of sight',
   today: 'Today',
   tomorrow: 'Tomorrow',
   weekdayAndDate: '{{weekday}} {{date}}',
@@ -87,7 +88,6 @@ export const live = {
     follow: 'Follow this flight',
     stopFollowing: 'Stop following',
     following: 'Following {{name}}',
-    lost: '{{name}} is out of sight',
   },
   planetHost: {
     overline: 'Worlds of its own',

@@ -6,7 +6,7 @@ export const alerts: typeof english = {
   kinds: {
     meteor: { title: 'Göktaşı yağmurları', detail: 'İzlemeye değer her zirvenin akşamında' },
     iss: { title: 'Uzay istasyonu geçişleri', detail: 'Göğünden geçmesine az kala' },
-    aurora: { title: 'Kutup ışıkları', detail: 'Hava karardıktan sonra bir fırtına sana ulaşırsa' },
+    aurora: { title: 'Kutup ışıkları', detail: 'Gece bir manyetik fırtına sana ulaşırsa' },
     nova: {
       title: 'Alev Yıldızı',
       detail: 'Gözlemciler T Coronae Borealis’in patladığını görünce',
@@ -22,7 +22,7 @@ export const alerts: typeof english = {
     message: 'Bu uyarıları almak için Starthread bildirimlerine izin ver.',
   },
   pass: {
-    title: 'Uzay istasyonu geçiyor: {{time}}',
+    title: 'Uzay istasyonu geçişi: {{time}}',
     body: '{{direction}}. Yanıp sönmeden ilerleyen parlak bir yıldız ara.',
   },
   shower: {

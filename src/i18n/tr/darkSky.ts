@@ -3,9 +3,9 @@ import type { darkSky as english } from '../en/darkSky';
 export const darkSky: typeof english = {
   title: 'Karanlık gökyüzü bul',
   cardOverline: 'Işıklardan uzakta',
-  startingFrom: '{{town}} çıkışlı',
+  startingFrom: 'Başlangıç: {{town}}',
   searching: 'En yakın karanlık gökyüzü aranıyor…',
-  course: '{{value}} {{direction}} yönünde',
+  course: '{{value}} uzakta, {{direction}} yönünde',
   planVisit: 'Göğünü ve en iyi gecelerini gör',
   nearest: {
     overline: 'En yakın karanlık bölge',
@@ -15,7 +15,7 @@ export const darkSky: typeof english = {
   },
   inside: {
     title: 'Zaten karanlık bir göğün altındasın',
-    note: 'Yakındaki lambalardan uzaklaş ve gözlerine yirmi dakika ver.',
+    note: 'Yakındaki lambalardan uzaklaş; gözlerinin alışması için yirmi dakika bekle.',
   },
   darkness: {
     city: 'şehir göğü',
@@ -24,7 +24,7 @@ export const darkSky: typeof english = {
     dark: 'karanlık gök',
   },
   stars: {
-    title: 'Ne görürdün',
+    title: 'Neler görürsün',
     here: 'Burada',
     there: 'Orada',
     count: '{{value}} yıldız',
@@ -41,7 +41,7 @@ export const darkSky: typeof english = {
         'Burada önümüzdeki otuz gecenin hepsini Güneş ya da Ay aydınlatıyor. Birkaç hafta sonra yeniden bak.',
     },
   },
-  sites: { title: 'Bilinen yerler, en yakından', more: 'Daha fazla yer göster' },
+  sites: { title: 'Bilinen yerler, yakından uzağa', more: 'Daha fazla yer göster' },
   designation: {
     park: 'Karanlık gök parkı',
     reserve: 'Karanlık gök rezervi',
@@ -54,7 +54,7 @@ export const darkSky: typeof english = {
     certified: 'DarkSky International belgeli. Nokta bir girişi değil, geniş bir alanı gösterir.',
     preserve:
       'Kanada Kraliyet Astronomi Derneği belgeli. Nokta bir girişi değil, geniş bir alanı gösterir.',
-    observatory: 'Burada çalışan bir gözlemevi var; ziyarete açık olmayabilir.',
+    observatory: 'Burada faal bir gözlemevi var; ziyarete açık olmayabilir.',
     uncertified: 'Gözlemcilerin önerdiği, belgesi olmayan bir yer. Konumu yaklaşıktır.',
   },
 };

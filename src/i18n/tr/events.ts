@@ -5,11 +5,12 @@ export const events: typeof english = {
   seenFrom: '{{town}} göğünde',
   cardOverline: 'Yakında',
   alerts: 'Uyarılar',
-  loading: 'Gökyüzün hesaplanıyor…',
+  loading: 'Gök olayları hesaplanıyor…',
   footnote: 'Yalnızca {{town}} göğünde görülebilenler listelenir. Saatler yereldir.',
   empty: {
     overline: 'Sırada olay yok',
     message: '2030 sonuna kadar {{town}} göğünde bu türden başka bir olay görünmüyor.',
+    highlights: '2030 sonuna kadar {{town}} göğünde öne çıkan başka bir olay yok.',
   },
   notVisible: { overline: 'Buradan görünmüyor', message: '{{town}} göğünde görünmeyecek.' },
   filter: { highlights: 'Seçmeler', eclipses: 'Tutulma', meteors: 'Göktaşı', planets: 'Gezegen' },
@@ -86,7 +87,7 @@ export const events: typeof english = {
     moon: {
       none: 'Ay engel olmuyor',
       moderate: 'Ay sönük göktaşlarını gizliyor',
-      strong: 'Parlak Ay karanlık yerlerde bile engel',
+      strong: 'Parlak Ay karanlık yerlerde bile gözlemi bozuyor',
     },
   },
   planet: {
@@ -104,7 +105,7 @@ export const events: typeof english = {
     conjunction:
       'Kavuşumda iki gezegen bizim bakış yönümüzde hizalanır. Uzayda ise aralarında yine milyonlarca kilometre vardır.',
     shower:
-      'Göktaşları bu noktadan saçılır ama gökyüzünün her yerinde belirir. Arkana yaslan ve gözlerine karanlığa alışması için yirmi dakika ver.',
+      'Göktaşları bu noktadan saçılır ama gökyüzünün her yerinde belirir. Sırtüstü uzan; gözlerinin karanlığa alışması için yirmi dakika bekle.',
     lunarEclipse:
       'Ay, Dünya’nın gölgesinden geçer. Gölgenin derinlerinde, Dünya’daki bütün gün doğumlarının ve gün batımlarının ışığıyla kızarır. Çıplak gözle güvenle izleyebilirsin.',
     penumbral:

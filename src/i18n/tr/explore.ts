@@ -24,18 +24,19 @@ export const explore: typeof english = {
     annularEclipse: 'Halkalı tutulma',
     station: 'Uzay istasyonu',
     stationNow: 'Şu an burada',
+    stationSoon: 'Göğünden geçişi {{time}}',
     sun: 'Güneş',
     sunOverhead: 'Burada tam tepede',
   },
   card: {
     plane: 'Yakınında, havada',
-    nextPass: 'Göğünde ilk geçişi: {{date}}, {{time}}',
+    nextPass: 'Sıradaki geçişi: {{date}}, {{time}}',
     openDeepSpace: 'Bağlantıdaki tüm araçları gör',
     openSun: 'Güneş’i yakından gör',
   },
   note: {
     loading: 'Yükleniyor…',
     unavailable: '{{layer}}: canlı veri yok. Yeniden dene',
-    noPlanes: 'Yakınında bildirilen uçak yok',
+    noPlanes: 'Yakınında uçak görünmüyor',
   },
 };

@@ -3,8 +3,9 @@ import type { live as english } from '../en/live';
 export const live: typeof english = {
   title: 'Canlı hava durumu ve uydular',
   privacy:
-    'Konumun telefondan yuvarlanarak çıkar: hava durumu için yaklaşık 1 km, uçaklar için 10 km. Yanında ad ya da hesap gitmez.',
+    'Konumun telefondan yuvarlanarak çıkar: hava durumu için yaklaşık 1 km, uçaklar için 10 km. Ad ya da hesap bilgisi gönderilmez.',
   asOf: '{{time}} itibarıyla',
+  lost: '{{name}} gözden kayboldu',
   today: 'Bugün',
   tomorrow: 'Yarın',
   weekdayAndDate: '{{date}} {{weekday}}',
@@ -27,7 +28,8 @@ export const live: typeof english = {
   },
   unavailable: {
     overline: 'Canlı veri yok',
-    station: 'Güncel yörünge alınamadığı için geçişler hesaplanamıyor. Bağlantını kontrol et.',
+    station:
+      'Güncel yörünge verisi alınamadığı için geçişler hesaplanamıyor. Bağlantını kontrol et.',
     deepSpace: 'Antenlere şu an ulaşılamadı. Bağlantını kontrol et.',
     sun: 'Güneş’in görüntüsü şu an alınamadı. Bağlantını kontrol et.',
   },
@@ -57,7 +59,7 @@ export const live: typeof english = {
     diagram: 'Gökyüzündeki yolu: {{start}} yönünden {{end}} yönüne',
     guide: 'Yol göster',
     remind: 'Geçişlerden önce hatırlat',
-    aging: 'Yörünge üç günden eski; saatler bir dakika ya da daha fazla şaşabilir.',
+    aging: 'Yörünge verisi üç günden eski; saatler bir dakika ya da daha fazla şaşabilir.',
     emptyOverline: 'Görünür geçiş yok',
     empty:
       'İstasyon önümüzdeki yedi gün ya senin göğüne uğramıyor ya da gündüz veya Dünya’nın gölgesinde geçiyor.',
@@ -88,7 +90,6 @@ export const live: typeof english = {
     follow: 'Bu uçuşu takip et',
     stopFollowing: 'Takibi bırak',
     following: 'Takipte: {{name}}',
-    lost: '{{name}} gözden kayboldu',
   },
   planetHost: {
     overline: 'Kendi dünyaları',
@@ -126,7 +127,7 @@ export const live: typeof english = {
     picture: 'Aşırı morötesi ışıkta Güneş',
     description:
       'Gözün göremediği morötesi ışığın renklendirilmiş hâli. Parlak düğümler, parlamaların başladığı etkin bölgeler.',
-    taken: 'Çekildi',
+    taken: 'Çekim',
     wavelength: 'Dalga boyu',
     lightTime: 'Işık süresi',
     safety: 'Güneş’e çıplak gözle de mercekle de asla bakma.',
