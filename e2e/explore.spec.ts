@@ -116,9 +116,11 @@ test.describe('the map under touch', () => {
     expect(scale).toBeCloseTo(2, 1);
   });
 
-  test('zooms around the middle of a pinch', async ({ page }) => {
+  test('zooms around the middle of a pinch, with no fling after it', async ({ page }) => {
     const scale = await measureScale(page, { x: 195, y: 260 }, () => pinchOut(page, 4));
+    // The first part of the spread only activates the gesture.
     expect(scale).toBeGreaterThan(2);
+    expect(scale).toBeLessThan(4.5);
   });
 });
 

@@ -30,13 +30,13 @@ export function DarkSkyCard(): ReactElement {
       <View style={styles.text}>
         <AppText variant="overline">{t('darkSky.cardOverline')}</AppText>
         <AppText variant="subheading">{t('darkSky.title')}</AppText>
-        {(!area || area.containsUser) && (
+        {(!area || area.isDarkHere) && (
           <AppText variant="caption">
             {t(area ? 'darkSky.inside.title' : 'darkSky.searching')}
           </AppText>
         )}
       </View>
-      {area && !area.containsUser && (
+      {area && !area.isDarkHere && (
         <FigureCaption
           figure={createCourseFigure(area)}
           formatPhrase={(value) =>

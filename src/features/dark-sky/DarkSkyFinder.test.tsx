@@ -29,8 +29,11 @@ test('gives coordinates that can be copied to a map app', async () => {
   );
 });
 
-test('suggests no journey to a user who is under a dark sky', async () => {
-  await renderFinder(NAMIB_DESERT);
+test.each([
+  ['in a desert', NAMIB_DESERT],
+  ['at sea', DATE_LINE],
+])('suggests no journey under a dark sky %s', async (_name, observer) => {
+  await renderFinder(observer);
   expect(screen.getByText('You are already under a dark sky')).toBeOnTheScreen();
   expect(screen.queryByTestId('dark-sky-course')).toBeNull();
 });

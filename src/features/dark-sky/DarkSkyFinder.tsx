@@ -24,20 +24,20 @@ export function DarkSkyFinder(): ReactElement {
   return (
     <>
       <DestinationCard
-        destination={area.containsUser ? undefined : area}
-        note={t(area.containsUser ? 'darkSky.inside.note' : 'darkSky.nearest.note')}
+        destination={area.isDarkHere ? undefined : area}
+        note={t(area.isDarkHere ? 'darkSky.inside.note' : 'darkSky.nearest.note')}
       >
         <AppText variant="overline">{t('darkSky.nearest.overline')}</AppText>
         <AppText variant="subheading" testID="nearest-dark-area">
-          {area.containsUser
+          {area.isDarkHere
             ? t('darkSky.inside.title')
             : t(area.townName ? 'darkSky.nearest.title' : 'darkSky.nearest.remote', {
                 town: area.townName,
               })}
         </AppText>
-        {!area.containsUser && <CourseFigure destination={area} />}
+        {!area.isDarkHere && <CourseFigure destination={area} />}
       </DestinationCard>
-      <StarComparison here={skyDarkness} there={area.containsUser ? undefined : 'dark'} />
+      <StarComparison here={skyDarkness} there={area.isDarkHere ? undefined : 'dark'} />
       <MoonlessNights observer={site} timeZone={site.timeZone} />
       <DarkSiteList />
     </>

@@ -15,7 +15,7 @@ export const MAX_ZOOM = 16;
 const FRAME_STEP = 120;
 const FRAME_ZOOM_STEP = 0.5;
 /** How far the world's edges may come into the viewport, where the header and the sheet hide them. */
-const TOP_OVERSCROLL = 60;
+const TOP_OVERSCROLL = 170;
 const BOTTOM_OVERSCROLL = 260;
 
 export function constrainCamera({ x, y, zoom }: MapCamera, viewport: MapSize): MapCamera {

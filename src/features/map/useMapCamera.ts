@@ -41,7 +41,11 @@ function createFocusedCamera(position: GroundPosition, zoom: number, viewport: M
   return constrainCamera({ x, y: y + offsetY / 2 ** constrainedZoom, zoom }, viewport);
 }
 
-function createControls(camera: SharedValue<MapCamera>, viewport: MapSize): MapControls {
+function createControls(
+  camera: SharedValue<MapCamera>,
+  hasPinched: SharedValue<boolean>,
+  viewport: MapSize,
+): MapControls {
   const glideTo = (target: MapCamera) => {
     'worklet';
     camera.set(withTiming({ ...target }, GLIDE));
@@ -58,15 +62,20 @@ function createControls(camera: SharedValue<MapCamera>, viewport: MapSize): MapC
   const pan = Gesture.Pan()
     .minDistance(MIN_PAN_DISTANCE)
     .averageTouches(true)
+    .onBegin(() => hasPinched.set(false))
     .onChange(({ changeX, changeY }) => camera.set(computePannedCamera(changeX, changeY)))
-    .onEnd(({ velocityX, velocityY }) =>
-      glideTo(computePannedCamera(velocityX * FLING_DURATION_SEC, velocityY * FLING_DURATION_SEC)),
+    .onEnd(({ velocityX, velocityY }, isCompleted) => {
+      // After a pinch the velocity is that of one spreading finger, not of the map.
+      if (!isCompleted || hasPinched.get()) return;
+      glideTo(computePannedCamera(velocityX * FLING_DURATION_SEC, velocityY * FLING_DURATION_SEC));
+    });
+  const pinch = Gesture.Pinch()
+    .onStart(() => hasPinched.set(true))
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      camera.set(
+        zoomCamera(camera.get(), Math.log2(scaleChange), { x: focalX, y: focalY }, viewport),
+      ),
     );
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
-    camera.set(
-      zoomCamera(camera.get(), Math.log2(scaleChange), { x: focalX, y: focalY }, viewport),
-    ),
-  );
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(24)
@@ -93,6 +102,7 @@ export function useMapCamera(
 ): { camera: SharedValue<MapCamera>; frame: MapRegion; controls: MapControls } {
   const [initialCamera] = useState(() => createFocusedCamera(start, DEFAULT_ZOOM, viewport));
   const camera = useSharedValue(initialCamera);
+  const hasPinched = useSharedValue(false);
   const [frame, setFrame] = useState(() => computeFrame(initialCamera, viewport));
 
   useAnimatedReaction(
@@ -103,6 +113,9 @@ export function useMapCamera(
     [viewport],
   );
 
-  const controls = useMemo(() => createControls(camera, viewport), [camera, viewport]);
+  const controls = useMemo(
+    () => createControls(camera, hasPinched, viewport),
+    [camera, hasPinched, viewport],
+  );
   return { camera, frame, controls };
 }
