@@ -1,4 +1,8 @@
 import type { MeteorLog } from '../src/storage/meteorRepository';
+import { meteorBreaks } from '../src/storage/schema/meteorBreaks';
+import { meteorSessions } from '../src/storage/schema/meteorSessions';
+import { meteors as meteorTable } from '../src/storage/schema/meteors';
+import type { Storage } from '../src/storage/storage';
 
 import { ISTANBUL } from './observers';
 
@@ -52,4 +56,12 @@ export function createMeteorLog({
     })),
     ...overrides,
   };
+}
+
+export function storeMeteorLog(storage: Storage, { breaks, meteors, ...session }: MeteorLog) {
+  return storage.write(async (queries) => {
+    await queries.insert(meteorSessions).values(session);
+    for (const row of breaks) await queries.insert(meteorBreaks).values(row);
+    for (const row of meteors) await queries.insert(meteorTable).values(row);
+  });
 }

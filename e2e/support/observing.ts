@@ -16,7 +16,7 @@ export async function startCounting(page: Page) {
   await page.getByTestId('meteor-pause').waitFor();
 }
 
-/** Taps a pad once after each of the given waits. */
+/** Taps a pad once after each of the given waits. A wait of over 120 s would become a break. */
 export async function countMeteors(
   page: Page,
   kind: 'shower' | 'sporadic',

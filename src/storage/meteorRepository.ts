@@ -1,4 +1,5 @@
-import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 
 import { type MeteorBreak, meteorBreaks } from './schema/meteorBreaks';
 import { type MeteorSession, meteorSessions } from './schema/meteorSessions';
@@ -12,6 +13,8 @@ export interface MeteorLog extends MeteorSession {
 }
 
 export type SessionChanges = Partial<Omit<MeteorSession, 'id' | 'isSubmitted'>>;
+
+export type MeteorChanges = Partial<Omit<Meteor, 'id' | 'sessionId'>>;
 
 export const METEOR_TABLES = [meteorSessions, meteorBreaks, meteors];
 
@@ -37,10 +40,12 @@ function readLogs(storage: Storage, limit: number, condition?: SQL): Promise<Met
       .from(meteors)
       .where(inArray(meteors.sessionId, ids))
       .orderBy(meteors.timeMs, INSERTION_ORDER);
+    const breaksBySession = groupBy(breakRows, ({ sessionId }) => sessionId);
+    const meteorsBySession = groupBy(meteorRows, ({ sessionId }) => sessionId);
     return sessions.map((session) => ({
       ...session,
-      breaks: breakRows.filter(({ sessionId }) => sessionId === session.id),
-      meteors: meteorRows.filter(({ sessionId }) => sessionId === session.id),
+      breaks: breaksBySession[session.id] ?? [],
+      meteors: meteorsBySession[session.id] ?? [],
     }));
   });
 }
@@ -61,17 +66,7 @@ export async function findOpenMeteorLog(storage: Storage): Promise<MeteorLog | n
   return log ?? null;
 }
 
-/** Does nothing while another session is open, so that a double tap starts only one. */
-export function startSession(
-  storage: Storage,
-  session: typeof meteorSessions.$inferInsert,
-): Promise<void> {
-  return storage.write(async (queries) => {
-    const openCount = await queries.$count(meteorSessions, isNull(meteorSessions.endedAtMs));
-    if (openCount === 0) await queries.insert(meteorSessions).values(session);
-  });
-}
-
+/** A correction makes an earlier export out of date. */
 async function applyChanges(queries: Queries, id: string, changes: SessionChanges): Promise<void> {
   await queries
     .update(meteorSessions)
@@ -97,48 +92,18 @@ export async function deleteSession(storage: Storage, id: string): Promise<void>
   await storage.write((queries) => queries.delete(meteorSessions).where(eq(meteorSessions.id, id)));
 }
 
-function matchOpenBreak(sessionId: string): SQL | undefined {
-  return and(eq(meteorBreaks.sessionId, sessionId), isNull(meteorBreaks.endedAtMs));
-}
-
-/** Does nothing if the session is already paused. */
-export function startBreak(
-  storage: Storage,
-  sessionBreak: Omit<MeteorBreak, 'endedAtMs'>,
-): Promise<void> {
+/** Adds a meteor to a finished session. A second call with the same `meteor.id` adds nothing. */
+export function addMeteor(storage: Storage, meteor: Meteor): Promise<void> {
   return storage.write(async (queries) => {
-    const openCount = await queries.$count(meteorBreaks, matchOpenBreak(sessionBreak.sessionId));
-    if (openCount === 0) await queries.insert(meteorBreaks).values(sessionBreak);
-  });
-}
-
-export function endBreak(storage: Storage, sessionId: string, timeMs: number): Promise<void> {
-  return storage.write(async (queries) => {
-    await queries.update(meteorBreaks).set({ endedAtMs: timeMs }).where(matchOpenBreak(sessionId));
-    await applyChanges(queries, sessionId, { lastActiveAtMs: timeMs });
-  });
-}
-
-/** A paused session ends where its break began. */
-export function stopSession(storage: Storage, id: string, timeMs: number): Promise<void> {
-  return storage.write(async (queries) => {
-    const [openBreak] = await queries.delete(meteorBreaks).where(matchOpenBreak(id)).returning();
-    const endedAtMs = openBreak?.startedAtMs ?? timeMs;
-    await applyChanges(queries, id, { endedAtMs, lastActiveAtMs: endedAtMs });
-  });
-}
-
-export function addMeteor(storage: Storage, meteor: Omit<Meteor, 'magnitude'>): Promise<void> {
-  return storage.write(async (queries) => {
-    await queries.insert(meteors).values(meteor);
-    await applyChanges(queries, meteor.sessionId, { lastActiveAtMs: meteor.timeMs });
+    await queries.insert(meteors).values(meteor).onConflictDoNothing();
+    await applyChanges(queries, meteor.sessionId, {});
   });
 }
 
 export function updateMeteor(
   storage: Storage,
   { id, sessionId }: Meteor,
-  changes: Partial<Pick<Meteor, 'isSporadic' | 'magnitude'>>,
+  changes: MeteorChanges,
 ): Promise<void> {
   return storage.write(async (queries) => {
     await queries.update(meteors).set(changes).where(eq(meteors.id, id));

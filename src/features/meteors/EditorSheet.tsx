@@ -10,10 +10,13 @@ import { Sheet } from '../../components/Sheet';
 import { useBackButton } from '../../components/useBackButton';
 import { defineStyles, spacing } from '../../theme';
 
+/** Fits the header and four rows of controls. */
+const DEFAULT_HEIGHT = 340;
+
 interface EditorSheetProps {
   title: string;
-  /** A tall sheet keeps a text field at its top clear of the keyboard. */
-  heightPercent: number;
+  /** Of the screen. A tall sheet keeps a text field at its top clear of the keyboard. */
+  heightPercent?: number;
   children: ReactNode;
   onClose: () => void;
 }
@@ -34,7 +37,7 @@ export function EditorSheet({
     <View style={StyleSheet.absoluteFill} role="dialog" aria-modal aria-label={title}>
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
       <Sheet
-        snapPoints={[`${heightPercent}%`]}
+        snapPoints={[heightPercent === undefined ? DEFAULT_HEIGHT + bottom : `${heightPercent}%`]}
         topInset={top}
         enableDynamicSizing={false}
         enablePanDownToClose

@@ -34,12 +34,12 @@ export function LimitingMagnitudeSheet({
   const { t } = useTranslation();
   const language = useLanguage();
   const [text, setText] = useState(value === null ? '' : formatNumber(value, language, 1));
-  const [isRefused, setIsRefused] = useState(false);
+  const [isInvalid, setIsInvalid] = useState(false);
   const parsedValue = parseLimitingMagnitude(text);
 
   function handleTextChange(newText: string): void {
     setText(newText);
-    setIsRefused(false);
+    setIsInvalid(false);
   }
 
   /** Any way of closing the sheet keeps a valid entry. */
@@ -49,7 +49,7 @@ export function LimitingMagnitudeSheet({
   }
 
   function confirmEntry(): void {
-    if (parsedValue === null) setIsRefused(true);
+    if (parsedValue === null) setIsInvalid(true);
     else saveAndClose();
   }
 
@@ -65,7 +65,7 @@ export function LimitingMagnitudeSheet({
         inputMode="decimal"
         onChangeText={handleTextChange}
         onSubmitEditing={confirmEntry}
-        error={isRefused ? t('meteors.limitingMagnitude.invalid') : undefined}
+        error={isInvalid ? t('meteors.limitingMagnitude.invalid') : undefined}
         trailing={
           <Button
             variant="text"

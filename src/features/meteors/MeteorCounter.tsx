@@ -19,7 +19,7 @@ import { MagnitudeChips } from './MagnitudeChips';
 import { SessionClock } from './SessionClock';
 import { ShowerButton, ShowerSheet } from './ShowerSheet';
 import { SubmitButton } from './SubmitButton';
-import { CLOCK_STEP_MS, computeWatchedMs } from './sessionTime';
+import { CLOCK_STEP_MS, computeLiveWatchedMs } from './sessionTime';
 import { type Counter, useCounter } from './useCounter';
 
 export function MeteorCounter(): ReactElement {
@@ -100,7 +100,7 @@ function SessionButtons({
       <Button
         icon="play"
         label={t('meteors.counter.start')}
-        onPress={counter.start}
+        onPress={counter.startSession}
         testID="meteor-start"
       />
     );
@@ -129,7 +129,7 @@ function SessionButtons({
         variant="secondary"
         icon="stop-outline"
         label={t('meteors.counter.stop')}
-        onPress={() => void counter.stop('MeteorSession')}
+        onPress={() => void counter.stopSession('MeteorSession')}
         style={styles.button}
         testID="meteor-stop"
       />
@@ -147,10 +147,10 @@ function LiveSubmitButton({
   const nowMs = useCurrentTime(CLOCK_STEP_MS);
   return (
     <SubmitButton
-      watchedMs={log ? computeWatchedMs(log, nowMs) : 0}
+      watchedMs={log ? computeLiveWatchedMs(log, nowMs) : 0}
       limitingMagnitude={counter.limitingMagnitude}
       isCounting={log !== null}
-      onPress={() => void counter.stop('MeteorReport')}
+      onPress={() => void counter.stopSession('MeteorReport')}
     />
   );
 }

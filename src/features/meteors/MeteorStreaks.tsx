@@ -3,6 +3,7 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { getScatteredPoint } from '../../components/scatteredPoint';
 import { useTheme } from '../../theme';
 
 const WIDTH = 354;
@@ -10,23 +11,24 @@ const HEIGHT = 230;
 const RADIANT = { x: 304, y: 46 };
 const MAX_STREAK_COUNT = 16;
 const STAR_COUNT = 70;
+const GOLDEN_ANGLE_DEG = 137.5;
 
-/** An evenly scattered sequence in [0, 1) for each irrational `step`. */
-function scatter(index: number, step: number): number {
-  return ((index + 1) * step) % 1;
-}
+const STARS = range(1, STAR_COUNT + 1).map((index) => ({
+  cx: WIDTH * getScatteredPoint(index * index).x,
+  cy: HEIGHT * getScatteredPoint(index).y,
+  r: 0.45 + getScatteredPoint(index).x ** 4,
+}));
 
 function computeShowerTransform(index: number): string {
-  const angleDeg = 100 + 72 * scatter(index, 0.618034);
-  const distance = 40 + 46 * scatter(index, 0.754878);
-  const scale = 0.6 + 0.45 * scatter(index, 0.56984);
-  return `translate(${RADIANT.x} ${RADIANT.y}) rotate(${angleDeg}) translate(${distance} 0) scale(${scale})`;
+  const { x, y } = getScatteredPoint(index + 1);
+  const angleDeg = 100 + (72 * (((index + 1) * GOLDEN_ANGLE_DEG) % 360)) / 360;
+  return `translate(${RADIANT.x} ${RADIANT.y}) rotate(${angleDeg}) translate(${40 + 46 * x} 0) scale(${0.6 + 0.45 * y})`;
 }
 
 function computeSporadicTransform(index: number): string {
-  const x = 190 + 100 * scatter(index, 0.754878);
-  const y = 20 + 90 * scatter(index, 0.414214);
-  return `translate(${x} ${y}) rotate(${index * 137.5 + 20}) translate(-40 0) scale(0.8)`;
+  const { x, y } = getScatteredPoint(index + 1);
+  const angleDeg = 20 + index * GOLDEN_ANGLE_DEG;
+  return `translate(${190 + 100 * x} ${20 + 90 * y}) rotate(${angleDeg}) translate(-40 0) scale(0.8)`;
 }
 
 interface MeteorStreaksProps {
@@ -62,15 +64,8 @@ export function MeteorStreaks({ streakCount, hasRadiant }: MeteorStreaksProps): 
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      {range(STAR_COUNT).map((index) => (
-        <Circle
-          key={index}
-          cx={WIDTH * scatter(index * index, 0.754878)}
-          cy={HEIGHT * scatter(index, 0.56984)}
-          r={0.45 + scatter(index, 0.414214) ** 4}
-          fill={colors.textPrimary}
-          opacity={0.4}
-        />
+      {STARS.map((star, index) => (
+        <Circle key={index} {...star} fill={colors.textPrimary} opacity={0.4} />
       ))}
       {hasRadiant && (
         <G>

@@ -12,14 +12,14 @@ import { Section } from '../../components/Section';
 import { showToast } from '../../components/ToastHost';
 import { useLanguage } from '../../i18n';
 import { getFileUri } from '../../services/files';
-import { useServices, useStorage } from '../../state/servicesContext';
+import { useServices } from '../../state/servicesContext';
 import { markSessionSubmitted, type MeteorLog } from '../../storage/meteorRepository';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
 
 import { FieldOfViewForm } from './FieldOfViewForm';
 import { createImoReport, IMO_UPLOAD_URL, type ReportFile } from './imoReport';
-import { useMeteorLog } from './useMeteorLog';
+import { useLogWriter, useMeteorLog } from './useMeteorLog';
 
 const REPORT_DIRECTORY = 'meteor-reports';
 
@@ -35,7 +35,7 @@ export function ReportView({ sessionId }: { sessionId: string }): ReactElement {
 function ReportScreen({ log }: { log: MeteorLog }): ReactElement {
   const { t } = useTranslation();
   const { files, links, shareSheet } = useServices();
-  const storage = useStorage();
+  const writeLog = useLogWriter();
   const { countFile, magnitudeFile } = useMemo(() => createImoReport(log), [log]);
 
   async function exportFile(file: ReportFile): Promise<void> {
@@ -43,7 +43,7 @@ function ReportScreen({ log }: { log: MeteorLog }): ReactElement {
       const path = `${REPORT_DIRECTORY}/${file.name}`;
       await files.cache.writeFile(path, file.content);
       await shareSheet.shareFile(await getFileUri(files.cache, path), 'text/csv');
-      if (file === countFile) await markSessionSubmitted(storage, log.id);
+      if (file === countFile) writeLog((storage) => markSessionSubmitted(storage, log.id));
     } catch {
       showToast('error', t('meteors.report.exportFailed'));
     }

@@ -11,6 +11,7 @@ import { defineStyles, radii, spacing } from '../../theme';
 
 import {
   CLOCK_STEP_MS,
+  computeLiveWatchedMs,
   computeWatchedMs,
   formatStopwatch,
   isPaused,
@@ -27,7 +28,7 @@ export function SessionClock({ log }: { log: MeteorLog | null }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useCurrentTime(CLOCK_STEP_MS);
-  const watchedMs = log ? computeWatchedMs(log, nowMs) : 0;
+  const watchedMs = log ? computeLiveWatchedMs(log, nowMs) : 0;
   const trackMs = Math.max(MIN_WATCHED_MS, Math.ceil(watchedMs / MINUTE_MS) * MINUTE_MS);
   const caption = log
     ? t(isPaused(log) ? 'meteors.counter.paused' : 'meteors.counter.elapsed', {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +31,8 @@ export function SessionList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasOpenSession = !!useStoredQuery(METEOR_TABLES, findOpenMeteorLog).data;
+  // Behind the counter, the list would read every session again at each tap.
+  const isListMounted = useIsFocused() || !hasOpenSession;
 
   return (
     <Screen
@@ -46,13 +48,13 @@ export function SessionList(): ReactElement {
         />
       }
     >
-      <StoredList
+      {isListMounted && <StoredList
         tables={METEOR_TABLES}
         listRecords={listMeteorLogs}
         renderRecord={(log) => <SessionRow log={log} />}
         emptyState={<EmptyState />}
         visibleRowCount={7}
-      />
+      />}
     </Screen>
   );
 }

@@ -4,7 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { createSiteFromTown } from '../../astronomy/townSite';
 import { MINUTE_MS } from '../../astronomy/units';
+import { getSiteTown } from '../../catalog/towns';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { RecordScreen } from '../../components/RecordScreen';
@@ -22,10 +24,12 @@ import {
 } from '../../storage/meteorRepository';
 import { formatDate, formatTime } from '../../text/formatDateTime';
 import { spacing } from '../../theme';
+import { TownField } from '../location';
 
 import { LimitingMagnitudeSheet } from './LimitingMagnitudeSheet';
 import { LimitingMagnitudeStepper } from './LimitingMagnitudeStepper';
-import { MeteorList, MeteorSheet } from './MeteorList';
+import { MeteorList } from './MeteorList';
+import { NewMeteorSheet, StoredMeteorSheet } from './MeteorSheets';
 import { SessionSummary } from './SessionSummary';
 import { ShowerSheet } from './ShowerSheet';
 import { Stepper } from './Stepper';
@@ -36,6 +40,8 @@ import { findShower } from './showers';
 import { useLogWriter, useMeteorLog } from './useMeteorLog';
 
 const END_STEP_MS = 5 * MINUTE_MS;
+
+type SheetName = 'shower' | 'limitingMagnitude' | 'newMeteor';
 
 /** A finished session: its rate over time, and corrections to it. */
 export function SessionView({ sessionId }: { sessionId: string }): ReactElement {
@@ -52,7 +58,7 @@ function SessionScreen({ log }: { log: MeteorLog }): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const writeLog = useLogWriter();
-  const [openSheet, setOpenSheet] = useState<'shower' | 'limitingMagnitude' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const [editedMeteorId, setEditedMeteorId] = useState<string | null>(null);
   const editedMeteor = log.meteors.find(({ id }) => id === editedMeteorId);
   const saveChanges = (changes: SessionChanges) =>
@@ -93,7 +99,13 @@ function SessionScreen({ log }: { log: MeteorLog }): ReactElement {
             <EndTimeRow log={log} onChange={(endedAtMs) => saveChanges({ endedAtMs })} />
           </RowGroup>
         </Section>
-        <MeteorList log={log} onSelect={setEditedMeteorId} />
+        <TownField
+          label={t('meteors.report.site')}
+          town={getSiteTown(log)}
+          onChange={(town) => saveChanges(createSiteFromTown(town))}
+          testID="session-town"
+        />
+        <MeteorList log={log} onAdd={() => setOpenSheet('newMeteor')} onSelect={setEditedMeteorId} />
       </Screen>
       {openSheet === 'shower' && (
         <ShowerSheet
@@ -110,8 +122,9 @@ function SessionScreen({ log }: { log: MeteorLog }): ReactElement {
           onClose={() => setOpenSheet(null)}
         />
       )}
+      {openSheet === 'newMeteor' && <NewMeteorSheet log={log} onClose={() => setOpenSheet(null)} />}
       {editedMeteor && (
-        <MeteorSheet log={log} meteor={editedMeteor} onClose={() => setEditedMeteorId(null)} />
+        <StoredMeteorSheet log={log} meteor={editedMeteor} onClose={() => setEditedMeteorId(null)} />
       )}
     </View>
   );

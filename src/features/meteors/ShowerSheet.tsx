@@ -61,17 +61,17 @@ export function ShowerSheet({
   const inactiveShowers = useMemo(() => listInactiveShowers(timeMs), [timeMs]);
 
   function renderChoice(code: string | null, title: string, detail: string): ReactElement {
-    const isChosen = code === showerCode;
+    const isSelected = code === showerCode;
     return (
       <Row
         key={code}
         title={title}
         detail={detail}
-        value={isChosen ? t('meteors.showers.chosen') : undefined}
+        value={isSelected ? t('meteors.showers.selected') : undefined}
         trailing={
           <Icon
-            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isChosen ? 'accent' : 'textCaption'}
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isSelected ? 'accent' : 'textCaption'}
           />
         }
         onPress={() => {

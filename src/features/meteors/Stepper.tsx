@@ -54,7 +54,7 @@ export function Stepper({
 
 const useStyles = defineStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: 56, alignItems: 'center' },
+  value: { minWidth: sizes.touchTarget, alignItems: 'center' },
   button: {
     width: sizes.button,
     height: sizes.button,

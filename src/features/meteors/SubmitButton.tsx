@@ -26,7 +26,7 @@ export function SubmitButton({
   const { t } = useTranslation();
   const missingSeconds = computeMissingSeconds(watchedMs);
 
-  function findObstacle(): string | null {
+  function findDisabledReason(): string | null {
     if (missingSeconds > 0) {
       const remaining = formatStopwatch(missingSeconds * 1000);
       return isCounting
@@ -35,21 +35,21 @@ export function SubmitButton({
     }
     return limitingMagnitude === null ? t('meteors.submit.noLimitingMagnitude') : null;
   }
-  const obstacle = findObstacle();
+  const disabledReason = findDisabledReason();
 
   return (
     <View style={styles.column}>
       <Button
-        variant={isCounting || obstacle !== null ? 'secondary' : 'primary'}
-        icon={obstacle === null ? 'paper-plane-outline' : 'lock-closed-outline'}
+        variant={isCounting || disabledReason !== null ? 'secondary' : 'primary'}
+        icon={disabledReason === null ? 'paper-plane-outline' : 'lock-closed-outline'}
         label={t('meteors.submit.label')}
-        isDisabled={obstacle !== null}
+        isDisabled={disabledReason !== null}
         onPress={onPress}
-        style={obstacle !== null && styles.locked}
+        style={disabledReason !== null && styles.locked}
         testID="meteor-submit"
       />
       <AppText variant="caption" isCentered testID="meteor-submit-note">
-        {obstacle ?? t('meteors.submit.ready')}
+        {disabledReason ?? t('meteors.submit.ready')}
       </AppText>
     </View>
   );

@@ -86,6 +86,13 @@ test('centres a field due south on the local sidereal time', () => {
   expect(Dec).toBe('1');
 });
 
+test.each([
+  [90, '90'],
+  [-90, '-90'],
+])('centres an overhead field at latitude %i° on the pole', (latitudeDeg, expected) => {
+  expect(readCounts({ minutes: 20, latitudeDeg })[0].Dec).toBe(expected);
+});
+
 test('counts every meteor as sporadic in a session without a shower', () => {
   const meteors = [{ minute: 1 }, { minute: 2, isSporadic: true }];
   expect(readCounts({ minutes: 20, showerCode: null, meteors })[0].counts).toBe('C 2');
@@ -104,7 +111,7 @@ test('writes no magnitude row that falls short of its count', () => {
   expect(readMagnitudes([{ minute: 1, magnitude: 3 }, { minute: 2 }])).toBeUndefined();
 });
 
-test('refuses a session without a limiting magnitude', () => {
+test('rejects a session without a limiting magnitude', () => {
   expect(() => readCounts({ minutes: 20, limitingMagnitude: null })).toThrow('limitingMagnitude');
 });
 

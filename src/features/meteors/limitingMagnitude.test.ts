@@ -16,7 +16,7 @@ test.each([
 });
 
 test.each(['', '0,9', '7.51', '55', '-5', '5,5,5', '5e0', '0x5', 'five'])(
-  'refuses "%s"',
+  'rejects "%s"',
   (text) => {
     expect(parseLimitingMagnitude(text)).toBeNull();
   },

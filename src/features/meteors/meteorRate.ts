@@ -1,10 +1,10 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, countBy, range } from 'es-toolkit';
 
 import { HOUR_MS, MINUTE_MS } from '../../astronomy/units';
 import type { Figure, Method } from '../../catalog/figure';
 import type { MeteorLog } from '../../storage/meteorRepository';
 
-import { computeWatchedMs } from './sessionTime';
+import { computeWatchedMs, listWatchedIntervals, sumOverlapMs } from './sessionTime';
 
 const MIN_BIN_COUNT = 4;
 const MAX_BIN_COUNT = 12;
@@ -35,12 +35,12 @@ export function listHourlyRates(log: MeteorLog): number[] {
   const watchedMs = Math.max(computeWatchedMs(log), 1);
   const binCount = clamp(Math.floor(watchedMs / SHORTEST_BIN_MS), MIN_BIN_COUNT, MAX_BIN_COUNT);
   const binMs = watchedMs / binCount;
-  const binIndices = log.meteors.map(({ timeMs }) =>
-    Math.min(binCount - 1, Math.floor(computeWatchedMs(log, timeMs) / binMs)),
-  );
-  return range(binCount).map(
-    (binIndex) => (binIndices.filter((index) => index === binIndex).length * HOUR_MS) / binMs,
-  );
+  const intervals = listWatchedIntervals(log);
+  const meteorCounts = countBy(log.meteors, ({ timeMs }) => {
+    const watchedBeforeMs = sumOverlapMs(intervals, { startMs: -Infinity, endMs: timeMs });
+    return Math.min(binCount - 1, Math.floor(watchedBeforeMs / binMs));
+  });
+  return range(binCount).map((binIndex) => ((meteorCounts[binIndex] ?? 0) * HOUR_MS) / binMs);
 }
 
 /** Null for a session under a minute, whose rate would mean nothing. */

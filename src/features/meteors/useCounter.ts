@@ -6,13 +6,15 @@ import { requestConfirmation } from '../../components/ConfirmationHost';
 import { useServices } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
 import {
-  addMeteor,
-  deleteMeteor,
-  endBreak,
-  type MeteorLog,
-  startBreak,
+  pauseSession,
+  recordMeteor,
+  resumeSession,
   startSession,
   stopSession,
+} from '../../storage/meteorRecording';
+import {
+  deleteMeteor,
+  type MeteorLog,
   updateMeteor,
   updateSession,
 } from '../../storage/meteorRepository';
@@ -24,15 +26,15 @@ import { useLogWriter } from './useMeteorLog';
 
 type CounterSettings = Pick<MeteorLog, 'showerCode' | 'limitingMagnitude'>;
 
-export type CounterStatus = 'idle' | 'running' | 'paused';
+type CounterStatus = 'idle' | 'running' | 'paused';
 
 export interface Counter extends CounterSettings {
   status: CounterStatus;
   updateSettings(changes: Partial<CounterSettings>): void;
-  start(): void;
+  startSession(): void;
   togglePause(): void;
   /** Asks first, then replaces the counter with `nextRoute`. */
-  stop(nextRoute: 'MeteorSession' | 'MeteorReport'): Promise<void>;
+  stopSession(nextRoute: 'MeteorSession' | 'MeteorReport'): Promise<void>;
   countMeteor(isSporadic: boolean): void;
   setLatestMagnitude(magnitude: number | null): void;
   undoLatestMeteor(): void;
@@ -70,7 +72,7 @@ export function useCounter(log: MeteorLog | null): Counter {
       else setDraft({ ...draft, ...changes });
     },
 
-    start() {
+    startSession() {
       const startedAtMs = clock.getTimeMs();
       haptics.play('success');
       writeLog((storage) =>
@@ -86,22 +88,13 @@ export function useCounter(log: MeteorLog | null): Counter {
 
     togglePause() {
       if (!log) return;
-      const timeMs = clock.getTimeMs();
+      const toggle = status === 'paused' ? resumeSession : pauseSession;
       haptics.play('selection');
-      writeLog((storage) =>
-        status === 'paused'
-          ? endBreak(storage, log.id, timeMs)
-          : startBreak(storage, {
-              id: system.createUuid(),
-              sessionId: log.id,
-              startedAtMs: timeMs,
-            }),
-      );
+      writeLog((storage) => toggle(storage, { sessionId: log.id, timeMs: clock.getTimeMs() }));
     },
 
-    async stop(nextRoute) {
+    async stopSession(nextRoute) {
       if (!log) return;
-      const timeMs = clock.getTimeMs();
       const isConfirmed = await requestConfirmation({
         title: t('meteors.stop.title'),
         message: t('meteors.stop.message'),
@@ -110,7 +103,7 @@ export function useCounter(log: MeteorLog | null): Counter {
       });
       if (!isConfirmed) return;
       writeLog(async (storage) => {
-        await stopSession(storage, log.id, timeMs);
+        await stopSession(storage, { sessionId: log.id, timeMs: clock.getTimeMs() });
         navigation.dispatch(StackActions.replace(nextRoute, { sessionId: log.id }));
       });
     },
@@ -122,7 +115,7 @@ export function useCounter(log: MeteorLog | null): Counter {
       }
       haptics.play(isSporadic ? 'light' : 'heavy');
       writeLog((storage) =>
-        addMeteor(storage, {
+        recordMeteor(storage, {
           id: system.createUuid(),
           sessionId: log.id,
           timeMs: clock.getTimeMs(),

@@ -47,7 +47,7 @@ export const meteors = {
     noneDetail: 'Count sporadic meteors only',
     until: 'Until {{date}}',
     peak: 'Peaks {{date}}',
-    chosen: 'Chosen',
+    selected: 'Chosen',
   },
   magnitude: {
     title: 'Magnitude',
@@ -101,9 +101,17 @@ export const meteors = {
   },
   meteor: {
     title: 'Meteor at {{time}}',
+    kind: 'Kind of meteor',
+    time: 'Time',
     delete: 'Remove this meteor',
     deleteTitle: 'Remove this meteor?',
     deleteMessage: 'It will no longer be part of the count.',
+  },
+  newMeteor: {
+    title: 'Add a meteor',
+    detail: 'One you missed, or removed by mistake',
+    save: 'Add to the count',
+    added: 'Added to your count.',
   },
   report: {
     overline: 'For science',
@@ -118,7 +126,7 @@ export const meteors = {
     exportCounts: 'Export the count file',
     exportMagnitudes: 'Export the magnitude file',
     noMagnitudes: 'Give each meteor a magnitude for a second file.',
-    exportFailed: 'The file could not be exported. Your count is safe.',
+    exportFailed: 'The file could not be exported. Your phone may be out of space. Your count is safe.',
     uploadStep: '3 · Upload them',
     uploadGuide:
       'When you have a signal, sign in at imo.net with a free account and upload the files. The form may also ask for the details below.',
