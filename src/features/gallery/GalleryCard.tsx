@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 import { GALLERY_IMAGES } from '../../catalog/galleryImages';
 import { PhotoTile } from '../../components/PhotoTile';
 
-import { THUMBNAIL_FILES } from './thumbnailFiles';
+import { GALLERY_FILES } from './galleryFiles';
 
 export function GalleryCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <PhotoTile
-      photo={THUMBNAIL_FILES.orion}
+      photo={GALLERY_FILES.orion.thumbnail}
       overline={t('gallery.imageCount', { imageCount: GALLERY_IMAGES.length })}
       title={t('gallery.title')}
       onPress={() => navigation.navigate('Gallery')}

@@ -11,7 +11,7 @@ import { Photo } from '../../components/Photo';
 import { useLanguage } from '../../i18n';
 import { applyOpacity, spacing, useTheme } from '../../theme';
 
-import { THUMBNAIL_FILES } from './thumbnailFiles';
+import { GALLERY_FILES } from './galleryFiles';
 import { useSubjectDistance } from './useSubjectDistance';
 
 interface GalleryTileProps {
@@ -26,7 +26,7 @@ export function GalleryTile({ imageId, flex = 1, children }: GalleryTileProps): 
   const navigation = useNavigation();
   return (
     <View style={{ flex }}>
-      <Photo source={THUMBNAIL_FILES[imageId]} style={StyleSheet.absoluteFill} />
+      <Photo source={GALLERY_FILES[imageId].thumbnail} style={StyleSheet.absoluteFill} />
       <CoverButton
         accessibilityLabel={getGalleryImage(imageId).title[language]}
         onPress={() => navigation.navigate('GalleryImage', { imageId })}

@@ -43,11 +43,11 @@ export function ImageCaption({ image, onStep, isFirst, isLast }: ImageCaptionPro
     <View style={[styles.caption, { paddingBottom: Math.max(bottomInset, spacing.lg) }]}>
       <LinearGradient
         colors={[applyOpacity(shadow, 0), applyOpacity(shadow, 0.82), shadow]}
-        locations={[0, 0.2, 1]}
+        locations={[0, 0.16, 1]}
         style={styles.shade}
       />
       <View style={styles.text} aria-live="polite">
-        <AppText variant="overline">{t(`gallery.telescope.${image.telescope}.name`)}</AppText>
+        <AppText variant="overline">{t(`gallery.telescope.${image.telescope}.fullName`)}</AppText>
         <AppText variant="heading" role="heading" testID="gallery-title">
           {image.title[language]}
         </AppText>

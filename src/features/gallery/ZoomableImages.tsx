@@ -9,7 +9,7 @@ import { Photo } from '../../components/Photo';
 import { useLanguage } from '../../i18n';
 import { spacing } from '../../theme';
 
-import { IMAGE_FILES } from './imageFiles';
+import { GALLERY_FILES } from './galleryFiles';
 
 /** An unzoomed image sits this far above the centre, clear of its caption. */
 const IMAGE_OFFSET = 84;
@@ -71,7 +71,7 @@ function FittedImage({ image }: { image: GalleryImage }): ReactElement {
   return (
     <View testID={`gallery-image-${image.id}`}>
       <Photo
-        source={IMAGE_FILES[image.id]}
+        source={GALLERY_FILES[image.id].image}
         accessibilityLabel={image.title[language]}
         // The default decodes at the unzoomed size, which would blur when zoomed.
         allowDownscaling={false}

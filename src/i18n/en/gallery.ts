@@ -9,9 +9,9 @@ export const gallery = {
   previous: 'Previous image',
   next: 'Next image',
   telescope: {
-    hubble: { name: 'Hubble', detail: 'In orbit' },
-    mpgEso: { name: 'MPG/ESO 2.2 m', detail: 'La Silla, Chile' },
-    vlt: { name: 'Very Large Telescope', detail: 'Paranal' },
-    alma: { name: 'ALMA', detail: 'Radio' },
+    hubble: { name: 'Hubble', fullName: 'Hubble Space Telescope', detail: 'In orbit' },
+    mpgEso: { name: 'MPG/ESO 2.2 m', fullName: 'MPG/ESO 2.2-metre telescope', detail: 'La Silla, Chile' },
+    vlt: { name: 'Very Large Telescope', fullName: 'Very Large Telescope', detail: 'Paranal' },
+    alma: { name: 'ALMA', fullName: 'ALMA radio telescope', detail: 'Radio' },
   },
 };
