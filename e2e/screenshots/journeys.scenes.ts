@@ -1,4 +1,5 @@
 import { openGallery, openJourney, slideTo, zoomByDoubleTap } from '../support/journeys';
+import { pinchOut } from '../support/sky';
 
 import type { Scene } from './scene';
 
@@ -11,6 +12,8 @@ export const scenes: Scene[] = [
       await page.getByTestId('journey-sound').click();
       for (let step = 0; step < 4; step += 1) await page.getByTestId('landmark-previous').click();
       await capture('galaxy-landmark');
+      await pinchOut(page, 3);
+      await capture('galaxy-zoomed');
       await page.getByTestId('galaxy-sensors').click();
     },
   },
@@ -22,6 +25,8 @@ export const scenes: Scene[] = [
       await capture('black-hole');
       await slideTo(page, 0.62);
       await capture('black-hole-near');
+      await slideTo(page, 0.88);
+      await capture('black-hole-shadow');
       await slideTo(page, 1);
     },
   },

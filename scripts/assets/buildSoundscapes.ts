@@ -15,7 +15,7 @@ const BELL_ATTACK_SECONDS = 0.03;
 const BELL_DECAY_SECONDS = 1.7;
 
 interface Soundscape {
-  /** A sustained chord. It reaches above 200 Hz, below which a phone's speaker is silent. */
+  /** A sustained chord. It reaches above 400 Hz, below which a phone's speaker is weak. */
   chordHz: number[];
   /** A band of noise. */
   wind: { lowHz: number; highHz: number; amplitude: number };
@@ -38,11 +38,11 @@ const SOUNDSCAPES: Record<string, Soundscape> = {
   },
   // A minor, low, over a rumble.
   blackHole: {
-    chordHz: [55, 82.41, 110, 164.81, 220, 261.63, 329.63],
+    chordHz: [55, 110, 164.81, 220, 329.63, 440, 523.25, 659.26],
     wind: { lowHz: 45, highHz: 700, amplitude: 0.02 },
     bells: [
-      { startSeconds: 3, frequencyHz: 220 },
-      { startSeconds: 15, frequencyHz: 174.61 },
+      { startSeconds: 3, frequencyHz: 440 },
+      { startSeconds: 15, frequencyHz: 349.23 },
     ],
   },
 };

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import blackHoleSound from '../../../assets/sounds/blackHole.wav';
 import { createBlackHoleRenderer } from '../../rendering/journeys/blackHoleRenderer';
@@ -9,7 +10,7 @@ import { createBlackHoleRenderer } from '../../rendering/journeys/blackHoleRende
 import { FallControls } from './FallControls';
 import { JourneyCanvas } from './JourneyCanvas';
 import { JourneyFrame } from './JourneyFrame';
-import { createFallController } from './fallController';
+import { createFallController, getFallStage } from './fallController';
 
 /** Every pixel traces a ray, and the picture has no text that needs more. */
 const MAX_PIXELS_PER_POINT = 2;
@@ -19,6 +20,7 @@ export function BlackHoleJourney(): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [controller] = useState(() => createFallController(isMotionReduced));
+  const stage = useStore(controller.store, ({ progress }) => getFallStage(progress));
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -32,6 +34,7 @@ export function BlackHoleJourney(): ReactElement {
   return (
     <JourneyFrame
       title={t('journeys.blackHole.title')}
+      caption={t(`journeys.blackHole.stages.${stage}`)}
       pictureLabel={t('journeys.blackHole.picture')}
       canvas={
         <JourneyCanvas

@@ -59,7 +59,7 @@ export function FallControls({ controller }: { controller: FallController }): Re
           />
         </View>
         <View style={styles.readout}>
-          <AppText variant="figure" style={styles.ratio} testID="clock-ratio">
+          <AppText variant="figure" allowFontScaling={false} style={styles.ratio} testID="clock-ratio">
             {formatQuantity(clockRatio)}
           </AppText>
           <AppText variant="label" style={styles.explanation}>

@@ -24,13 +24,14 @@ export function GalaxyJourney(): ReactElement {
       .runOnJS(true)
       .maxPointers(1)
       .onChange(({ changeX, changeY }) => controller.drag(changeX / width, changeY / width))
-      .onEnd(({ velocityX, velocityY }) =>
-        controller.fling(velocityX / width / 1000, velocityY / width / 1000),
-      );
+      .onEnd(({ velocityX, velocityY }, isCompleted) => {
+        if (isCompleted) controller.fling(velocityX / width / 1000, velocityY / width / 1000);
+      });
     const pinch = Gesture.Pinch()
       .runOnJS(true)
       .onChange(({ scaleChange }) => controller.multiplyZoom(scaleChange));
-    return Gesture.Race(pinch, pan);
+    // In a race, a first finger that moves before the second lands would rule the pinch out.
+    return Gesture.Simultaneous(pinch, pan);
   }, [controller, width]);
 
   return (

@@ -15,12 +15,14 @@ import { IconButton } from '../../components/IconButton';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
 import type { BundledSound } from '../../services/audio';
 import { useKeepAwake } from '../../state/useKeepAwake';
-import { applyOpacity, defineStyles, spacing, useTheme } from '../../theme';
+import { applyOpacity, defineStyles, sizes, spacing, useTheme } from '../../theme';
 
 import { useSoundscape } from './useSoundscape';
 
 interface JourneyFrameProps {
   title: string;
+  /** Explains what is in view, under the title. */
+  caption?: string;
   canvas: ReactElement;
   /** Says what the picture shows, to a screen reader. */
   pictureLabel: string;
@@ -62,6 +64,7 @@ export function JourneyFrame(props: JourneyFrameProps): ReactElement {
             applyOpacity(background, 0.6),
             applyOpacity(background, 0),
           ]}
+          locations={[0, 0.58, 1]}
           style={styles.shade}
         />
         <IconButton
@@ -74,9 +77,14 @@ export function JourneyFrame(props: JourneyFrameProps): ReactElement {
           <AppText variant="overline" isCentered>
             {t('journeys.overline')}
           </AppText>
-          <AppText variant="heading" role="heading" isCentered>
+          <AppText variant="heading" role="heading" isCentered maxFontSizeMultiplier={1}>
             {props.title}
           </AppText>
+          {props.caption !== undefined && (
+            <AppText variant="label" color="textPrimary" isCentered aria-live="polite" style={styles.caption}>
+              {props.caption}
+            </AppText>
+          )}
           {soundscape.isOn && (
             <AppText variant="caption" color="textBody" isCentered testID="journey-sound-note">
               {t('journeys.sound.note')}
@@ -109,7 +117,9 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.shadow,
   },
   header: { flexDirection: 'row', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
-  shade: { ...StyleSheet.absoluteFill, bottom: -spacing.xxxl, pointerEvents: 'none' },
-  titles: { flex: 1, pointerEvents: 'none' },
+  shade: { ...StyleSheet.absoluteFill, bottom: -2 * spacing.xxxl, pointerEvents: 'none' },
+  titles: { flex: 1, gap: 2, pointerEvents: 'none' },
+  // It lies below the two buttons, so it can take their width too.
+  caption: { marginHorizontal: -sizes.touchTarget },
   controls: { gap: spacing.xs, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
 }));

@@ -46,6 +46,14 @@ export function computeDistance(progress: number): number {
   return DISTANCE.farthest * (DISTANCE.nearest / DISTANCE.farthest) ** progress;
 }
 
+/** What dominates the picture at `progress`. The view turns to look back below 1.25 radii. */
+export function getFallStage(progress: number): 'lens' | 'disc' | 'shadow' | 'lookingBack' {
+  const distance = computeDistance(progress);
+  if (distance > 12) return 'lens';
+  if (distance > 3) return 'disc';
+  return distance > 1.25 ? 'shadow' : 'lookingBack';
+}
+
 /** With `isMotionReduced`, nothing moves until the user starts it. */
 export function createFallController(isMotionReduced: boolean): FallController {
   const store = createStore<FallState>(() => ({

@@ -26,6 +26,12 @@ export const journeys = {
     card: 'Black hole',
     title: 'Into a black hole',
     picture: 'A black shadow inside a glowing disc, bending the light of the Milky Way into rings',
+    stages: {
+      lens: 'Gravity bends the starlight behind it into rings.',
+      disc: 'The arch is the far side of the disc, bent over the top.',
+      shadow: 'At 1.5 horizon radii, the shadow covers half your sky.',
+      lookingBack: 'You look back. The whole sky shrinks into one circle.',
+    },
     clockRatio: 'Clock ratio',
     hourAtHome: 'An hour at home lasts {{minutes}} minutes for you.',
     distance: 'Distance',

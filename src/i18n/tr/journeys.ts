@@ -3,9 +3,9 @@ import type { journeys as english } from '../en/journeys';
 export const journeys: typeof english = {
   overline: 'Yolculuk',
   sound: {
-    turnOn: 'Sentezlenmiş sesi çal',
+    turnOn: 'Yapay sesi çal',
     turnOff: 'Sesi durdur',
-    note: 'Ses sentezlendi. Uzay sessizdir.',
+    note: 'Bu ses yapay. Uzay sessizdir.',
   },
   galaxy: {
     card: 'Gökadaya adım at',
@@ -16,20 +16,26 @@ export const journeys: typeof english = {
     position: 'Durak {{position}} / {{landmarkCount}}',
     previous: 'Önceki durak',
     next: 'Sonraki durak',
-    credit: 'Fotoğraf: ESO/S. Brunier · Ses: sentezlenmiş',
+    credit: 'Fotoğraf: ESO/S. Brunier · Ses: yapay',
     open: {
       overline: 'Dört bir yanında',
       name: 'Samanyolu',
       caption:
-        'Dünya aradan çekilince senin gökyüzün bu. Sürükle; çevrene, hatta ayaklarının altına bak.',
+        'Dünya aradan çekilse gökyüzün böyle olurdu. Sürükleyip çevrene, hatta ayaklarının altına bak.',
     },
   },
   blackHole: {
     card: 'Kara delik',
     title: 'Kara deliğe doğru',
     picture: 'Işıyan bir diskin ortasında, Samanyolu’nun ışığını halkalara büken kara bir gölge',
+    stages: {
+      lens: 'Kütleçekim, arkadaki yıldız ışığını halkalara büküyor.',
+      disc: 'Üstteki kemer, diskin bükülerek görünen arka yarısı.',
+      shadow: '1,5 ufuk yarıçapında gölge, göğünün yarısını örter.',
+      lookingBack: 'Geriye bakıyorsun. Bütün gök tek bir daireye sığıyor.',
+    },
     clockRatio: 'Saat oranı',
-    hourAtHome: 'Evdeki bir saat senin için {{minutes}} dakika sürer.',
+    hourAtHome: 'Dünya’da bir saat, burada {{minutes}} dakika sürer.',
     distance: 'Uzaklık',
     horizonRadii: '{{value}} ufuk yarıçapı',
     farAway: 'Çok uzak',

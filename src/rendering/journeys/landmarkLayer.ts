@@ -46,9 +46,9 @@ function createLabel(landmark: Landmark): Label {
 const getTextY = ({ point, ringRadius }: Label): number => point[1] + ringRadius + LABEL_GAP;
 
 function doTextsOverlap(first: Label, second: Label, language: Language): boolean {
-  const reach = (first.runs[language].width + second.runs[language].width + LABEL_GAP) / 2;
+  const minDistanceX = (first.runs[language].width + second.runs[language].width + LABEL_GAP) / 2;
   return (
-    Math.abs(first.point[0] - second.point[0]) < reach &&
+    Math.abs(first.point[0] - second.point[0]) < minDistanceX &&
     Math.abs(getTextY(first) - getTextY(second)) < first.runs[language].height + 2
   );
 }
