@@ -12,6 +12,9 @@ export interface PreviewState {
   panRateDegPerSec: number;
   sensors: 'working' | 'disturbed' | 'absent';
   camera: 'granted' | 'denied';
+  /** What the night photo's camera delivers. `clouding` hides the stars after a few frames. */
+  burst: 'clear' | 'cloudy' | 'clouding' | 'failing';
+  freeSpaceBytes: number;
   isOnline: boolean;
 }
 
@@ -41,6 +44,8 @@ export const usePreviewState = create<PreviewState>(() => ({
   panRateDegPerSec: readNumber('panRateDegPerSec', 0),
   sensors: readChoice('sensors', ['working', 'disturbed', 'absent']),
   camera: readChoice('camera', ['granted', 'denied']),
+  burst: readChoice('burst', ['clear', 'cloudy', 'clouding', 'failing']),
+  freeSpaceBytes: readNumber('freeSpaceBytes', 8e9),
   isOnline: true,
 }));
 

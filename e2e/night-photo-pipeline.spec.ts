@@ -53,6 +53,7 @@ for (const { cause, options, failure } of [
   { cause: 'an overcast sky', options: { cloudIndex: 0 }, failure: 'tooFewStars' },
   { cause: 'cloud after five frames', options: { cloudIndex: 5 }, failure: 'tooFewFrames' },
   { cause: 'a nearly full disk', options: { freeSpaceBytes: 60e6 }, failure: 'noSpace' },
+  { cause: 'a disk that fills midway', options: { diskFullIndex: 3 }, failure: 'noSpace' },
   { cause: 'an abort midway', options: { abortIndex: 4 }, failure: 'aborted' },
 ]) {
   test(`${cause} ends the burst with ${failure} and leaves no file`, async ({ page }) => {

@@ -11,6 +11,7 @@ import {
   GEMINID_TIME,
   openMeteorCounter,
   openNightPhoto,
+  setAppVisibility,
   startCounting,
   waitForNightPhoto,
 } from './support/observing';
@@ -158,10 +159,7 @@ test.describe('night photo', () => {
 
   test('stops and removes its files when the app is left', async ({ page }) => {
     await startBurst(page);
-    await page.evaluate(() => {
-      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-      document.dispatchEvent(new Event('visibilitychange'));
-    });
+    await setAppVisibility(page, 'hidden');
     await expect(page.getByTestId('night-photo-interrupted')).toBeVisible();
     await expect.poll(() => listTemporaryFiles(page)).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 
 import { getStarTable } from '../../src/catalog/stars';
 import type { BurstCamera, CameraFrame, ViewfinderProps } from '../../src/services/burstCamera';
-import { readQueryParameter } from '../previewState';
+import { usePreviewState } from '../previewState';
 import { drawExposure, type FieldStar } from '../sampleData/starFieldFrames';
 
 // A sixteenth of a phone's pixels, which keeps a software GPU quick.
@@ -12,6 +12,7 @@ const WIDTH = 360;
 const HEIGHT = 480;
 const PIXELS_PER_DEGREE = 11;
 const FRAME_INTERVAL_MS = 100;
+const CLOUDING_FRAME_INDEX = 5;
 const SHAKEN_FRAME_INDEX = 12;
 const PLANE_FRAME_INDEX = 25;
 
@@ -27,10 +28,13 @@ function listOrionStars(): FieldStar[] {
 }
 
 function drawFrame(stars: FieldStar[], frameIndex: number): ImageData {
+  const { burst } = usePreviewState.getState();
+  const isCloudy =
+    burst === 'cloudy' || (burst === 'clouding' && frameIndex >= CLOUDING_FRAME_INDEX);
   return drawExposure({
     width: WIDTH,
     height: HEIGHT,
-    stars,
+    stars: isCloudy ? [] : stars,
     skyColors: [
       [11, 16, 32],
       [44, 38, 46],
@@ -51,15 +55,14 @@ function toDataUrl(image: ImageData): string {
 }
 
 function Viewfinder({ onReady }: ViewfinderProps): ReactElement {
-  const [stars] = useState(() =>
-    readQueryParameter('burst') === 'cloudy' ? [] : listOrionStars(),
-  );
+  const [stars] = useState(listOrionStars);
   const [uri] = useState(() => toDataUrl(drawFrame(stars, 0)));
 
   const reportReady = useEffectEvent(() => {
     let frameIndex = 0;
     onReady(async (): Promise<CameraFrame> => {
       await delay(FRAME_INTERVAL_MS);
+      if (usePreviewState.getState().burst === 'failing') throw new Error('The capture failed.');
       const source = drawFrame(stars, frameIndex++);
       return {
         width: WIDTH,
@@ -74,10 +77,7 @@ function Viewfinder({ onReady }: ViewfinderProps): ReactElement {
   return <Image source={{ uri }} style={StyleSheet.absoluteFill} aria-hidden />;
 }
 
-/**
- * Photographs a noisy Orion that slowly turns, with one shaken frame and one plane. The query
- * parameter `burst=cloudy` hides the stars.
- */
+/** Photographs a noisy Orion that slowly turns, with one shaken frame and one plane. */
 export function createFakeBurstCamera(): BurstCamera {
   return { Viewfinder };
 }

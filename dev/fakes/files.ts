@@ -1,8 +1,7 @@
 import PQueue from 'p-queue';
 
 import type { Files, FileStore } from '../../src/services/files';
-
-const FREE_SPACE_BYTES = 8e9;
+import { usePreviewState } from '../previewState';
 
 function resolveMissingToNull(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
@@ -91,6 +90,6 @@ export function createFakeFiles(): Files {
   return {
     documents: createFakeFileStore('documents'),
     cache: createFakeFileStore('cache'),
-    getFreeSpaceBytes: async () => FREE_SPACE_BYTES,
+    getFreeSpaceBytes: async () => usePreviewState.getState().freeSpaceBytes,
   };
 }

@@ -121,6 +121,7 @@ export async function stackSeededFrames({
   height,
   freeSpaceBytes = 8e9,
   cloudIndex = Infinity,
+  diskFullIndex = Infinity,
   abortIndex = Infinity,
 }) {
   const stars = createStars(width, height);
@@ -134,6 +135,10 @@ export async function stackSeededFrames({
   async function captureFrame() {
     const index = capturedCount++;
     if (index === abortIndex) controller.abort();
+    if (index === diskFullIndex) {
+      freeSpaceBytes = 0;
+      cache.writeFile = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+    }
     const skyColor = [SKY_LEVEL, SKY_LEVEL, SKY_LEVEL];
     const image = drawExposure({
       width,

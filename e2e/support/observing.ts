@@ -45,3 +45,10 @@ export async function openNightPhoto(page: Page) {
 export async function waitForNightPhoto(page: Page) {
   await page.getByTestId('night-photo-result').waitFor({ timeout: 150_000 });
 }
+
+export async function setAppVisibility(page: Page, visibility: 'visible' | 'hidden') {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibility);
+}

@@ -59,7 +59,12 @@ export function FallControls({ controller }: { controller: FallController }): Re
           />
         </View>
         <View style={styles.readout}>
-          <AppText variant="figure" allowFontScaling={false} style={styles.ratio} testID="clock-ratio">
+          <AppText
+            variant="figure"
+            allowFontScaling={false}
+            style={styles.ratio}
+            testID="clock-ratio"
+          >
             {formatQuantity(clockRatio)}
           </AppText>
           <AppText variant="label" style={styles.explanation}>

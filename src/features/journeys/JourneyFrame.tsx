@@ -81,7 +81,13 @@ export function JourneyFrame(props: JourneyFrameProps): ReactElement {
             {props.title}
           </AppText>
           {props.caption !== undefined && (
-            <AppText variant="label" color="textPrimary" isCentered aria-live="polite" style={styles.caption}>
+            <AppText
+              variant="label"
+              color="textPrimary"
+              isCentered
+              aria-live="polite"
+              style={styles.caption}
+            >
               {props.caption}
             </AppText>
           )}

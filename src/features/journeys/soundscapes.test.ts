@@ -12,8 +12,13 @@ function computeSecondDifference(samples, index) {
 test.each(['galaxy', 'blackHole'])('the %s sound is as smooth at its seam as inside', (name) => {
   const channels = new WaveFile(readFileSync(resolveOutputFile(`sounds/${name}.wav`))).getSamples();
   for (const samples of channels) {
-    const innerDifferences = Array.from({ length: 2000 }, (_, index) => computeSecondDifference(samples, index + 2));
-    const seamDifference = Math.max(computeSecondDifference(samples, 0), computeSecondDifference(samples, 1));
+    const innerDifferences = Array.from({ length: 2000 }, (_, index) =>
+      computeSecondDifference(samples, index + 2),
+    );
+    const seamDifference = Math.max(
+      computeSecondDifference(samples, 0),
+      computeSecondDifference(samples, 1),
+    );
     expect(seamDifference).toBeLessThanOrEqual(Math.max(...innerDifferences));
   }
 });

@@ -42,10 +42,13 @@ describe.each([
     phone.timeMs = atMinute(10 + jumpMinutes);
   });
 
-  test.each([1000, HEARTBEAT_INTERVAL_MS])('the time watched stands %i ms later', async (delayMs) => {
-    await advanceTimers(delayMs);
-    expect(screen.getByTestId('meteor-clock')).toHaveTextContent('10:00');
-  });
+  test.each([1000, HEARTBEAT_INTERVAL_MS])(
+    'the time watched stands %i ms later',
+    async (delayMs) => {
+      await advanceTimers(delayMs);
+      expect(screen.getByTestId('meteor-clock')).toHaveTextContent('10:00');
+    },
+  );
 
   test('Undo removes the latest tap', async () => {
     await pressControl('meteor-pad-sporadic');

@@ -56,7 +56,9 @@ export function MeteorFields({ log, meteor, onChange }: MeteorFieldsProps): Reac
           name={t('meteors.meteor.time')}
           canDecrease={watchedBeforeMs > 0}
           canIncrease={watchedBeforeMs < computeWatchedMs(log)}
-          onStep={(direction) => onChange({ timeMs: stepMeteorTime(log, meteor.timeMs, direction) })}
+          onStep={(direction) =>
+            onChange({ timeMs: stepMeteorTime(log, meteor.timeMs, direction) })
+          }
           testID="meteor-time"
         >
           <AppText variant="value">{formatTime(meteor.timeMs, log.timeZone)}</AppText>

@@ -48,13 +48,15 @@ export function SessionList(): ReactElement {
         />
       }
     >
-      {isListMounted && <StoredList
-        tables={METEOR_TABLES}
-        listRecords={listMeteorLogs}
-        renderRecord={(log) => <SessionRow log={log} />}
-        emptyState={<EmptyState />}
-        visibleRowCount={7}
-      />}
+      {isListMounted && (
+        <StoredList
+          tables={METEOR_TABLES}
+          listRecords={listMeteorLogs}
+          renderRecord={(log) => <SessionRow log={log} />}
+          emptyState={<EmptyState />}
+          visibleRowCount={7}
+        />
+      )}
     </Screen>
   );
 }

@@ -102,10 +102,15 @@ function SessionScreen({ log }: { log: MeteorLog }): ReactElement {
         <TownField
           label={t('meteors.report.site')}
           town={getSiteTown(log)}
-          onChange={(town) => saveChanges(createSiteFromTown(town))}
+          // The same town keeps the session's exact position.
+          onChange={(town) => town.id !== log.townId && saveChanges(createSiteFromTown(town))}
           testID="session-town"
         />
-        <MeteorList log={log} onAdd={() => setOpenSheet('newMeteor')} onSelect={setEditedMeteorId} />
+        <MeteorList
+          log={log}
+          onAdd={() => setOpenSheet('newMeteor')}
+          onSelect={setEditedMeteorId}
+        />
       </Screen>
       {openSheet === 'shower' && (
         <ShowerSheet
@@ -124,7 +129,11 @@ function SessionScreen({ log }: { log: MeteorLog }): ReactElement {
       )}
       {openSheet === 'newMeteor' && <NewMeteorSheet log={log} onClose={() => setOpenSheet(null)} />}
       {editedMeteor && (
-        <StoredMeteorSheet log={log} meteor={editedMeteor} onClose={() => setEditedMeteorId(null)} />
+        <StoredMeteorSheet
+          log={log}
+          meteor={editedMeteor}
+          onClose={() => setEditedMeteorId(null)}
+        />
       )}
     </View>
   );

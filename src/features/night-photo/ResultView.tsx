@@ -34,7 +34,7 @@ export function ResultView({
       (await requestConfirmation({
         title: t('nightPhoto.discard.title'),
         message: t('nightPhoto.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
+        confirmLabel: t('nightPhoto.discard.confirm'),
         isDestructive: true,
       }));
     if (canDiscard) discardPhoto();

@@ -14,8 +14,8 @@ function computeUpInDeviceAxes(orientation: ReadonlyQuat): vec3 {
   return vec3.transformQuat([0, 0, 0], [0, 0, 1], quat.conjugate([0, 0, 0, 1], orientation));
 }
 
-/** Judges the orientations of the last moments. Without two of them the answer is `unknown`. */
-export function judgeSteadiness(orientations: readonly ReadonlyQuat[]): Steadiness {
+/** Classifies the orientations of the last moments. Without two of them the answer is `unknown`. */
+export function classifySteadiness(orientations: readonly ReadonlyQuat[]): Steadiness {
   const [first, ...others] = orientations;
   if (!first || others.length === 0) return 'unknown';
   const firstUp = computeUpInDeviceAxes(first);

@@ -83,8 +83,8 @@ export function useNightPhoto(): NightPhotoControls {
     } catch (error) {
       if (signal.aborted) return;
       haptics.play('warning');
-      const isExplained = error instanceof BurstError && error.failure !== 'aborted';
-      endBurst({ status: 'failed', failure: isExplained ? error.failure : 'cameraFailed' });
+      const isBurstFailure = error instanceof BurstError && error.failure !== 'aborted';
+      endBurst({ status: 'failed', failure: isBurstFailure ? error.failure : 'cameraFailed' });
     }
   }
 

@@ -5,7 +5,7 @@ import { writeAttitudeOrientation } from '../../orientation/deviceAttitude';
 import { createOrientation } from '../../orientation/viewOrientation';
 import { useServices } from '../../state/servicesContext';
 
-import { judgeSteadiness, type Steadiness } from './steadiness';
+import { classifySteadiness, type Steadiness } from './steadiness';
 
 const WINDOW_MS = 800;
 
@@ -26,7 +26,7 @@ export function useSteadiness(isEnabled: boolean): Steadiness {
       onMagneticField: () => undefined,
     });
     const timer = setInterval(() => {
-      setSteadiness(judgeSteadiness(orientations));
+      setSteadiness(classifySteadiness(orientations));
       // The last sample also starts the next window, so that no movement falls between two.
       orientations.splice(0, orientations.length - 1);
     }, WINDOW_MS);

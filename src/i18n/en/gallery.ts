@@ -10,7 +10,11 @@ export const gallery = {
   next: 'Next image',
   telescope: {
     hubble: { name: 'Hubble', fullName: 'Hubble Space Telescope', detail: 'In orbit' },
-    mpgEso: { name: 'MPG/ESO 2.2 m', fullName: 'MPG/ESO 2.2-metre telescope', detail: 'La Silla, Chile' },
+    mpgEso: {
+      name: 'MPG/ESO 2.2 m',
+      fullName: 'MPG/ESO 2.2-metre telescope',
+      detail: 'La Silla, Chile',
+    },
     vlt: { name: 'Very Large Telescope', fullName: 'Very Large Telescope', detail: 'Paranal' },
     alma: { name: 'ALMA', fullName: 'ALMA radio telescope', detail: 'Radio' },
   },

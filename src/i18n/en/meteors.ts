@@ -20,7 +20,7 @@ export const meteors = {
     overline: 'Meteor count',
     notStarted: 'ready when you are',
     elapsed: 'elapsed · started {{time}}',
-    paused: 'paused · started {{time}}',
+    paused: 'paused',
     hints: {
       idle: 'Start, then tap here',
       running: 'Tap anywhere here',
@@ -126,7 +126,8 @@ export const meteors = {
     exportCounts: 'Export the count file',
     exportMagnitudes: 'Export the magnitude file',
     noMagnitudes: 'Give each meteor a magnitude for a second file.',
-    exportFailed: 'The file could not be exported. Your phone may be out of space. Your count is safe.',
+    exportFailed:
+      'The file could not be exported. Your phone may be out of space. Your count is safe.',
     uploadStep: '3 · Upload them',
     uploadGuide:
       'When you have a signal, sign in at imo.net with a free account and upload the files. The form may also ask for the details below.',

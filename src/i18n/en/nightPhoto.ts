@@ -35,7 +35,11 @@ export const nightPhoto = {
     shareFailed: 'The photo could not be shared.',
     retake: 'Take another',
   },
-  discard: { title: 'Discard this photo?', message: 'It has not been saved to your photos.' },
+  discard: {
+    title: 'Discard this photo?',
+    message: 'It has not been saved to your photos.',
+    confirm: 'Discard',
+  },
   denied: {
     overline: 'Camera is off',
     message: 'Allow Starthread to use the camera to take a night photo.',
@@ -57,7 +61,7 @@ export const nightPhoto = {
     noSpace: {
       overline: 'Not enough space',
       message:
-        'A night photo needs about 500 MB while it is being made. The space is freed afterwards.',
+        'Free about 500 MB on your phone. A night photo needs it only while it is being made.',
     },
     interrupted: {
       overline: 'Interrupted',

@@ -12,7 +12,11 @@ export const gallery: typeof english = {
   next: 'Sonraki görüntü',
   telescope: {
     hubble: { name: 'Hubble', fullName: 'Hubble Uzay Teleskobu', detail: 'Yörüngede' },
-    mpgEso: { name: 'MPG/ESO 2,2 m', fullName: 'MPG/ESO 2,2 metrelik teleskobu', detail: 'La Silla, Şili' },
+    mpgEso: {
+      name: 'MPG/ESO 2,2 m',
+      fullName: 'MPG/ESO 2,2 metrelik teleskobu',
+      detail: 'La Silla, Şili',
+    },
     vlt: { name: 'Çok Büyük Teleskop', fullName: 'Çok Büyük Teleskop', detail: 'Paranal' },
     alma: { name: 'ALMA', fullName: 'ALMA radyo teleskobu', detail: 'Radyo' },
   },

@@ -21,8 +21,8 @@ export const meteors: typeof english = {
   counter: {
     overline: 'Sayım',
     notStarted: 'hazır olunca başla',
-    elapsed: 'geçti · başlangıç {{time}}',
-    paused: 'molada · başlangıç {{time}}',
+    elapsed: 'başlangıç {{time}}',
+    paused: 'molada',
     hints: {
       idle: 'Başlat, sonra buraya dokun',
       running: 'Bu alana dokun',
@@ -124,7 +124,7 @@ export const meteors: typeof english = {
       'Uluslararası Meteor Örgütü (IMO), her yağmuru seninki gibi sayımları birleştirerek ölçer. Dosyaları Starthread hazırlar, sen yüklersin.',
     viewStep: '1 · Baktığın yeri anlat',
     altitude: 'Ne kadar yükseğe baktın?',
-    overhead: 'Tam tepe',
+    overhead: 'Tepe',
     azimuth: 'Hangi yöne?',
     obstruction: 'Görüşünün ne kadarını bulut ya da ağaç kapattı?',
     exportStep: '2 · Dosyaları dışa aktar',

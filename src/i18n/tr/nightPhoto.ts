@@ -13,9 +13,9 @@ export const nightPhoto: typeof english = {
     aiming: {
       title: 'Telefonu sabitle',
       message:
-        'Üçayağa ya da duvara daya, parlak yıldızlara çevir. {{frameCount}} kare birleşir, kumlanma azalır. Uzun pozlama değildir.',
+        'Tripoda tak ya da duvara yasla, parlak yıldızlara çevir. {{frameCount}} kare birleşir, kumlanma azalır. Uzun pozlama değildir.',
     },
-    countdown: { title: 'Elini çek', message: 'İlk kare, telefon durulunca çekilir.' },
+    countdown: { title: 'Elini çek', message: 'İlk kare, telefon sabitlenince çekilir.' },
     capturing: {
       title: '{{capturedCount}} / {{frameCount}}',
       message: 'Telefona dokunma ve Starthread’i açık tut.',
@@ -27,7 +27,7 @@ export const nightPhoto: typeof english = {
   },
   result: {
     title: '{{count}} kare bir arada',
-    noLocation: 'Dosyada konum yok',
+    noLocation: 'Konum içermez',
     before: 'Önce',
     after: 'Sonra',
     singleFrameLabel: 'Tek bir kare',
@@ -37,7 +37,11 @@ export const nightPhoto: typeof english = {
     shareFailed: 'Fotoğraf paylaşılamadı.',
     retake: 'Bir tane daha çek',
   },
-  discard: { title: 'Bu fotoğraf silinsin mi?', message: 'Henüz fotoğraflarına kaydedilmedi.' },
+  discard: {
+    title: 'Bu fotoğraf silinsin mi?',
+    message: 'Henüz fotoğraflarına kaydedilmedi.',
+    confirm: 'Fotoğrafı sil',
+  },
   denied: {
     overline: 'Kamera kapalı',
     message: 'Gece fotoğrafı çekmek için Starthread’in kamerayı kullanmasına izin ver.',
@@ -48,22 +52,23 @@ export const nightPhoto: typeof english = {
   },
   failures: {
     tooFewStars: {
-      overline: 'Yıldız çok az',
+      overline: 'Yeterli yıldız yok',
       message:
-        'Kareleri hizalayacak kadar yıldız yok. Lambalardan uzakta, parlak yıldızlı açık bir bölgeye çevir.',
+        'Kareler hizalanamadı. Telefonu ışıklardan uzak, parlak yıldızlı ve açık bir bölgeye çevir.',
     },
     tooFewFrames: {
       overline: 'Çok fazla kare atıldı',
       message:
-        'Telefon kıpırdadı ya da yıldızların önünden bulut geçti. Sağlamca sabitleyip yeniden dene.',
+        'Telefon kıpırdadı ya da yıldızların önünden bulut geçti. Telefonu iyice sabitleyip yeniden dene.',
     },
     noSpace: {
       overline: 'Yeterli yer yok',
-      message: 'Gece fotoğrafı hazırlanırken yaklaşık 500 MB gerekir. Bu alan sonra boşaltılır.',
+      message:
+        'Telefonunda yaklaşık 500 MB yer aç. Bu alan yalnızca fotoğraf hazırlanırken kullanılır.',
     },
     interrupted: {
       overline: 'Yarıda kaldı',
-      message: 'Sen ayrılınca çekim durdu. Fotoğraf hazır olana dek bu ekranda kal.',
+      message: 'Ekrandan ayrılınca çekim durdu. Fotoğraf hazır olana dek bu ekranda kal.',
     },
     cameraFailed: {
       overline: 'Fotoğraf çekilemedi',

@@ -22,13 +22,13 @@ function moveStars(transform) {
   return STARS.map((star) => ({ ...star, ...transformPoint(transform, star) }));
 }
 
-function placeFrames(frames) {
+function selectFrames(frames) {
   const selector = createFrameSelector();
-  return frames.map((stars) => selector.placeFrame(stars));
+  return frames.map((stars) => selector.selectFrame(stars));
 }
 
 function listStackIndices(frames) {
-  return placeFrames(frames).map((placement) => placement?.stackIndex ?? null);
+  return selectFrames(frames).map((selection) => selection?.stackIndex ?? null);
 }
 
 test('recovers a small rotation and shift, among false and missing stars', () => {
@@ -41,7 +41,7 @@ test('recovers a small rotation and shift, among false and missing stars', () =>
   fc.assert(
     fc.property(transforms, (expected) => {
       const stars = [...createStars(2).slice(0, 3), ...moveStars(expected).slice(4)];
-      const { transform } = placeFrames([STARS, stars])[1];
+      const { transform } = selectFrames([STARS, stars])[1];
       expect(transform.angleRad).toBeCloseTo(expected.angleRad, 6);
       expect(transform.shiftX).toBeCloseTo(expected.shiftX, 3);
       expect(transform.shiftY).toBeCloseTo(expected.shiftY, 3);

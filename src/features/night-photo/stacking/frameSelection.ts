@@ -4,15 +4,15 @@ import type { DetectedStar } from './starExtraction';
 /** A frame whose stars have less than this share of the reference's contrast was shaken. */
 const MIN_SHARPNESS = 0.65;
 
-export interface Placement {
+interface FrameSelection {
   /** The frame's index in the stack. The reference has index 0. */
   stackIndex: number;
   transform: RigidTransform;
 }
 
-export interface FrameSelector {
+interface FrameSelector {
   /** Returns null for a frame that is dropped. */
-  placeFrame(stars: DetectedStar[]): Placement | null;
+  selectFrame(stars: DetectedStar[]): FrameSelection | null;
   getStackedCount(): number;
 }
 
@@ -26,7 +26,7 @@ export function createFrameSelector(): FrameSelector {
   let stackedCount = 0;
 
   return {
-    placeFrame(stars) {
+    selectFrame(stars) {
       if (stars.length < MIN_STAR_COUNT) return null;
       const registration = registerStars(referenceStars, stars, latestTransform);
       const isBetterReference = !registration || registration.sharpness > 1 / MIN_SHARPNESS;

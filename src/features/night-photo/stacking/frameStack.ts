@@ -47,13 +47,13 @@ export function createFrameStack({
   const passes = createGpuPasses(context.gl, size, FRAME_COUNT);
   const selector = createFrameSelector();
   const rowLengthBytes = size.width * BYTES_PER_PIXEL;
-  let taskStartMs = Date.now();
+  let taskStartMs = performance.now();
 
   /** Precedes every GL step: on iOS a blocking call stalls while the app is inactive. */
   async function beginStep(): Promise<void> {
-    if (Date.now() - taskStartMs > TASK_BUDGET_MS) {
+    if (performance.now() - taskStartMs > TASK_BUDGET_MS) {
       await delay(0);
-      taskStartMs = Date.now();
+      taskStartMs = performance.now();
     }
     if (signal.aborted) throw new BurstError('aborted');
   }
@@ -74,13 +74,13 @@ export function createFrameStack({
         passes.uploadBand(band);
       }
       await beginStep();
-      const placement = selector.placeFrame(passes.detectStars());
-      if (!placement) return;
+      const selection = selector.selectFrame(passes.detectStars());
+      if (!selection) return;
 
-      passes.alignFrame(placement.transform);
+      passes.alignFrame(selection.transform);
       for (const topRow of range(0, size.height, BAND_ROW_COUNT)) {
         await beginStep();
-        await store.writeFile(getBandPath(placement.stackIndex, topRow), passes.readBand(topRow));
+        await store.writeFile(getBandPath(selection.stackIndex, topRow), passes.readBand(topRow));
       }
     },
 

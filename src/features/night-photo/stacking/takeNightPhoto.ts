@@ -6,12 +6,12 @@ import { BurstError } from './burstError';
 import { createFrameStack, FRAME_COUNT, type FrameStack } from './frameStack';
 import { BYTES_PER_PIXEL, type FrameSize } from './gpuPasses';
 
-/** The burst is given up if no two of this many first frames share their stars. */
+/** The burst fails if no two of this many first frames share their stars. */
 const TRIAL_FRAME_COUNT = 6;
 const MIN_STACKED_COUNT = 10;
 
 /** Free space beyond the raw frames, for the camera's files and the results. */
-const SPARE_BYTES = 50e6;
+const RESERVED_BYTES = 50e6;
 
 export type BurstProgress =
   | { stage: 'capturing'; capturedCount: number; droppedCount: number }
@@ -58,7 +58,7 @@ async function openStack(
   { width, height }: FrameSize,
 ): Promise<FrameStack> {
   const { files, signal } = burst;
-  const requiredBytes = FRAME_COUNT * width * height * BYTES_PER_PIXEL + SPARE_BYTES;
+  const requiredBytes = FRAME_COUNT * width * height * BYTES_PER_PIXEL + RESERVED_BYTES;
   if ((await files.getFreeSpaceBytes()) < requiredBytes) throw new BurstError('noSpace');
   return createFrameStack({
     context,
@@ -97,7 +97,7 @@ async function saveResults(
   { files, directory, onProgress }: Burst,
   stack: FrameStack,
 ): Promise<NightPhoto> {
-  async function keepSnapshot(snapshotUri: string, fileName: string): Promise<string> {
+  async function storeSnapshot(snapshotUri: string, fileName: string): Promise<string> {
     await files.cache.moveFrom(snapshotUri, `${directory}/${fileName}`);
     return getFileUri(files.cache, `${directory}/${fileName}`);
   }
@@ -107,8 +107,8 @@ async function saveResults(
   const reportProgress = (fraction: number) =>
     onProgress({ stage: 'stacking', fraction, droppedCount });
   reportProgress(0);
-  const singleFrameUri = await keepSnapshot(await stack.saveMedian(1), 'single-frame.jpg');
-  const stackedUri = await keepSnapshot(
+  const singleFrameUri = await storeSnapshot(await stack.saveMedian(1), 'single-frame.jpg');
+  const stackedUri = await storeSnapshot(
     await stack.saveMedian(stackedCount, reportProgress),
     'starthread-night-photo.jpg',
   );
@@ -128,7 +128,7 @@ export async function takeNightPhoto(burst: Burst): Promise<NightPhoto> {
     return photo;
   } catch (error) {
     // Something else may have filled the disk since the first frame.
-    const isDiskFull = (await files.getFreeSpaceBytes()) < SPARE_BYTES;
+    const isDiskFull = (await files.getFreeSpaceBytes()) < RESERVED_BYTES;
     await files.cache.deleteDirectory(burst.directory);
     throw isDiskFull ? new BurstError('noSpace') : error;
   } finally {
