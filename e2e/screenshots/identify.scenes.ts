@@ -64,6 +64,7 @@ export const scenes: Scene[] = [
       await failLiveRequests(page, 'weather');
       await turnLiveOn(page);
       await openPlan(page);
+      await capture('tonight-passes');
       await page.getByTestId('tonight-sky-state').click();
       await page.getByTestId('forecast-unavailable').waitFor();
       await capture('forecast-unavailable');

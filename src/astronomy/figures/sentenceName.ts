@@ -2,16 +2,16 @@ import type { Language } from '../../text/language';
 import type { SkyTarget } from '../objectPosition';
 
 /** Possessives and Latin designations, which take no article. */
-const BARE_DEEP_SKY_NAME = /’s |Centaur|Tucanae/;
+const BARE_NAME = /’s |Centaur|Tucanae|Sagittarius A/;
 
 /** The English name with the article that it needs inside a sentence: "the Moon", "Jupiter". */
 export function getSentenceName(target: SkyTarget): string {
   const name = target.name.en;
   const takesArticle =
     target.kind === 'deepSky'
-      ? target.hasProperName && !BARE_DEEP_SKY_NAME.test(name)
-      : ['sun', 'moon', 'shower'].includes(target.kind);
-  return takesArticle ? `the ${name}` : name;
+      ? target.hasProperName
+      : ['sun', 'moon', 'shower', 'asterism', 'invisible'].includes(target.kind);
+  return takesArticle && !BARE_NAME.test(name) ? `the ${name}` : name;
 }
 
 /** The name inside a sentence. Turkish has no article. */

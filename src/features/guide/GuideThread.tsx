@@ -19,8 +19,8 @@ const EDGE_MARGIN = 19;
 const TARGET_CLEARANCE = 14;
 /** A thread shorter than this fades out. */
 const FADE_LENGTH = 24;
-const NAME_WIDTH = 150;
-const NAME_OFFSET = 24;
+const NAME_OFFSET = 19;
+const NAME_MARGIN = 8;
 
 interface GuideThreadProps {
   targetId: string;
@@ -36,6 +36,7 @@ export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElem
   const angleRad = useSharedValue(0);
   const length = useSharedValue(0);
   const nameOpacity = useSharedValue(0);
+  const nameWidth = useSharedValue(0);
   const { y: top, width, height } = freeArea;
   const originX = width / 2;
 
@@ -76,12 +77,12 @@ export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElem
     // The name sits on the side of the tip that the thread does not come from.
     const offsetY = Math.sin(angleRad.get()) > 0 ? NAME_OFFSET : -NAME_OFFSET;
     const x = Math.max(
-      -NAME_OFFSET,
-      Math.min(width - NAME_WIDTH + NAME_OFFSET, tipX - NAME_WIDTH / 2),
+      NAME_MARGIN,
+      Math.min(width - nameWidth.get() - NAME_MARGIN, tipX - nameWidth.get() / 2),
     );
     return {
       opacity: nameOpacity.get(),
-      transform: [{ translateX: x }, { translateY: tipY + offsetY * 0.8 }],
+      transform: [{ translateX: x }, { translateY: tipY + offsetY }],
     };
   });
 
@@ -94,8 +95,11 @@ export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElem
           </Animated.View>
         </View>
       </Animated.View>
-      <Animated.View style={[styles.name, nameStyle]}>
-        <AppText variant="label" color="accentHighlight" numberOfLines={1} isCentered>
+      <Animated.View
+        style={[styles.name, nameStyle]}
+        onLayout={(event) => nameWidth.set(event.nativeEvent.layout.width)}
+      >
+        <AppText variant="label" color="accentHighlight" numberOfLines={1}>
           {name}
         </AppText>
       </Animated.View>
@@ -115,5 +119,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
   clip: { width: THREAD_LENGTH, height: THREAD_HEIGHT, overflow: 'hidden' },
-  name: { position: 'absolute', top: -9, width: NAME_WIDTH, paddingHorizontal: NAME_OFFSET + 4 },
+  name: { position: 'absolute', top: -9, left: 0, maxWidth: '70%' },
 });

@@ -45,8 +45,6 @@ export function LightCard({ view }: { view: ObjectView }): ReactElement | null {
     return <Notice icon="eye-off-outline" message={t('objectSheet.invisible')} />;
   if (!position.isUp && position.magnitude !== null)
     return <Notice icon="earth-outline" message={t('objectSheet.belowHorizon')} />;
-  if (position.isUp && target.kind === 'satellite')
-    return <Notice icon="moon-outline" message={t('objectSheet.inShadow')} />;
   if (target.kind === 'galileanMoon')
     return <Notice icon="moon-outline" message={t('objectSheet.hiddenByJupiter')} />;
   return null;

@@ -27,6 +27,8 @@ export function SkySearch({ onChoose }: { onChoose: (objectId: string) => void }
   const [typedQuery, setTypedQuery] = useState('');
   // The field echoes a keystroke before the rows and their pictures render.
   const query = useDeferredValue(typedQuery);
+  // Likewise, the screen opens before the suggestions render.
+  const showsList = useDeferredValue(true, false);
   const isBlank = query.trim() === '';
   const queryKey = createQueryKey(query);
 
@@ -72,38 +74,40 @@ export function SkySearch({ onChoose }: { onChoose: (objectId: string) => void }
           testID="search-input"
         />
       </View>
-      <FlatList
-        // A new query starts at the top of its results.
-        key={queryKey}
-        data={targets}
-        renderItem={renderTarget}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={8}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        indicatorStyle="black"
-        contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.xl }]}
-        ListHeaderComponent={
-          isBlank ? (
-            <View style={styles.suggestionsHeader}>
-              <ExampleQueries onChoose={setTypedQuery} />
-              <AppText variant="overline" color="textCaption" role="heading">
-                {t(isNow ? 'search.upNow' : 'search.upThen')}
-              </AppText>
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <StateCard
-            drawing="telescope-outline"
-            overline={t('search.noResults.overline')}
-            message={t('search.noResults.message')}
-            action={{ label: t('search.noResults.action'), onPress: () => setTypedQuery('') }}
-            testID="search-empty"
-          />
-        }
-      />
+      {showsList && (
+        <FlatList
+          // A new query starts at the top of its results.
+          key={queryKey}
+          data={targets}
+          renderItem={renderTarget}
+          keyExtractor={({ id }) => id}
+          initialNumToRender={8}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          indicatorStyle="black"
+          contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.xl }]}
+          ListHeaderComponent={
+            isBlank ? (
+              <View style={styles.suggestionsHeader}>
+                <ExampleQueries onChoose={setTypedQuery} />
+                <AppText variant="overline" color="textCaption" role="heading">
+                  {t(isNow ? 'search.upNow' : 'search.upThen')}
+                </AppText>
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={
+            <StateCard
+              drawing="telescope-outline"
+              overline={t('search.noResults.overline')}
+              message={t('search.noResults.message')}
+              action={{ label: t('search.noResults.action'), onPress: () => setTypedQuery('') }}
+              testID="search-empty"
+            />
+          }
+        />
+      )}
     </>
   );
 }

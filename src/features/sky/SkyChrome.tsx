@@ -54,6 +54,7 @@ export function SkyChrome({
   const hasSelection = useSkyStore((sky) => sky.selectedObjectId !== null);
   const guideTargetId = useSkyStore((sky) => sky.guideTargetId);
   const isFollowingSensors = useSkyStore((sky) => sky.isFollowingSensors);
+  const hasSensors = useSkyViewStore((view) => view.sensorStatus === 'available');
   const isNow = useSkyStore((sky) => sky.timeTravel === null);
   const [topHeight, setTopHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(0);
@@ -71,8 +72,8 @@ export function SkyChrome({
       : bottomInset + (bottomCard === 'tonight' ? tonightHeight : spacing.sm);
   const freeTop = topInset + topHeight;
   const freeBottom = height - controlsBottom - controlsHeight;
-  const controlsLeft =
-    isFollowingSensors && !hasSelection ? width - SIDE_MARGIN - ZOOM_PILL_WIDTH : 0;
+  const hasLeftControl = hasSelection || (hasSensors && !isFollowingSensors);
+  const controlsLeft = hasLeftControl ? 0 : width - SIDE_MARGIN - ZOOM_PILL_WIDTH;
   const centerY = findCenterY();
 
   function selectBottomCard(): 'objectSheet' | 'alignment' | 'time' | 'guide' | 'tonight' | null {

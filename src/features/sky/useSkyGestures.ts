@@ -31,7 +31,9 @@ export function useSkyGestures(
         controller.pointing.drag(convertToDegrees(changeX), convertToDegrees(changeY));
         controller.requestFrame();
       })
-      .onEnd(({ velocityX, velocityY }) => {
+      .onEnd(({ velocityX, velocityY }, isCompleted) => {
+        // A second finger cancels the drag.
+        if (!isCompleted) return;
         controller.pointing.fling(
           convertToDegrees(velocityX / 1000),
           convertToDegrees(velocityY / 1000),
@@ -53,6 +55,7 @@ export function useSkyGestures(
         selectObject(controller.findTappedObject(x, y));
       });
 
-    return Gesture.Race(pinch, pan, tap);
+    // The first finger of a pinch has often started a drag before the second lands.
+    return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
   }, [controller, viewWidth, isOverCamera]);
 }

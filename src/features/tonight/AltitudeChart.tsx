@@ -32,6 +32,7 @@ import {
 import type { PlanViewProps } from './planView';
 import { useWordingContext } from './useWordingContext';
 
+const NOW_HALO_RADIUS = 8;
 const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** The best sight's altitude from dusk to dawn, with its window shaded. */
@@ -39,7 +40,7 @@ export function AltitudeChart(props: PlanViewProps): ReactElement {
   const { plan, nowMs, site } = props;
   const { t, language } = useWordingContext(props);
   const [width, setWidth] = useState(0);
-  const layout = computeChartLayout(plan.track, nowMs, site.timeZone, width);
+  const layout = computeChartLayout(plan.track, nowMs, site.timeZone, width - NOW_HALO_RADIUS);
   const { peak } = plan.bestSight;
   const peakX = Math.max(layout.getX(peak.timeMs), 0);
   const isDarkNow = nowMs >= plan.night.startMs;
@@ -151,7 +152,12 @@ function Curve({
       <Circle cx={getX(peak.timeMs)} cy={getY(peak.altitudeDeg)} r={3} fill={colors.accent} />
       {present && present.altitudeDeg > 0 && (
         <G fill={colors.accentHighlight}>
-          <Circle cx={getX(nowMs)} cy={getY(present.altitudeDeg)} r={8} opacity={0.2} />
+          <Circle
+            cx={getX(nowMs)}
+            cy={getY(present.altitudeDeg)}
+            r={NOW_HALO_RADIUS}
+            opacity={0.2}
+          />
           <Circle cx={getX(nowMs)} cy={getY(present.altitudeDeg)} r={3.6} />
         </G>
       )}

@@ -1,4 +1,8 @@
-import { HOUR_MS } from '../../astronomy/units';
+import fc from 'fast-check';
+
+import { runToCompletion } from '../../astronomy/slices';
+import { planTonight } from '../../astronomy/tonight/tonightPlan';
+import { HOUR_MS, MINUTE_MS } from '../../astronomy/units';
 import { formatTime } from '../../text/formatDateTime';
 
 import { computeChartLayout, PLOT_BOTTOM, PLOT_LEFT, PLOT_TOP } from './chartLayout';
@@ -39,4 +43,34 @@ test('labels even local hours', () => {
 
 test('drops the hour that the label of now would cover', () => {
   expect(listTickLabels(Date.parse('2027-01-15T19:10Z'))).not.toContain('22:00');
+});
+
+test('gives finite coordinates for the plan of any place and time', () => {
+  const inputs = fc.record({
+    latitudeDeg: fc.constantFrom(-90, -67, -34, 0, 41, 60.5, 69.65, 84, 90),
+    longitudeDeg: fc.constantFrom(-180, 29, 180),
+    timeMs: fc.integer({ min: Date.UTC(1900, 0), max: Date.UTC(2100, 11, 30) }),
+    minutesToDawn: fc.constantFrom(1, 11, 600),
+  });
+  fc.assert(
+    fc.property(fc.noBias(inputs), ({ timeMs, minutesToDawn, ...coordinates }) => {
+      const observer = { ...coordinates, elevationM: 0, timeZone: 'UTC' };
+      const createPlan = (nowMs) =>
+        runToCompletion(
+          planTonight({
+            nowMs,
+            observer,
+            skyDarkness: 'city',
+            cloudForecast: null,
+            stationPasses: [],
+          }),
+        );
+      const nowMs = (createPlan(timeMs).night?.endMs ?? timeMs) - minutesToDawn * MINUTE_MS;
+      const plan = createPlan(nowMs);
+      fc.pre(plan.track?.length > 0);
+      const { path, getX } = computeChartLayout(plan.track, nowMs, 'UTC', 320);
+      expect(`${path} ${getX(plan.bestSight.peak.timeMs)}`).not.toMatch(/NaN|Infinity/);
+    }),
+    { seed: 1, numRuns: 40 },
+  );
 });

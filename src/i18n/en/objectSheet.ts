@@ -5,7 +5,6 @@ export const objectSheet = {
   photons: 'of its photons reach your eye each second',
   photonsThen: 'of its photons for an eye, each second',
   belowHorizon: 'It is below the horizon, so none of its light reaches you.',
-  inShadow: 'It is in Earth’s shadow, so it cannot be seen just now.',
   hiddenByJupiter: 'It is behind Jupiter or in its shadow, so it cannot be seen just now.',
   invisible: 'No eye can see it, but the ring marks exactly where it lies.',
   sunWarning:

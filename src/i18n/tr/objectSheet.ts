@@ -7,7 +7,6 @@ export const objectSheet: typeof english = {
   photons: 'fotonu her saniye gözüne ulaşıyor',
   photonsThen: 'fotonu, bakan bir göze her saniye ulaşır',
   belowHorizon: 'Ufkun altında olduğu için ışığı sana ulaşmıyor.',
-  inShadow: 'Dünya’nın gölgesinde olduğu için şu an görünmüyor.',
   hiddenByJupiter: 'Jüpiter’in arkasında ya da gölgesinde olduğu için şu an görünmüyor.',
   invisible: 'Hiçbir göz onu göremez, ama halka tam yerini gösteriyor.',
   sunWarning:
