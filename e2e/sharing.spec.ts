@@ -129,11 +129,11 @@ test('a moment counts down to one instant on both phones', async ({ page, browse
   await loadApp(secondPhone, { ...LISBON, link });
 
   await expect(secondPhone.getByTestId('moment-participants')).toContainText(
-    /YOU · LISBON19:30.*ELIF · [İI]STANBUL22:30/,
+    /YOU ·LISBON19:30.*ELIF ·[İI]STANBUL22:30/,
     { timeout: 120_000 },
   );
   await expect(page.getByTestId('moment-participants')).toContainText(
-    /INÊS · LISBON19:30.*YOU · [İI]STANBUL22:30/,
+    /INÊS ·LISBON19:30.*YOU ·[İI]STANBUL22:30/,
   );
   expect((await reminder).text()).toContain('look up with Elif');
 

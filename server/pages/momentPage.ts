@@ -22,7 +22,7 @@ import { renderMomentScene } from './momentSceneSvg';
 import { renderAngles, renderObjectPicture } from './objectPicture';
 import { type PageContext, renderPage } from './pageLayout';
 import { PAGE_TEXT } from './pageText';
-import { renderTownForm, resolveTown, type TownQuery } from './townForm';
+import { renderTownAlternatives, renderTownForm, resolveTown, type TownQuery } from './townForm';
 
 /** Holds every phase and unit. The stylesheet shows the current ones, and countdown.js advances them. */
 function renderCountdown(
@@ -150,7 +150,7 @@ export function renderMomentPage(
           </div>
           <section id="town">
             <p class="figures">${text.elsewhere}</p>
-            ${renderTownForm(choice, language)}
+            ${renderTownForm(choice, language)} ${renderTownAlternatives(choice, language)}
           </section>`
       }`,
   });

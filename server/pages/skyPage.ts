@@ -10,7 +10,7 @@ import { type Html, html } from './html';
 import { type PageContext, renderPage } from './pageLayout';
 import { PAGE_TEXT } from './pageText';
 import { renderGuidance } from './skyGuidance';
-import { renderTownForm, resolveTown, type TownQuery } from './townForm';
+import { renderTownAlternatives, renderTownForm, resolveTown, type TownQuery } from './townForm';
 
 /** Guidance is computed for the next multiple of this step, so that it can be reused until then. */
 const GUIDANCE_STEP_MS = 5 * MINUTE_MS;
@@ -35,6 +35,7 @@ function renderTownCard(
     return html`<section id="town" class="card lead">
       ${renderTownForm(choice, context.language)}
       ${renderGuidance({ ...context, nowMs }, choice.town, objectId)}
+      ${renderTownAlternatives(choice, context.language)}
     </section>`;
   });
 }

@@ -55,10 +55,7 @@ export function resolveTown(
   return { town, typedName, alternatives: others.slice(0, MAX_ALTERNATIVE_COUNT) };
 }
 
-export function renderTownForm(
-  { town, typedName, alternatives }: TownChoice,
-  language: Language,
-): Html {
+export function renderTownForm({ town, typedName }: TownChoice, language: Language): Html {
   const text = PAGE_TEXT[language].town;
   const value = town ? formatTownLabel(town, language) : typedName;
   return html`<form class="town-form" action="#town" role="search">
@@ -85,12 +82,19 @@ export function renderTownForm(
         </svg>
       </button>
     </form>
-    ${!town && typedName && html`<p class="problem" role="alert">${text.notFound(typedName)}</p>`}
-    ${
-      alternatives.length > 0 &&
-      html`<p class="alternatives">
-        ${text.others}
-        ${alternatives.map((other) => html`<a href="?townId=${other.id}#town">${other.name}, ${describeTownRegion(other, language)}</a>`)}
-      </p>`
-    }`;
+    ${!town && typedName && html`<p class="problem" role="alert">${text.notFound(typedName)}</p>`}`;
+}
+
+export function renderTownAlternatives({ alternatives }: TownChoice, language: Language): Html {
+  if (alternatives.length === 0) return html``;
+  const links = alternatives.map(
+    (town) =>
+      html`<a href="?townId=${town.id}#town"
+        >${town.name}, ${describeTownRegion(town, language)}</a
+      >`,
+  );
+  return html`<nav class="alternatives" aria-labelledby="alternatives-title">
+    <p id="alternatives-title">${PAGE_TEXT[language].town.others}</p>
+    ${links}
+  </nav>`;
 }

@@ -82,13 +82,19 @@ main {
   padding-inline: 0;
   font-size: 0.8125rem;
 }
+/* The rows are shared, so that a long name does not shift one column's time. */
 .participants > div {
+  display: grid;
+  grid-row: span 5;
+  grid-template-rows: subgrid;
   padding-inline: 10px;
+  text-wrap: balance;
 }
 .participants > div + div {
   border-left: 1px solid var(--borderSubtle);
 }
 .participants .overline {
+  align-self: end;
   color: var(--textCaption);
 }
 .local-time {
@@ -117,5 +123,29 @@ main {
       linear-gradient(black 82%, transparent 98%),
       linear-gradient(to right, transparent, black 14% 86%, transparent);
     mask-composite: intersect;
+  }
+}
+
+@media (min-width: 860px) {
+  html {
+    --columnWidth: 1040px;
+  }
+  main {
+    grid-template: 1fr repeat(4, auto) 1fr / minmax(0, 560px) 400px;
+    column-gap: 44px;
+  }
+  h1 {
+    align-self: end;
+  }
+  .scene {
+    grid-area: 1 / 1 / span 6;
+    align-self: center;
+    margin: 0;
+  }
+  .caption {
+    font-size: 0.9375rem;
+  }
+  .caption h2 {
+    font-size: 1.625rem;
   }
 }

@@ -1,7 +1,9 @@
 .town-form {
-  display: flex;
+  display: grid;
+  grid-template:
+    'pin label submit' auto
+    'pin input submit' auto / auto minmax(0, 1fr) auto;
   align-items: center;
-  gap: 8px;
   padding-left: 12px;
   border: 1px solid var(--borderSubtle);
   border-radius: 12px;
@@ -11,7 +13,6 @@
   border-color: var(--accent);
 }
 .town-form svg {
-  flex: none;
   width: 19px;
   fill: none;
   stroke: var(--textSecondary);
@@ -19,24 +20,27 @@
   stroke-linecap: round;
 }
 .town-form .pin {
+  grid-area: pin;
+  margin-right: 10px;
   stroke: var(--accent);
 }
 .town-form label {
-  flex: none;
+  grid-area: label;
+  padding-top: 6px;
   color: var(--textSecondary);
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
+  line-height: 1.2;
 }
 .town-form input,
 .town-form button {
-  height: 46px;
   padding: 0;
   border: 0;
   background: none;
 }
 /* Safari zooms into a field whose text is smaller than 16 pixels. */
 .town-form input {
-  flex: 1;
-  width: 0;
+  grid-area: input;
+  min-height: 30px;
   text-overflow: ellipsis;
   outline: 0;
   color: var(--textPrimary);
@@ -50,8 +54,9 @@
 }
 .town-form button {
   display: grid;
-  flex: none;
+  grid-area: submit;
   place-items: center;
+  align-self: stretch;
   width: 46px;
   cursor: pointer;
 }
@@ -61,18 +66,17 @@
   font-size: 0.8125rem;
 }
 .alternatives {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 6px;
-  margin-top: 10px;
+  display: grid;
+  margin-top: 12px;
+  padding-inline: 4px;
+  font-size: 0.8125rem;
+}
+.alternatives p {
+  padding-bottom: 6px;
   color: var(--textSecondary);
-  font-size: 0.75rem;
 }
 .alternatives a {
-  padding: 13px 12px;
-  border-radius: 12px;
-  background: var(--fill);
-  color: var(--textBody);
+  padding-block: 13px;
+  border-top: 1px solid var(--borderSubtle);
   text-decoration: none;
 }

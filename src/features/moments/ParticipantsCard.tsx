@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { createPositionFigure } from '../../astronomy/figures/positionFigures';
 import { computeObjectPosition } from '../../astronomy/objectPosition';
@@ -54,11 +54,19 @@ function Participant({ name, town, object, timeMs }: ParticipantProps): ReactEle
   const position = object && computeObjectPosition(object, timeMs, town);
   return (
     <>
-      <AppText
-        variant="overline"
-        color="textCaption"
-        isCentered
-      >{`${name} · ${town.name}`}</AppText>
+      <View style={styles.title}>
+        {[`${name} ·`, town.name].map((text) => (
+          <AppText
+            key={text}
+            variant="overline"
+            color="textCaption"
+            numberOfLines={1}
+            style={styles.titlePart}
+          >
+            {text}
+          </AppText>
+        ))}
+      </View>
       <AppText variant="heading">{formatTime(timeMs, town.timeZone)}</AppText>
       <AppText variant="caption" isCentered>
         {formatDate(timeMs, town.timeZone, language, 'weekdayDayMonth')}
@@ -84,4 +92,12 @@ function Participant({ name, town, object, timeMs }: ParticipantProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  title: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs + 1,
+  },
+  titlePart: { maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ export const moments = {
   overline: 'Same moment',
   plan: 'Plan a moment',
   you: 'You',
-  unnamedSender: 'A friend',
+  unnamedSender: 'Friend',
   upForBoth: 'Up for you both',
   notUpForBoth: 'Not up for you both',
   noObject: 'One sky',

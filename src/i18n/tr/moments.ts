@@ -4,7 +4,7 @@ export const moments: typeof english = {
   overline: 'Aynı an',
   plan: 'Bir an planla',
   you: 'Sen',
-  unnamedSender: 'Bir dost',
+  unnamedSender: 'Arkadaşın',
   upForBoth: 'İkinizin de göğünde',
   notUpForBoth: 'İkinize birden görünmüyor',
   noObject: 'Tek gökyüzü',
