@@ -100,7 +100,7 @@ const tr: typeof en = {
   },
   town: {
     label: 'Şehrin',
-    placeholder: 'Adını yaz',
+    placeholder: 'Şehrinin adını yaz',
     submit: 'Gökyüzümü bul',
     notFound: (query) => `“${query}” bulunamadı. En yakın büyük şehri dene.`,
     others: 'Yoksa şunlardan biri mi?',

@@ -87,7 +87,7 @@ main {
   display: grid;
   grid-row: span 5;
   grid-template-rows: subgrid;
-  padding-inline: 10px;
+  padding-inline: 6px;
   text-wrap: balance;
 }
 .participants > div + div {

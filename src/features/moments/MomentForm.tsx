@@ -121,7 +121,6 @@ export function MomentForm({ initialPerson, initialName }: MomentFormProps): Rea
       testID="moment-editor"
       footer={
         <>
-          <PrivacyNote text={t('moments.editor.disclosure')} />
           {status === 'failed' && <InlineError message={t('common.saveFailed')} />}
           <Button
             label={t('moments.editor.create')}
@@ -134,6 +133,7 @@ export function MomentForm({ initialPerson, initialName }: MomentFormProps): Rea
         </>
       }
     >
+      <PrivacyNote text={t('moments.editor.disclosure')} />
       <Section title={t('moments.editor.person')}>
         <PersonChips isSelected={({ id }) => id === person.id} onSelect={setPerson} />
       </Section>

@@ -7,6 +7,7 @@ import type { Town } from '../../catalog/towns';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DateTimeWheel } from '../../components/DateTimeWheel';
+import { ScrollIntoView } from '../../components/FormScrollView';
 import { InlineError } from '../../components/InlineError';
 import { Section } from '../../components/Section';
 import { useCurrentTime } from '../../state/useCurrentTime';
@@ -44,22 +45,28 @@ export function MomentTimeField({
           maximumYear={year + 1}
         />
       </Card>
-      {time.problem && (
-        <InlineError
-          message={t(`moments.editor.timeProblems.${time.problem}`, { town: town.name })}
-        />
-      )}
-      {time.isRepeatedReading && (
-        <View role="radiogroup" style={styles.occurrences}>
-          {(['first', 'second'] as const).map((occurrence) => (
-            <Chip
-              key={occurrence}
-              label={t(`moments.editor.occurrences.${occurrence}`)}
-              isSelected={choice.occurrence === occurrence}
-              onPress={() => onChange({ ...choice, occurrence })}
-            />
-          ))}
-        </View>
+      {(time.problem || time.isRepeatedReading) && (
+        <ScrollIntoView>
+          <View style={styles.notices}>
+            {time.problem && (
+              <InlineError
+                message={t(`moments.editor.timeProblems.${time.problem}`, { town: town.name })}
+              />
+            )}
+            {time.isRepeatedReading && (
+              <View role="radiogroup" style={styles.occurrences}>
+                {(['first', 'second'] as const).map((occurrence) => (
+                  <Chip
+                    key={occurrence}
+                    label={t(`moments.editor.occurrences.${occurrence}`)}
+                    isSelected={choice.occurrence === occurrence}
+                    onPress={() => onChange({ ...choice, occurrence })}
+                  />
+                ))}
+              </View>
+            )}
+          </View>
+        </ScrollIntoView>
       )}
     </Section>
   );
@@ -67,5 +74,6 @@ export function MomentTimeField({
 
 const styles = StyleSheet.create({
   wheel: { padding: 0 },
+  notices: { gap: spacing.sm },
   occurrences: { flexDirection: 'row', gap: spacing.sm },
 });

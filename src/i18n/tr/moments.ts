@@ -28,7 +28,7 @@ export const moments: typeof english = {
     receivedMessage: 'Bu telefondan kaldırılır ve hatırlatması iptal edilir.',
   },
   editor: {
-    title: 'Birlikte göğe bakın',
+    title: 'Birlikte bakın',
     person: 'Kiminle',
     time: '{{town}} saatiyle ne zaman',
     sight: 'İkinizin de görebilecekleri',
@@ -36,8 +36,7 @@ export const moments: typeof english = {
       'O saatte ikinizin de göğünde olan parlak bir şey yok. Yine de birlikte göğe bakabilirsiniz.',
     suggestion: 'Şunu dene: {{time}}',
     name: 'Adın (isteğe bağlı)',
-    disclosure:
-      'İki ad, iki şehir ve saat yüklenir; bağlantıya sahip olan herkes bunları görebilir.',
+    disclosure: 'Adlarınız, şehirleriniz ve saat yüklenir; bağlantıyı alan herkes görebilir.',
     create: 'Bağlantı oluştur',
     timeProblems: {
       past: 'Henüz geçmemiş bir saat seç.',
