@@ -5,6 +5,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from
 
 import { getScatteredPoint } from '../../components/scatteredPoint';
 import { useTheme } from '../../theme';
+import { createDotsPath } from '../pictures';
 
 const WIDTH = 354;
 const HEIGHT = 230;
@@ -13,11 +14,13 @@ const MAX_STREAK_COUNT = 16;
 const STAR_COUNT = 70;
 const GOLDEN_ANGLE_DEG = 137.5;
 
-const STARS = range(1, STAR_COUNT + 1).map((index) => ({
-  cx: WIDTH * getScatteredPoint(index * index).x,
-  cy: HEIGHT * getScatteredPoint(index).y,
-  r: 0.45 + getScatteredPoint(index).x ** 4,
-}));
+const STARS_PATH = createDotsPath(
+  range(1, STAR_COUNT + 1).map((index) => ({
+    x: WIDTH * getScatteredPoint(index * index).x,
+    y: HEIGHT * getScatteredPoint(index).y,
+    radius: 0.45 + getScatteredPoint(index).x ** 4,
+  })),
+);
 
 function computeShowerTransform(index: number): string {
   const { x, y } = getScatteredPoint(index + 1);
@@ -64,9 +67,7 @@ export function MeteorStreaks({ streakCount, hasRadiant }: MeteorStreaksProps): 
           <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      {STARS.map((star, index) => (
-        <Circle key={index} {...star} fill={colors.textPrimary} opacity={0.4} />
-      ))}
+      <Path d={STARS_PATH} fill={colors.textPrimary} opacity={0.4} />
       {hasRadiant && (
         <G>
           <Circle cx={RADIANT.x} cy={RADIANT.y} r={54} fill={`url(#${id}glow)`} />
