@@ -102,6 +102,15 @@ test('acceptance check 10: a night in 1850 is blocked with an error', async ({ p
   await expect(page.getByTestId('night-save')).toBeDisabled();
 });
 
+test('a date error scrolls into view on a short screen', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 540 });
+  await openApp(page, { time: '2100-06-01T19:00:00Z' });
+  await openNightEditor(page, 'Too far ahead');
+  await setWheel(page, 'year', 2101);
+
+  await expect(page.getByTestId('night-date-error')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('a night in another town survives a restart, in that town’s time', async ({ page }) => {
   await openApp(page);
   await openNightEditor(page, 'Aroha was born');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openMemoryStorage } from '../../../test/memoryDatabase';
 import { createMemoryFiles } from '../../../test/memoryFiles';
@@ -47,6 +47,16 @@ test('an export on a full disk is reported and shares nothing', async () => {
   await pressButton('backup-export');
   expect(await screen.findByText(/could not be written/)).toBeOnTheScreen();
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+test('a failed export succeeds once space is free', async () => {
+  services.files.setFreeSpace(10);
+  await openBackupScreen();
+  await pressButton('backup-export');
+  await screen.findByTestId('backup-failure');
+  services.files.setFreeSpace(10_000);
+  await pressButton('backup-export');
+  await waitFor(() => expect(services.shareSheet.shareFile).toHaveBeenCalledTimes(1));
 });
 
 test('a restore on a full disk is reported', async () => {

@@ -13,19 +13,19 @@ import { spacing } from '../../theme';
 
 import { YearWheel } from './YearWheel';
 import { useCurrentYear } from './useCurrentYear';
-import { type ObservedNight, readObservedNights, YEAR_TABLES } from './yearSummary';
+import { type ObservedNight, readLatestYear, YEAR_TABLES } from './yearSummary';
 
 const NO_NIGHTS: ObservedNight[] = [];
 
 export function YearInLightCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const year = useCurrentYear();
+  const currentYear = useCurrentYear();
   const query = useStoredQuery(
     YEAR_TABLES,
-    useCallback((storage: Storage) => readObservedNights(storage, year), [year]),
+    useCallback((storage: Storage) => readLatestYear(storage, currentYear), [currentYear]),
   );
-  const nights = query.data ?? NO_NIGHTS;
+  const { year, nights } = query.data ?? { year: currentYear, nights: NO_NIGHTS };
   const caption = query.data
     ? t(nights.length > 0 ? 'yearInLight.card.nights' : 'yearInLight.card.empty', {
         count: nights.length,
@@ -36,7 +36,7 @@ export function YearInLightCard(): ReactElement {
   return (
     <Touchable
       accessibilityLabel={`${t('yearInLight.card.title')}, ${caption}`}
-      onPress={() => navigation.navigate('YearInLight')}
+      onPress={() => navigation.navigate('YearInLight', { year })}
       style={styles.fill}
       testID="year-card"
     >

@@ -19,12 +19,12 @@ import { YearStory } from './YearStory';
 import { useCurrentYear } from './useCurrentYear';
 import { readYearSummary, YEAR_TABLES, type YearSummary } from './yearSummary';
 
-export function YearInLightView(): ReactElement {
+export function YearInLightView({ initialYear }: { initialYear: number }): ReactElement {
   const { t } = useTranslation();
   const { shareSheet } = useServices();
   const { captureStage, captureStory } = useStoryCapture();
   const currentYear = useCurrentYear();
-  const [year, setYear] = useState(currentYear);
+  const [year, setYear] = useState(initialYear);
   const query = useStoredQuery(
     YEAR_TABLES,
     useCallback((storage: Storage) => readYearSummary(storage, year), [year]),

@@ -6,7 +6,7 @@ import { meteors } from '../../storage/schema/meteors';
 import { addSighting } from '../../storage/sightingRepository';
 
 import { describeLightAge, describeYear } from './describeYear';
-import { readYearSummary } from './yearSummary';
+import { readLatestYear, readYearSummary } from './yearSummary';
 
 async function storeSightings(entries) {
   const storage = await openMemoryStorage();
@@ -45,6 +45,15 @@ test('the years that a wrong clock recorded are listed, and none between them', 
     ['moon', '2099-05-01T22:00'],
   ]);
   expect(recordedYears).toEqual([1970, 2099]);
+});
+
+test.each([
+  [2025, 2025],
+  [2026, 2026],
+  [2027, 2026],
+])('with a sighting in 2026, the latest year as of %d is %d', async (currentYear, expected) => {
+  const storage = await storeSightings([['moon', '2026-05-01T22:00']]);
+  expect(await readLatestYear(storage, currentYear)).toMatchObject({ year: expected });
 });
 
 test('a meteor session and a sighting on one night make one night', async () => {

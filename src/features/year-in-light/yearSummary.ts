@@ -58,12 +58,28 @@ function selectYear(totals: MeteorTotal[], year: number): MeteorTotal[] {
   return totals.filter(({ nightDate }) => getNightYear(nightDate) === year);
 }
 
-export async function readObservedNights(storage: Storage, year: number): Promise<ObservedNight[]> {
-  const [sightingNights, meteorTotals] = await Promise.all([
-    listSightingNights(storage, year),
+function listRecordedYears(sightingYears: number[], meteorTotals: MeteorTotal[]): number[] {
+  return union(
+    sightingYears,
+    meteorTotals.map(({ nightDate }) => getNightYear(nightDate)),
+  );
+}
+
+/** The latest year up to `currentYear` that has a record, so that January still shows last year. */
+export async function readLatestYear(
+  storage: Storage,
+  currentYear: number,
+): Promise<Pick<YearSummary, 'year' | 'nights'>> {
+  const [sightingYears, meteorTotals] = await Promise.all([
+    listSightingYears(storage),
     listMeteorTotals(storage),
   ]);
-  return mergeNights([...sightingNights, ...selectYear(meteorTotals, year)]);
+  const years = listRecordedYears(sightingYears, meteorTotals).filter(
+    (year) => year <= currentYear,
+  );
+  const year = years.length > 0 ? Math.max(...years) : currentYear;
+  const sightingNights = await listSightingNights(storage, year);
+  return { year, nights: mergeNights([...sightingNights, ...selectYear(meteorTotals, year)]) };
 }
 
 function resolveObjects(
@@ -105,11 +121,10 @@ export async function readYearSummary(storage: Storage, year: number): Promise<Y
   ]);
   const yearMeteorTotals = selectYear(meteorTotals, year);
   const catalogObjects = resolveObjects(sightedObjects);
-  const meteorYears = meteorTotals.map(({ nightDate }) => getNightYear(nightDate));
 
   return {
     year,
-    recordedYears: union(sightingYears, meteorYears),
+    recordedYears: listRecordedYears(sightingYears, meteorTotals),
     nights: mergeNights([...sightingNights, ...yearMeteorTotals]),
     objectCount: sightedObjects.length,
     meteorCount: sumBy(yearMeteorTotals, ({ meteorCount }) => meteorCount),

@@ -5,7 +5,7 @@ export const poster: typeof english = {
   listTitle: 'Posterlerin',
   defaultTitle: 'Bu gecenin gökyüzü',
   preview: 'Poster önizlemesi. {{title}}. {{fact}}',
-  from: '— {{name}}',
+  from: '—\u00A0{{name}}',
   findAt: 'Kendi gökyüzünü bul: {{address}}',
   findInStore: 'Kendi gökyüzünü bulmak için uygulama mağazasında ara',
   timeUnknown: 'Saat bilinmiyor, 22:00 gösteriliyor',
