@@ -1,22 +1,20 @@
-import { vec3 } from 'gl-matrix';
+import fc from 'fast-check';
 
 import { ISTANBUL, SYDNEY } from '../../test/observers';
 import { computeBodyState } from '../astronomy/bodies';
 import { computeSeparationDeg } from '../astronomy/directions';
 import { computeSkyFrame } from '../astronomy/frames';
-import { HOUR_MS, YEAR_MS } from '../astronomy/units';
+import { MINUTE_MS, YEAR_MS } from '../astronomy/units';
 
 import { createEphemeris, updateEphemeris } from './ephemeris';
 
 const START_MS = Date.UTC(2027, 0, 15, 19);
+const MAX_ERROR_ARCSEC = 2;
 
 function measureWorstErrorArcsec(ephemeris, timeMs, observer) {
   const skyFrame = computeSkyFrame(timeMs, observer);
-  const errorsDeg = ephemeris.bodies.map(({ id, directionJ2000 }) =>
-    computeSeparationDeg(
-      vec3.transformMat3(vec3.create(), directionJ2000, ephemeris.skyFrame.j2000ToEnu),
-      computeBodyState(id, skyFrame).direction,
-    ),
+  const errorsDeg = ephemeris.bodies.map(({ id, direction }) =>
+ computeSeparationDeg(direction, computeBodyState(id, skyFrame).direction),
   );
   return 3600 * Math.max(...errorsDeg);
 }
@@ -28,22 +26,37 @@ test('recomputes nothing within a second', () => {
   expect(ephemeris.skyFrame).toBe(skyFrame);
 });
 
-test('asks for frames until every body has caught up with scrubbed time', () => {
+test('interpolates every body to within 2 arcseconds from 1900 to 2100', () => {
+  const instants = fc.integer({ min: Date.UTC(1900, 0), max: Date.UTC(2101, 0) });
+  fc.assert(
+    fc.property(fc.noBias(instants), (timeMs) => {
+      const ephemeris = createEphemeris(timeMs, SYDNEY);
+      expect(measureWorstErrorArcsec(ephemeris, timeMs, SYDNEY)).toBeLessThan(MAX_ERROR_ARCSEC);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test.each([
+  ['forward', 25 * MINUTE_MS],
+  ['backward', -25 * MINUTE_MS],
+])('places every body in each frame while time is scrubbed %s', (_, stepMs) => {
   const ephemeris = createEphemeris(START_MS, ISTANBUL);
-  let frameCount = 1;
-  while (updateEphemeris(ephemeris, START_MS + 5 * HOUR_MS, ISTANBUL)) frameCount++;
-  expect(frameCount).toBe(8);
-  expect(measureWorstErrorArcsec(ephemeris, START_MS + 5 * HOUR_MS, ISTANBUL)).toBeLessThan(1);
+  for (let frameIndex = 1; frameIndex <= 30; frameIndex++) {
+    const timeMs = START_MS + frameIndex * stepMs;
+    updateEphemeris(ephemeris, timeMs, ISTANBUL);
+    expect(measureWorstErrorArcsec(ephemeris, timeMs, ISTANBUL)).toBeLessThan(MAX_ERROR_ARCSEC);
+  }
 });
 
 test('places every body in the first frame after a jump of years', () => {
   const ephemeris = createEphemeris(START_MS, ISTANBUL);
   updateEphemeris(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL);
-  expect(measureWorstErrorArcsec(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL)).toBeLessThan(1);
+  expect(measureWorstErrorArcsec(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL)).toBeLessThan(MAX_ERROR_ARCSEC);
 });
 
 test('places every body in the first frame after a change of observer', () => {
   const ephemeris = createEphemeris(START_MS, ISTANBUL);
   updateEphemeris(ephemeris, START_MS, SYDNEY);
-  expect(measureWorstErrorArcsec(ephemeris, START_MS, SYDNEY)).toBeLessThan(1);
+  expect(measureWorstErrorArcsec(ephemeris, START_MS, SYDNEY)).toBeLessThan(MAX_ERROR_ARCSEC);
 });

@@ -1,4 +1,4 @@
-import { Equator, Illumination } from 'astronomy-engine';
+import { GeoVector, Illumination, ObserverVector } from 'astronomy-engine';
 import { vec3 } from 'gl-matrix';
 
 import { BODIES, BODY_IDS, type BodyId } from '../astronomy/bodies';
@@ -7,116 +7,115 @@ import { toEngineObserver, toEngineTime } from '../astronomy/engineInput';
 import { computeEclipsePhase } from '../astronomy/events/eclipsePhase';
 import { computeSkyFrame, type SkyFrame } from '../astronomy/frames';
 import type { Observer } from '../astronomy/observer';
-import { HOUR_MS, MINUTE_MS } from '../astronomy/units';
+import { HOUR_MS } from '../astronomy/units';
 
 /** The sky turns 15″ in this time, which is 0.4 points at 16×. */
 const REFRESH_INTERVAL_MS = 1000;
-/** Apart from the Moon, no body moves more than 6″ among the stars in this time. */
-const BODY_TTL_MS = MINUTE_MS;
-/** A body older than this is recomputed at once, without waiting for its turn. */
-const BODY_MAX_AGE_MS = 6 * HOUR_MS;
-const MAGNITUDE_TTL_MS = 6 * HOUR_MS;
-/** First contact, plus what the Sun can move within `BODY_MAX_AGE_MS`. */
-const ECLIPSE_SEPARATION_DEG = 0.85;
+/** Between samples this far apart, a straight line is within 2″ of the body's path. */
+const MOON_SAMPLE_INTERVAL_MS = HOUR_MS;
+const PLANET_SAMPLE_INTERVAL_MS = 3 * HOUR_MS;
+const MAGNITUDE_TTL_MS = 12 * HOUR_MS;
+/** Slightly more than the separation of the Sun and the Moon at first contact. */
+const ECLIPSE_SEPARATION_DEG = 0.6;
 
 interface BodyPosition {
   readonly id: BodyId;
-  timeMs: number;
-  /** Topocentric unit vector. */
-  readonly directionJ2000: vec3;
+  /** Airless, topocentric East-North-Up unit vector. */
+  readonly direction: vec3;
   distanceAu: number;
   magnitude: number;
   magnitudeTimeMs: number;
+  /** `startAu` is the geocentric J2000 position at this many sample intervals since the epoch. */
+  sampleIndex: number;
+  startAu: vec3;
+  endAu: vec3;
 }
 
 /** The slow astronomy behind a frame, kept between frames. */
 export interface Ephemeris {
   skyFrame: SkyFrame;
+  /** From Earth's centre to the observer, in East-North-Up, where it does not change with time. */
+  observerAu: vec3;
   /** In the order of `BODY_IDS`. */
   readonly bodies: readonly BodyPosition[];
   /** The share of the Sun's disc that the Moon covers. */
   sunObscuration: number;
 }
 
-/** Unlike `computeBodyState`, this leaves out the phase and the constellation, which triple the cost. */
-function refreshBody(body: BodyPosition, { timeMs, observer }: SkyFrame): void {
-  const { engineBody } = BODIES[body.id];
-  const time = toEngineTime(timeMs);
-  const { vec, dist } = Equator(engineBody, time, toEngineObserver(observer), false, true);
-  vec3.set(body.directionJ2000, vec.x / dist, vec.y / dist, vec.z / dist);
-  body.distanceAu = dist;
-  body.timeMs = timeMs;
+function computeObserverAu({ timeMs, observer, j2000ToEnu }: SkyFrame): vec3 {
+  const { x, y, z } = ObserverVector(toEngineTime(timeMs), toEngineObserver(observer), false);
+  return vec3.transformMat3(vec3.create(), [x, y, z], j2000ToEnu);
+}
+
+function getSampleIntervalMs(id: BodyId): number {
+  return id === 'moon' ? MOON_SAMPLE_INTERVAL_MS : PLANET_SAMPLE_INTERVAL_MS;
+}
+
+function computeSampleAu(id: BodyId, sampleIndex: number): vec3 {
+  const time = toEngineTime(sampleIndex * getSampleIntervalMs(id));
+  const { x, y, z } = GeoVector(BODIES[id].engineBody, time, true);
+  return vec3.fromValues(x, y, z);
+}
+
+/** A neighbouring interval shares one of its two samples with the current one. */
+function moveSamples(body: BodyPosition, sampleIndex: number): void {
+  const { id, startAu, endAu } = body;
+  const stepCount = sampleIndex - body.sampleIndex;
+  body.startAu = stepCount === 1 ? endAu : computeSampleAu(id, sampleIndex);
+  body.endAu = stepCount === -1 ? startAu : computeSampleAu(id, sampleIndex + 1);
+  body.sampleIndex = sampleIndex;
+}
+
+/** Interpolates between samples, so that scrubbed time seldom evaluates the orbital series. */
+function refreshBody(body: BodyPosition, { skyFrame, observerAu }: Ephemeris): void {
+  const { id, direction } = body;
+  const { timeMs } = skyFrame;
+  const samplePosition = timeMs / getSampleIntervalMs(id);
+  const sampleIndex = Math.floor(samplePosition);
+  if (sampleIndex !== body.sampleIndex) moveSamples(body, sampleIndex);
+  vec3.lerp(direction, body.startAu, body.endAu, samplePosition - sampleIndex);
+  vec3.transformMat3(direction, direction, skyFrame.j2000ToEnu);
+  vec3.subtract(direction, direction, observerAu);
+  body.distanceAu = vec3.length(direction);
+  vec3.scale(direction, direction, 1 / body.distanceAu);
   if (Math.abs(timeMs - body.magnitudeTimeMs) > MAGNITUDE_TTL_MS) {
-    body.magnitude = Illumination(engineBody, time).mag;
+    body.magnitude = Illumination(BODIES[id].engineBody, toEngineTime(timeMs)).mag;
     body.magnitudeTimeMs = timeMs;
   }
 }
 
-/** Recomputes the expired body that is oldest. Returns whether others are still expired. */
-function refreshOldestBody({ skyFrame, bodies }: Ephemeris): boolean {
-  let oldestBody: BodyPosition | undefined;
-  let oldestAgeMs = BODY_TTL_MS;
-  let expiredCount = 0;
-  for (let index = 0; index < bodies.length; index++) {
-    const body = bodies[index]!;
-    const ageMs = Math.abs(skyFrame.timeMs - body.timeMs);
-    if (ageMs > BODY_MAX_AGE_MS) {
-      refreshBody(body, skyFrame);
-    } else if (ageMs > BODY_TTL_MS) {
-      expiredCount++;
-      if (ageMs > oldestAgeMs) {
-        oldestBody = body;
-        oldestAgeMs = ageMs;
-      }
-    }
-  }
-  if (oldestBody) refreshBody(oldestBody, skyFrame);
-  return expiredCount > 1;
-}
-
-function refreshEclipse(ephemeris: Ephemeris): void {
+function refreshBodies(ephemeris: Ephemeris): void {
   const { skyFrame, bodies } = ephemeris;
-  const sun = bodies[0]!;
-  ephemeris.sunObscuration = 0;
-  if (
-    computeSeparationDeg(sun.directionJ2000, bodies[1]!.directionJ2000) < ECLIPSE_SEPARATION_DEG
-  ) {
-    refreshBody(sun, skyFrame);
-    const phase = computeEclipsePhase('moon', skyFrame.timeMs, skyFrame.observer);
-    ephemeris.sunObscuration = phase.obscuration;
-  }
+  for (let index = 0; index < bodies.length; index++) refreshBody(bodies[index]!, ephemeris);
+  const separationDeg = computeSeparationDeg(bodies[0]!.direction, bodies[1]!.direction);
+  ephemeris.sunObscuration =
+    separationDeg < ECLIPSE_SEPARATION_DEG
+      ? computeEclipsePhase('moon', skyFrame.timeMs, skyFrame.observer).obscuration
+      : 0;
 }
 
 export function createEphemeris(timeMs: number, observer: Observer): Ephemeris {
+  const skyFrame = computeSkyFrame(timeMs, observer);
   const bodies = BODY_IDS.map((id) => ({
     id,
-    timeMs: -Infinity,
-    directionJ2000: vec3.create(),
+    direction: vec3.create(),
     distanceAu: 0,
     magnitude: 0,
     magnitudeTimeMs: -Infinity,
+    sampleIndex: -Infinity,
+    startAu: vec3.create(),
+    endAu: vec3.create(),
   }));
-  const ephemeris = { skyFrame: computeSkyFrame(timeMs, observer), bodies, sunObscuration: 0 };
-  refreshOldestBody(ephemeris);
-  refreshEclipse(ephemeris);
+  const ephemeris = { skyFrame, observerAu: computeObserverAu(skyFrame), bodies, sunObscuration: 0 };
+  refreshBodies(ephemeris);
   return ephemeris;
 }
 
-/**
- * Brings `ephemeris` to `timeMs`. While time is scrubbed, the Sun and the planets take turns, which
- * keeps the frame short; it returns true until all of them have caught up.
- */
-export function updateEphemeris(ephemeris: Ephemeris, timeMs: number, observer: Observer): boolean {
-  const { skyFrame } = ephemeris;
-  if (skyFrame.observer === observer && Math.abs(timeMs - skyFrame.timeMs) < REFRESH_INTERVAL_MS) {
-    return refreshOldestBody(ephemeris);
-  }
-  if (skyFrame.observer !== observer) {
-    for (const body of ephemeris.bodies) body.timeMs = -Infinity;
-  }
+/** Brings `ephemeris` to within `REFRESH_INTERVAL_MS` of `timeMs`. */
+export function updateEphemeris(ephemeris: Ephemeris, timeMs: number, observer: Observer): void {
+  const isSameObserver = ephemeris.skyFrame.observer === observer;
+  if (isSameObserver && Math.abs(timeMs - ephemeris.skyFrame.timeMs) < REFRESH_INTERVAL_MS) return;
   ephemeris.skyFrame = computeSkyFrame(timeMs, observer);
-  refreshBody(ephemeris.bodies[1]!, ephemeris.skyFrame);
-  const isCatchingUp = refreshOldestBody(ephemeris);
-  refreshEclipse(ephemeris);
-  return isCatchingUp;
+  if (!isSameObserver) ephemeris.observerAu = computeObserverAu(ephemeris.skyFrame);
+  refreshBodies(ephemeris);
 }

@@ -76,8 +76,7 @@ function updateBodies(frame: RenderFrame, ephemeris: Ephemeris): void {
   for (let index = 0; index < frame.bodies.length; index++) {
     const body = frame.bodies[index]!;
     const position = ephemeris.bodies[index]!;
-    vec3.transformMat3(body.direction, position.directionJ2000, frame.skyFrame.j2000ToEnu);
-    applyRefraction(body.direction, body.direction);
+    applyRefraction(body.direction, position.direction);
     projectDirection(body.screenPoint, frame.projection, body.direction);
     body.magnitude = position.magnitude;
     body.distanceAu = position.distanceAu;

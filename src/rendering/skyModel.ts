@@ -41,7 +41,7 @@ export interface SkyQueries {
 export interface SkyModel extends SkyQueries {
   readonly contents: SkyContents;
   readonly annotations: Annotations;
-  /** Whether the last update left a fade unfinished or a planet out of date. */
+  /** Whether the last update left a fade unfinished. */
   readonly needsAnotherFrame: boolean;
   /** `STILL_FADE_STEP` completes everything in this one update. */
   update(scene: SkyScene, size: ViewSize, style: SkyStyle, fadeStep: number): RenderFrame;
@@ -59,9 +59,10 @@ export function createSkyModel(): SkyModel {
     needsAnotherFrame: false,
 
     update(scene: SkyScene, size: ViewSize, style: SkyStyle, fadeStep: number) {
-      if (!ephemeris || fadeStep === STILL_FADE_STEP)
+      if (!ephemeris || fadeStep === STILL_FADE_STEP) {
         ephemeris = createEphemeris(scene.timeMs, scene.observer);
-      const isCatchingUp = updateEphemeris(ephemeris, scene.timeMs, scene.observer);
+      }
+      updateEphemeris(ephemeris, scene.timeMs, scene.observer);
       frame ??= createRenderFrame(scene, ephemeris);
       frame.scene = scene;
       frame.style = style;
@@ -71,7 +72,7 @@ export function createSkyModel(): SkyModel {
       frame.uniforms.pixelsPerPoint = size.pixelsPerPoint;
       updateRenderFrame(frame, ephemeris);
       updateSkyContents(contents, frame);
-      model.needsAnotherFrame = annotations.update(frame) || isCatchingUp;
+      model.needsAnotherFrame = annotations.update(frame);
       return frame;
     },
 
