@@ -26,6 +26,7 @@ export interface ObjectRegistry {
   readonly invisibleObjects: readonly TrackedObject[];
   /** Most prominent first. */
   readonly constellations: readonly CatalogEntry<Constellation>[];
+  /** By `markingMagnitude`, brightest first. */
   readonly deepSkyObjects: readonly (CatalogEntry<DeepSkyObject> & { markingMagnitude: number })[];
   readonly movingObjects: readonly TrackedObject[];
   getStarObject(starIndex: number): TrackedObject;
@@ -81,10 +82,12 @@ export function createObjectRegistry(): ObjectRegistry {
     movingObjects: [] as TrackedObject[],
 
     getStarObject(starIndex: number) {
-      if (!objectsByStarIndex.has(starIndex)) {
-        objectsByStarIndex.set(starIndex, registerObject(getStar(starIndex)));
+      let object = objectsByStarIndex.get(starIndex);
+      if (!object) {
+        object = registerObject(getStar(starIndex));
+        objectsByStarIndex.set(starIndex, object);
       }
-      return objectsByStarIndex.get(starIndex)!;
+      return object;
     },
 
     findObject(id: string) {

@@ -24,6 +24,8 @@ import {
   updateLocation,
 } from './trackedObject';
 
+/** Halving the zoom lowers the deep-sky limit by nearly this, and the labels between fade out. */
+const DEEP_SKY_FADE_OUT_MAGNITUDES = 2;
 const SEE_THROUGH_GROUND_OPACITY = 0.45;
 const OPAQUE_GROUND_THRESHOLD = 0.75;
 /** A star stays tracked this far past its magnitude limit, so that its label can fade out. */
@@ -238,6 +240,7 @@ function addDeepSkyObjects(contents: SkyContents, frame: RenderFrame): void {
   const limit = 4.05 + 1.9 * Math.log2(frame.scene.zoom) - 12 * (1 - frame.darknessFactor);
   for (let index = 0; index < deepSkyObjects.length; index++) {
     const entry = deepSkyObjects[index]!;
+    if (entry.markingMagnitude > limit + DEEP_SKY_FADE_OUT_MAGNITUDES) break;
     const isLabelled = entry.markingMagnitude <= limit;
     if (isLabelled || entry.object.hasVisibleLabel)
       addCatalogEntry(contents, frame, entry, isLabelled);
