@@ -1,4 +1,5 @@
 import { computeObjectPosition } from '../../src/astronomy/objectPosition';
+import { runToCompletion } from '../../src/astronomy/slices';
 import { getSkyObject } from '../../src/catalog/objects';
 import { createSkyRenderer } from '../../src/rendering/skyRenderer';
 import { createObjectLocation } from '../../src/rendering/tracking/trackedObject';
@@ -17,7 +18,10 @@ export async function drawObject(objectId, sceneOptions, pixelsPerPoint = 1) {
   if (!view) {
     const canvas = createGlCanvas(SIZE, SIZE, pixelsPerPoint);
     const options = { gl: canvas.gl, width: SIZE, height: SIZE, loadTextureSource };
-    view = { canvas, renderer: createSkyRenderer({ ...options, onNeedsRedraw: () => undefined }) };
+    view = {
+      canvas,
+      renderer: runToCompletion(createSkyRenderer({ ...options, onNeedsRedraw: () => undefined })),
+    };
   }
   const { timeMs, observer } = createScene(sceneOptions);
   const { azimuthDeg, altitudeDeg } = computeObjectPosition(

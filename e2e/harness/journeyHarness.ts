@@ -2,6 +2,7 @@ import { mat3, vec3 } from 'gl-matrix';
 
 import { computeSeparationDeg, toHorizontal } from '../../src/astronomy/directions';
 import { writeJ2000Vector } from '../../src/astronomy/frames';
+import { runToCompletion } from '../../src/astronomy/slices';
 import { LANDMARKS } from '../../src/catalog/landmarks';
 import { createOrientation, writeUprightOrientation } from '../../src/orientation/viewOrientation';
 import { createBlackHoleRenderer } from '../../src/rendering/journeys/blackHoleRenderer';
@@ -26,7 +27,9 @@ async function drawScene(createRenderer, scene) {
   if (view?.createRenderer !== createRenderer) {
     const canvas = createGlCanvas(WIDTH, HEIGHT, PIXELS_PER_POINT);
     const options = { gl: canvas.gl, width: WIDTH, height: HEIGHT, loadTextureSource };
-    const renderer = createRenderer({ ...options, onNeedsRedraw: () => undefined });
+    const renderer = runToCompletion(
+      createRenderer({ ...options, onNeedsRedraw: () => undefined }),
+    );
     view = { createRenderer, canvas, renderer, projection: createProjection(WIDTH, HEIGHT) };
   }
   const { canvas, renderer, projection } = view;

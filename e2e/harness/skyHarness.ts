@@ -2,6 +2,7 @@ import { vec2, vec3 } from 'gl-matrix';
 
 import { rotateEnuToJ2000, toEquatorial } from '../../src/astronomy/frames';
 import { applyRefraction } from '../../src/astronomy/refraction';
+import { runToCompletion } from '../../src/astronomy/slices';
 import { writeFixedDirection } from '../../src/astronomy/starPositions';
 import { createGridMesh } from '../../src/rendering/gl/geometry';
 import { createShaderProgram } from '../../src/rendering/gl/shaderProgram';
@@ -86,16 +87,18 @@ function setUpRenderer() {
       draw(...args);
     };
   }
-  renderer = createSkyRenderer({
-    gl: canvas.gl,
-    width,
-    height,
-    loadTextureSource(image) {
-      pendingImages.push(loadTextureSource(image));
-      return pendingImages.at(-1);
-    },
-    onNeedsRedraw() {},
-  });
+  renderer = runToCompletion(
+    createSkyRenderer({
+      gl: canvas.gl,
+      width,
+      height,
+      loadTextureSource(image) {
+        pendingImages.push(loadTextureSource(image));
+        return pendingImages.at(-1);
+      },
+      onNeedsRedraw() {},
+    }),
+  );
 }
 
 /** Runs live frames until the renderer rests. `at` is the id of an object to point at. */

@@ -2,6 +2,8 @@ import { type ExpoWebGLRenderingContext, GLView } from 'expo-gl';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { GlSetup } from '../rendering/gl/glSetup';
+import { runGlSetup } from '../services/runGlSetup';
 import { useServices } from '../state/servicesContext';
 
 interface GlSurfaceProps {
@@ -9,7 +11,7 @@ interface GlSurfaceProps {
   width: number;
   height: number;
   /** Builds every GL resource and returns their disposer. Runs again for each new context. */
-  setUp: (gl: ExpoWebGLRenderingContext) => () => void;
+  setUp: (gl: ExpoWebGLRenderingContext) => GlSetup<() => void>;
 }
 
 /**
@@ -31,22 +33,25 @@ export function GlSurface(props: GlSurfaceProps): ReactElement {
 function SizedGlSurface({ setUp }: GlSurfaceProps): ReactElement {
   const { appState } = useServices();
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const setUpContext = useEffectEvent(setUp);
 
   useEffect(() => {
     if (!gl) return undefined;
-    let dispose: (() => void) | undefined;
-    // Set-up makes blocking calls, and iOS stalls those while a permission prompt covers the app.
-    function setUpIfActive(): void {
-      if (gl && appState.isActive()) dispose ??= setUpContext(gl);
-    }
-    setUpIfActive();
-    const unsubscribe = appState.subscribe(setUpIfActive);
-    return () => {
-      unsubscribe();
-      dispose?.();
-    };
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    // The resources of an unfinished set-up are freed with the context.
+    runGlSetup(setUpContext(gl), appState, signal).then(
+      (dispose) => (signal.aborted ? dispose() : signal.addEventListener('abort', dispose)),
+      (error: unknown) => {
+        if (!signal.aborted) setFailure({ error });
+      },
+    );
+    return () => abortController.abort();
   }, [gl, appState]);
+
+  // An error boundary catches only what a render throws.
+  if (failure) throw failure.error;
 
   return (
     <GLView

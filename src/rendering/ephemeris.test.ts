@@ -14,7 +14,7 @@ const MAX_ERROR_ARCSEC = 2;
 function measureWorstErrorArcsec(ephemeris, timeMs, observer) {
   const skyFrame = computeSkyFrame(timeMs, observer);
   const errorsDeg = ephemeris.bodies.map(({ id, direction }) =>
- computeSeparationDeg(direction, computeBodyState(id, skyFrame).direction),
+    computeSeparationDeg(direction, computeBodyState(id, skyFrame).direction),
   );
   return 3600 * Math.max(...errorsDeg);
 }
@@ -52,7 +52,9 @@ test.each([
 test('places every body in the first frame after a jump of years', () => {
   const ephemeris = createEphemeris(START_MS, ISTANBUL);
   updateEphemeris(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL);
-  expect(measureWorstErrorArcsec(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL)).toBeLessThan(MAX_ERROR_ARCSEC);
+  expect(measureWorstErrorArcsec(ephemeris, START_MS - 120 * YEAR_MS, ISTANBUL)).toBeLessThan(
+    MAX_ERROR_ARCSEC,
+  );
 });
 
 test('places every body in the first frame after a change of observer', () => {

@@ -106,7 +106,12 @@ export function createEphemeris(timeMs: number, observer: Observer): Ephemeris {
     startAu: vec3.create(),
     endAu: vec3.create(),
   }));
-  const ephemeris = { skyFrame, observerAu: computeObserverAu(skyFrame), bodies, sunObscuration: 0 };
+  const ephemeris = {
+    skyFrame,
+    observerAu: computeObserverAu(skyFrame),
+    bodies,
+    sunObscuration: 0,
+  };
   refreshBodies(ephemeris);
   return ephemeris;
 }

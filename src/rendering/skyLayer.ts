@@ -56,7 +56,7 @@ export interface LayerContext {
   textureLoader: TextureLoader;
 }
 
-/** One part of the sky. Neither step allocates or makes a blocking GL call. */
+/** One part of the sky. Neither step makes a blocking GL call. */
 export interface SkyLayer {
   /** Advances the layer's state. Returns true while it needs another frame, as during a fade. */
   update(frame: RenderFrame): boolean;

@@ -1,6 +1,7 @@
 import { createDiscLayer } from './discs/discLayer';
 import { FADE_DURATION_MS, STILL_FADE_STEP } from './fade';
 import { NOMINAL_FRAME_MS } from './frameLoop';
+import { createInSteps, type GlSetup } from './gl/glSetup';
 import { createTextureLoader } from './gl/textureLoader';
 import type { LoadTextureSource } from './graphicsContext';
 import { createAnnotationLayer } from './layers/annotationLayer';
@@ -8,12 +9,13 @@ import { createBackgroundLayer } from './layers/backgroundLayer';
 import { createConstellationLineLayer } from './layers/constellationLineLayer';
 import { createGroundLayer } from './layers/groundLayer';
 import { createPointLayer } from './layers/pointLayer';
-import { createStarLayer } from './layers/starLayer';
+import { createStarLayer, getStarAttributes } from './layers/starLayer';
 import { createPlateLayer } from './plates/plateLayer';
 import type { LayerContext, RenderFrame, SkyLayer } from './skyLayer';
 import { createSkyModel, type SkyModel, type SkyQueries, type ViewSize } from './skyModel';
 import type { SkyScene } from './skyScene';
 import { LIVE_SKY_STYLE, type SkyStyle } from './skyStyle';
+import { getStarVectors } from './starField';
 
 export interface SkyRendererOptions {
   gl: WebGL2RenderingContext;
@@ -31,38 +33,42 @@ type StillOptions = ViewSize & Partial<SkyStyle>;
 export interface SkyRenderer extends SkyQueries {
   /** Returns true while a fade or a texture upload needs another frame. */
   drawFrame(scene: SkyScene, frameTimeMs: number): boolean;
-  /** Draws one finished picture: every texture loaded and every fade complete. */
+  /** Draws one finished picture: the textures that it shows loaded, and every fade complete. */
   drawStill(scene: SkyScene, options: StillOptions): Promise<void>;
   dispose(): void;
 }
 
-/** In drawing order. Textures load in the order of creation, so the labels' atlas goes first. */
-function createLayers(context: LayerContext, { contents, annotations }: SkyModel): SkyLayer[] {
-  const annotationLayer = createAnnotationLayer(context, annotations.sprites);
-  const groundLayer = createGroundLayer(context, contents);
-  return [
-    createBackgroundLayer(context),
-    createPlateLayer(context),
-    createConstellationLineLayer(context, contents),
-    createStarLayer(context),
-    createPointLayer(context, contents),
-    createDiscLayer(context),
-    groundLayer,
-    annotationLayer,
-  ];
+/** In drawing order. */
+function createLayers(
+  context: LayerContext,
+  { contents, annotations }: SkyModel,
+): GlSetup<SkyLayer[]> {
+  return createInSteps([
+    () => createBackgroundLayer(context),
+    () => createPlateLayer(context),
+    () => createConstellationLineLayer(context, contents),
+    () => createStarLayer(context),
+    () => createPointLayer(context, contents),
+    () => createDiscLayer(context),
+    () => createGroundLayer(context, contents),
+    () => createAnnotationLayer(context, annotations.sprites),
+  ]);
 }
 
-export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
+export function* createSkyRenderer(options: SkyRendererOptions): GlSetup<SkyRenderer> {
   const { gl, width, height } = options;
   const viewSize = { width, height, pixelsPerPoint: gl.drawingBufferWidth / width };
   const textureLoader = createTextureLoader(gl, options.loadTextureSource, options.onNeedsRedraw);
   const model = createSkyModel();
-  const layers = createLayers({ gl, textureLoader }, model);
+  // The star layer's step would be too long if it also computed these.
+  yield* createInSteps([getStarVectors, getStarAttributes]);
+  const layers = yield* createLayers({ gl, textureLoader }, model);
   let animationFrameTimeMs: number | null = null;
 
+  /** Nearest first, so that the ground's few tiles load before the photographs' many. */
   function updateLayers(frame: RenderFrame): boolean {
     let needsAnotherFrame = false;
-    for (let index = 0; index < layers.length; index++) {
+    for (let index = layers.length - 1; index >= 0; index--) {
       if (layers[index]!.update(frame)) needsAnotherFrame = true;
     }
     return needsAnotherFrame;
@@ -86,6 +92,7 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
       const hasUploaded = textureLoader.uploadNextTile();
       const frame = model.update(scene, viewSize, LIVE_SKY_STYLE, fadeStep);
       const areLayersFading = updateLayers(frame);
+      textureLoader.loadDeferredTextures();
       drawLayers(frame, gl.drawingBufferWidth, gl.drawingBufferHeight);
       const isAnimating = hasUploaded || areLayersFading || model.needsAnotherFrame;
       animationFrameTimeMs = isAnimating ? frameTimeMs : null;
@@ -99,7 +106,7 @@ export function createSkyRenderer(options: SkyRendererOptions): SkyRenderer {
         { ...LIVE_SKY_STYLE, ...style },
         STILL_FADE_STEP,
       );
-      // A layer requests its textures in the first update that needs them.
+      // A layer starts loading its textures in the first update that needs them.
       updateLayers(frame);
       await textureLoader.uploadAllTiles();
       updateLayers(frame);

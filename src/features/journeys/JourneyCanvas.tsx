@@ -11,6 +11,7 @@ import {
 
 import { GlSurface, presentFrame } from '../../components/GlSurface';
 import { useIsScreenVisible } from '../../components/useIsScreenVisible';
+import type { GlSetup } from '../../rendering/gl/glSetup';
 import type { JourneyRenderer, JourneyScene } from '../../rendering/journeys/journeyRenderer';
 import type { SkyRendererOptions } from '../../rendering/skyRenderer';
 import { useServices } from '../../state/servicesContext';
@@ -20,7 +21,7 @@ import type { JourneyLoop } from './journeyLoop';
 
 interface JourneyCanvasProps<Scene> {
   loop: JourneyLoop<Scene>;
-  createRenderer: (options: SkyRendererOptions) => JourneyRenderer<Scene>;
+  createRenderer: (options: SkyRendererOptions) => GlSetup<JourneyRenderer<Scene>>;
   /** On a denser screen the surface is smaller than the view, and scaled up to it. */
   maxPixelsPerPoint?: number;
 }
@@ -46,12 +47,12 @@ export function JourneyCanvas<Scene extends JourneyScene>({
     return () => loop.setIsRunning(false);
   }, [loop, isVisible]);
 
-  function setUpRenderer(
+  function* setUpRenderer(
     gl: ExpoWebGLRenderingContext,
     { width, height }: LayoutRectangle,
-  ): () => void {
+  ): GlSetup<() => void> {
     const { loadTextureSource } = assetLoader;
-    const renderer = createRenderer({
+    const renderer = yield* createRenderer({
       gl,
       width,
       height,

@@ -1,4 +1,5 @@
 import { createMemoryFiles } from '../../../test/memoryFiles';
+import { createNullGlContext } from '../../../test/nullGlContext';
 
 import { createPictureQueue, IDLE_TIMEOUT_MS } from './pictureQueue';
 
@@ -11,7 +12,7 @@ function setUpServices() {
   const destroy = jest.fn();
   let isActive = true;
   const context = {
-    gl: new Proxy({}, { get: () => () => undefined }),
+    gl: createNullGlContext(),
     async takeSnapshot() {
       await files.cache.writeFile('snapshot', 'pixels');
       return files.cache.findUri('snapshot');

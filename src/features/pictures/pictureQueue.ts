@@ -42,7 +42,7 @@ function throwIfAborted(signal: AbortSignal): void {
 
 /** Renders pictures one at a time in one offscreen context, and caches them as files. */
 export function createPictureQueue(services: PictureServices): PictureQueue {
-  const { appState, assetLoader, files, offscreenGl, system } = services;
+  const { appState, files, offscreenGl, system } = services;
   const renderQueue = new PQueue({ concurrency: 1 });
   const pictureFiles = openPictureFiles(files.cache, system.appVersion);
   let session: { context: OffscreenContext; renderers: PictureRenderers } | undefined;
@@ -56,7 +56,7 @@ export function createPictureQueue(services: PictureServices): PictureQueue {
   async function renderToFile(request: PictureRequest): Promise<string> {
     if (!session) {
       const context = await offscreenGl.createContext();
-      const renderers = createPictureRenderers(context, assetLoader.loadTextureSource);
+      const renderers = createPictureRenderers(context, services);
       session = { context, renderers };
       await waitUntilActive(appState);
     }

@@ -98,8 +98,10 @@ function createStillRequest(
     heightPx,
     // JPEG's subsampled colour would leak green and blue around red stars.
     format: conditions.isNightVision ? 'png' : 'jpeg',
-    draw: (renderers) =>
-      renderers.getSkyRenderer().drawStill(createScene(framing, conditions), { ...size, ...style }),
+    async draw(renderers) {
+      const renderer = await renderers.loadSkyRenderer();
+      await renderer.drawStill(createScene(framing, conditions), { ...size, ...style });
+    },
   };
 }
 

@@ -2,6 +2,7 @@ import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import type { ReactElement } from 'react';
 
 import { GlSurface, presentFrame } from '../../components/GlSurface';
+import type { GlSetup } from '../../rendering/gl/glSetup';
 import { createSkyRenderer } from '../../rendering/skyRenderer';
 import { useServices } from '../../state/servicesContext';
 
@@ -16,8 +17,8 @@ interface SkyCanvasProps {
 export function SkyCanvas({ controller, width, height }: SkyCanvasProps): ReactElement {
   const { assetLoader } = useServices();
 
-  function setUpRenderer(gl: ExpoWebGLRenderingContext): () => void {
-    const renderer = createSkyRenderer({
+  function* setUpRenderer(gl: ExpoWebGLRenderingContext): GlSetup<() => void> {
+    const renderer = yield* createSkyRenderer({
       gl,
       width,
       height,

@@ -43,7 +43,8 @@ export interface DiscPlacement {
 export interface DiscBatch {
   /** The shader's own uniforms; see discShader.ts. */
   readonly uniforms: { solidity: number; glowsInAir: number; outputsStraightAlpha: number };
-  isTextureLoaded(id: BodyId): boolean;
+  /** Starts loading the body's surface map if need be, and returns whether it can be drawn. */
+  loadSurface(id: BodyId): boolean;
   clear(): void;
   addBody(appearance: BodyAppearance, placement: DiscPlacement): void;
   addGalileanMoon(moon: GalileanMoon, jupiter: BodyAppearance, placement: DiscPlacement): void;
@@ -76,8 +77,8 @@ export function createDiscPlacement(): DiscPlacement {
 export function createDiscBatch({ gl, textureLoader }: LayerContext): DiscBatch {
   const program = createShaderProgram(gl, DISC_VERTEX_GLSL, DISC_FRAGMENT_GLSL);
   const quads = createInstancedQuads(gl, DISC_ATTRIBUTE_SIZES, 'dynamic');
-  const moonMap = textureLoader.loadTexture(MOON_TEXTURE);
-  const planetAtlas = textureLoader.loadTexture(PLANET_TEXTURE);
+  const moonMap = textureLoader.deferTexture(MOON_TEXTURE);
+  const planetAtlas = textureLoader.deferTexture(PLANET_TEXTURE);
   const uniforms = {
     solidity: 1,
     glowsInAir: 1,
@@ -112,7 +113,12 @@ export function createDiscBatch({ gl, textureLoader }: LayerContext): DiscBatch 
 
   return {
     uniforms,
-    isTextureLoaded: (id) => id === 'sun' || (id === 'moon' ? moonMap : planetAtlas).isLoaded,
+    loadSurface(id) {
+      if (id === 'sun') return true;
+      const surface = id === 'moon' ? moonMap : planetAtlas;
+      surface.load();
+      return surface.isLoaded;
+    },
     clear() {
       floatCount = 0;
     },
@@ -133,8 +139,9 @@ export function createDiscBatch({ gl, textureLoader }: LayerContext): DiscBatch 
       if (floatCount === 0) return;
       setBlendMode(gl, 'over');
       program.use(uniforms, sharedUniforms);
-      quads.upload(instanceData);
-      quads.draw(floatCount / FLOATS_PER_INSTANCE);
+      const instanceCount = floatCount / FLOATS_PER_INSTANCE;
+      quads.upload(instanceData, instanceCount);
+      quads.draw(instanceCount);
     },
     dispose() {
       program.dispose();

@@ -69,7 +69,7 @@ export function createDiscLayer(context: LayerContext): SkyLayer {
       for (let index = 0; index < drawOrder.length; index++) {
         const body = frame.bodies[drawOrder[index]!]!;
         const isDrawn = getDiscOpacity(body) > 0 && isBodyInView(body, frame);
-        if (isDrawn && batch.isTextureLoaded(body.id)) addBody(body, frame);
+        if (isDrawn && batch.loadSurface(body.id)) addBody(body, frame);
       }
       return false;
     },

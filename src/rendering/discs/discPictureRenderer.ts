@@ -48,6 +48,7 @@ export function createDiscPictureRenderer(
 
   return {
     async drawPicture({ bodyId, timeMs, observer, size, pixelsPerPoint, isNightVision }) {
+      batch.loadSurface(bodyId);
       await textureLoader.uploadAllTiles();
       const appearance = computeBodyAppearance(bodyId, timeMs, observer);
       const halfSize = size / 2;

@@ -2,8 +2,8 @@ import { sum } from 'es-toolkit';
 
 /** Quads that a vertex shader positions from per-instance attributes and `QUAD_CORNER`. */
 interface InstancedQuads {
-  /** Replaces the instance attributes. A dynamic layer passes the same array every frame. */
-  upload(instanceData: Float32Array): void;
+  /** Replaces the attributes with those of the first `instanceCount` instances in `instanceData`. */
+  upload(instanceData: Float32Array, instanceCount: number): void;
   draw(instanceCount: number): void;
   dispose(): void;
 }
@@ -16,10 +16,6 @@ export interface Mesh {
 const QUAD_VERTEX_COUNT = 4;
 const QUAD_INDICES = [0, 1, 2, 2, 1, 3];
 
-function sumSizes(attributeSizes: readonly number[]): number {
-  return sum(attributeSizes);
-}
-
 /** Creates a vertex array of interleaved float attributes at locations 0, 1, 2 and so on. */
 function createVertexArray(
   gl: WebGL2RenderingContext,
@@ -28,7 +24,7 @@ function createVertexArray(
   divisor: number,
 ): WebGLVertexArrayObject {
   const vertexArray = gl.createVertexArray();
-  const strideBytes = sumSizes(attributeSizes) * Float32Array.BYTES_PER_ELEMENT;
+  const strideBytes = sum(attributeSizes) * Float32Array.BYTES_PER_ELEMENT;
   let offsetBytes = 0;
   gl.bindVertexArray(vertexArray);
   gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
@@ -50,10 +46,11 @@ export function createInstancedQuads(
   const buffer = gl.createBuffer();
   const vertexArray = createVertexArray(gl, buffer, attributeSizes, 1);
   const glUsage = usage === 'static' ? gl.STATIC_DRAW : gl.DYNAMIC_DRAW;
+  const stride = sum(attributeSizes);
   return {
-    upload(instanceData) {
+    upload(instanceData, instanceCount) {
       gl.bindBuffer(gl.ARRAY_BUFFER, buffer);
-      gl.bufferData(gl.ARRAY_BUFFER, instanceData, glUsage);
+      gl.bufferData(gl.ARRAY_BUFFER, instanceData.subarray(0, instanceCount * stride), glUsage);
     },
     draw(instanceCount) {
       gl.bindVertexArray(vertexArray);
@@ -101,7 +98,7 @@ export function createQuadMesh(
   attributeSizes: readonly number[],
   quadData: Float32Array,
 ): Mesh {
-  const stride = sumSizes(attributeSizes);
+  const stride = sum(attributeSizes);
   const quadCount = quadData.length / stride;
   const vertices = new Float32Array(quadData.length * QUAD_VERTEX_COUNT);
   const indices = new Uint16Array(quadCount * QUAD_INDICES.length);

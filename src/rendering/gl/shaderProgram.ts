@@ -49,7 +49,6 @@ function linkProgram(
   return program;
 }
 
-/** Most scalars keep their value from frame to frame, and on a phone each GL call crosses to C++. */
 function createScalarSetter(
   gl: WebGL2RenderingContext,
   location: WebGLUniformLocation,
@@ -61,6 +60,24 @@ function createScalarSetter(
   };
 }
 
+function createArraySetter(
+  setComponents: (components: Float32List) => void,
+): UniformSetter['setValue'] {
+  let currentComponents: Float64Array | undefined;
+  return (value) => {
+    const components = value as Float32List;
+    currentComponents ??= new Float64Array(components.length).fill(NaN);
+    for (let index = 0; index < currentComponents.length; index++) {
+      if (components[index] !== currentComponents[index]) {
+        currentComponents.set(components);
+        setComponents(components);
+        return;
+      }
+    }
+  };
+}
+
+/** Most uniforms keep their value from frame to frame, so a setter skips the GL call for those. */
 function createValueSetter(
   gl: WebGL2RenderingContext,
   { name, type, size }: WebGLActiveInfo,
@@ -69,16 +86,16 @@ function createValueSetter(
   switch (type) {
     case gl.FLOAT:
       return size > 1
-        ? (value) => gl.uniform1fv(location, value as Float32List)
+        ? createArraySetter((value) => gl.uniform1fv(location, value))
         : createScalarSetter(gl, location);
     case gl.FLOAT_VEC2:
-      return (value) => gl.uniform2fv(location, value as Float32List);
+      return createArraySetter((value) => gl.uniform2fv(location, value));
     case gl.FLOAT_VEC3:
-      return (value) => gl.uniform3fv(location, value as Float32List);
+      return createArraySetter((value) => gl.uniform3fv(location, value));
     case gl.FLOAT_VEC4:
-      return (value) => gl.uniform4fv(location, value as Float32List);
+      return createArraySetter((value) => gl.uniform4fv(location, value));
     case gl.FLOAT_MAT3:
-      return (value) => gl.uniformMatrix3fv(location, false, value as Float32List);
+      return createArraySetter((value) => gl.uniformMatrix3fv(location, false, value));
     default:
       throw new Error(`Uniform ${name} must be float, vec2, vec3, vec4, mat3 or sampler2D.`);
   }
@@ -109,7 +126,7 @@ function createUniformSetters(gl: WebGL2RenderingContext, program: WebGLProgram)
 
 /**
  * Builds a GLSL ES 3.00 program; the version and precision lines are added here. It makes blocking
- * calls, so call it at setup and never in a frame.
+ * calls, so call it in a step of a `GlSetup` and never in a frame.
  */
 export function createShaderProgram(
   gl: WebGL2RenderingContext,

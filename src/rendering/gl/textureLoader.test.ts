@@ -1,3 +1,5 @@
+import { createNullGlContext } from '../../../test/nullGlContext';
+
 import { createTextureLoader, RETRY_DELAY_MS } from './textureLoader';
 
 const TWO_TILES = {
@@ -11,8 +13,7 @@ const TWO_TILES = {
 
 function setUpLoader(loadTextureSource = async (image) => `pixels of ${image}`) {
   const uploadedSources = [];
-  const methods = { texSubImage2D: (...args) => uploadedSources.push(args.at(-1)) };
-  const gl = new Proxy(methods, { get: (_, name) => methods[name] ?? (() => ({})) });
+  const gl = createNullGlContext({ texSubImage2D: (...args) => uploadedSources.push(args.at(-1)) });
   const onTileFetched = jest.fn();
   return {
     loader: createTextureLoader(gl, loadTextureSource, onTileFetched),
@@ -39,6 +40,22 @@ test('reports a texture as loaded only after its last tile', async () => {
   expect(texture.isLoaded).toBe(false);
   loader.uploadNextTile();
   expect(texture.isLoaded).toBe(true);
+});
+
+test('leaves a deferred texture out of a still picture', async () => {
+  const { loader, uploadedSources } = setUpLoader();
+  loader.deferTexture(TWO_TILES);
+  await loader.uploadAllTiles();
+  expect(uploadedSources).toEqual([]);
+});
+
+test('uploads a texture that is needed before one that is only prefetched', async () => {
+  const { loader, uploadedSources } = setUpLoader();
+  loader.deferTexture(TWO_TILES);
+  loader.deferTexture({ width: 1, height: 1, tiles: [{ image: 3, x: 0, y: 0 }] }).load();
+  loader.loadDeferredTextures();
+  await loader.uploadAllTiles();
+  expect(uploadedSources).toEqual(['pixels of 3', 'pixels of 1', 'pixels of 2']);
 });
 
 test('asks for no frame for a tile that arrives after disposal', async () => {

@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import type { BundledImage, LoadTextureSource } from '../graphicsContext';
 
 /** The least time between a failed fetch and the frame that repeats it. */
@@ -26,10 +28,19 @@ export interface ImageTexture {
   readonly isLoaded: boolean;
 }
 
+/** Takes no memory and reads no file until it is loaded. */
+export interface DeferredTexture extends ImageTexture {
+  /** Starts loading, unless it has started already. */
+  load(): void;
+}
+
 /** Owns RGBA8 textures. expo-gl decodes images synchronously, so a frame uploads one tile only. */
 export interface TextureLoader {
-  /** Starts loading. It makes no blocking call, so a layer may call it when it first needs to. */
+  /** Starts loading. Like every method here, it makes no blocking GL call. */
   loadTexture(description: TextureDescription): ImageTexture;
+  deferTexture(description: TextureDescription): DeferredTexture;
+  /** Starts loading every deferred texture, behind those that have started already. */
+  loadDeferredTextures(): void;
   /** Uploads one fetched tile, and refetches failed ones when due. Returns whether it uploaded. */
   uploadNextTile(): boolean;
   /** Uploads every requested tile, one per task. Rejects if one could not be fetched. */
@@ -39,9 +50,9 @@ export interface TextureLoader {
 
 function allocateTexture(
   gl: WebGL2RenderingContext,
+  texture: WebGLTexture,
   { width, height, wrapsHorizontally, hasMipmaps }: TextureDescription,
-): WebGLTexture {
-  const texture = gl.createTexture();
+): void {
   const levelCount = hasMipmaps ? Math.floor(Math.log2(Math.max(width, height))) + 1 : 1;
   const minFilter = hasMipmaps ? gl.LINEAR_MIPMAP_LINEAR : gl.LINEAR;
   const horizontalWrap = wrapsHorizontally ? gl.REPEAT : gl.CLAMP_TO_EDGE;
@@ -50,7 +61,6 @@ function allocateTexture(
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, minFilter);
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, horizontalWrap);
   gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
-  return texture;
 }
 
 /** `onTileFetched` tells a resting frame loop that `uploadNextTile` has work. */
@@ -60,14 +70,16 @@ export function createTextureLoader(
   onTileFetched: () => void,
 ): TextureLoader {
   const textures: WebGLTexture[] = [];
+  const deferredTextures: DeferredTexture[] = [];
   const pendingFetches: Promise<void>[] = [];
   const failedFetches: { error: unknown; retry(): void }[] = [];
   const uploadQueue: (() => void)[] = [];
   let retryTimeMs = 0;
   let isDisposed = false;
 
-  function loadTexture(description: TextureDescription): ImageTexture {
-    const imageTexture = { texture: allocateTexture(gl, description), isLoaded: false };
+  function deferTexture(description: TextureDescription): DeferredTexture {
+    const imageTexture = { texture: gl.createTexture(), isLoaded: false, load: startLoading };
+    let hasStarted = false;
     let remainingTileCount = description.tiles.length;
 
     function uploadTile({ x, y }: TextureTile, source: TexImageSource): void {
@@ -91,8 +103,15 @@ export function createTextureLoader(
       }
     }
 
+    function startLoading(): void {
+      if (hasStarted) return;
+      hasStarted = true;
+      allocateTexture(gl, imageTexture.texture, description);
+      pendingFetches.push(...description.tiles.map(fetchTile));
+    }
+
     textures.push(imageTexture.texture);
-    pendingFetches.push(...description.tiles.map(fetchTile));
+    deferredTextures.push(imageTexture);
     return imageTexture;
   }
 
@@ -108,13 +127,21 @@ export function createTextureLoader(
   }
 
   return {
-    loadTexture,
+    deferTexture,
+    loadTexture(description) {
+      const imageTexture = deferTexture(description);
+      imageTexture.load();
+      return imageTexture;
+    },
+    loadDeferredTextures() {
+      while (deferredTextures.length > 0) deferredTextures.shift()!.load();
+    },
     uploadNextTile,
     async uploadAllTiles() {
       retryFailedFetches();
       await Promise.all(pendingFetches);
       if (failedFetches[0]) throw failedFetches[0].error;
-      while (uploadNextTile()) await new Promise((resolve) => setTimeout(resolve));
+      while (uploadNextTile()) await delay(0);
     },
     dispose() {
       isDisposed = true;

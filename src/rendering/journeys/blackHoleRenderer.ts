@@ -1,5 +1,6 @@
 import { computeClockRatio, computeShadowRadiusRad } from '../../astronomy/blackHole';
 import { setBlendMode } from '../gl/blending';
+import type { GlSetup } from '../gl/glSetup';
 import { createShaderProgram } from '../gl/shaderProgram';
 import { MILKY_WAY_TEXTURE } from '../layers/milkyWayTexture';
 import type { SkyRendererOptions } from '../skyRenderer';
@@ -38,9 +39,6 @@ function createRayLayer({ gl, uniforms, viewQuad }: JourneyContext): JourneyLaye
 
 export function createBlackHoleRenderer(
   options: SkyRendererOptions,
-): JourneyRenderer<BlackHoleScene> {
-  return createJourneyRenderer(options, MILKY_WAY_TEXTURE, (context) => [
-    createLensedStarLayer(context),
-    createRayLayer(context),
-  ]);
+): GlSetup<JourneyRenderer<BlackHoleScene>> {
+  return createJourneyRenderer(options, MILKY_WAY_TEXTURE, [createLensedStarLayer, createRayLayer]);
 }

@@ -1,6 +1,7 @@
 import { mat3 } from 'gl-matrix';
 
 import { setBlendMode } from '../gl/blending';
+import type { GlSetup } from '../gl/glSetup';
 import { createShaderProgram } from '../gl/shaderProgram';
 import { J2000_TO_MILKY_WAY } from '../layers/milkyWayLayout';
 import { COMMON_GLSL, PROJECTION_GLSL } from '../shaderChunks';
@@ -53,9 +54,11 @@ function createPhotographLayer(context: JourneyContext): JourneyLayer<GalaxyScen
 }
 
 /** The 360° photograph where the real sky has it, with no ground and no air. */
-export function createGalaxyRenderer(options: SkyRendererOptions): JourneyRenderer<GalaxyScene> {
-  return createJourneyRenderer<GalaxyScene>(options, GALAXY_TEXTURE, (context) => [
-    createPhotographLayer(context),
-    createLandmarkLayer(context),
+export function createGalaxyRenderer(
+  options: SkyRendererOptions,
+): GlSetup<JourneyRenderer<GalaxyScene>> {
+  return createJourneyRenderer<GalaxyScene>(options, GALAXY_TEXTURE, [
+    createPhotographLayer,
+    createLandmarkLayer,
   ]);
 }

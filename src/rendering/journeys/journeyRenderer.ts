@@ -3,6 +3,7 @@ import { mat3, type quat, vec2 } from 'gl-matrix';
 import { stepToward } from '../fade';
 import { createFrameUniforms, type FrameUniforms } from '../frameUniforms';
 import { createGridMesh, type Mesh } from '../gl/geometry';
+import { createInSteps, type GlSetup } from '../gl/glSetup';
 import { createTextureLoader, type TextureDescription } from '../gl/textureLoader';
 import { createProjection, type Projection, updateProjection } from '../projection';
 import { PROJECTION_GLSL } from '../shaderChunks';
@@ -72,17 +73,20 @@ export function updateJourneyProjection(
 }
 
 /** Loads `panoramaTexture` at one tile a frame, fades it in, and draws the layers in order. */
-export function createJourneyRenderer<Scene extends JourneyScene>(
+export function* createJourneyRenderer<Scene extends JourneyScene>(
   { gl, width, height, loadTextureSource, onNeedsRedraw }: SkyRendererOptions,
   panoramaTexture: TextureDescription,
-  createLayers: (context: JourneyContext) => JourneyLayer<Scene>[],
-): JourneyRenderer<Scene> {
+  layerFactories: readonly ((context: JourneyContext) => JourneyLayer<Scene>)[],
+): GlSetup<JourneyRenderer<Scene>> {
   const textureLoader = createTextureLoader(gl, loadTextureSource, onNeedsRedraw);
   const panorama = textureLoader.loadTexture(panoramaTexture);
   const projection = createProjection(width, height);
   const uniforms = { ...createFrameUniforms(), panorama: panorama.texture, panoramaOpacity: 0 };
   const viewQuad = createGridMesh(gl, 1, 1);
-  const layers = createLayers({ gl, textureLoader, projection, uniforms, viewQuad });
+  const context = { gl, textureLoader, projection, uniforms, viewQuad };
+  const layers = yield* createInSteps(
+    layerFactories.map((createLayer) => () => createLayer(context)),
+  );
   uniforms.pixelsPerPoint = gl.drawingBufferWidth / width;
   vec2.set(uniforms.viewSize, width, height);
 

@@ -32,7 +32,7 @@ export function createSpriteBatch({ gl, textureLoader }: LayerContext): SpriteBa
       if (!atlasTexture.isLoaded || sprites.count === 0) return;
       shadowUniforms.shadowOpacity = shadowOpacity;
       setBlendMode(gl, 'over');
-      quads.upload(sprites.data);
+      quads.upload(sprites.data, sprites.count);
       program.use(shadowUniforms, frameUniforms);
       quads.draw(sprites.count);
       program.use(shapeUniforms, frameUniforms);

@@ -123,8 +123,8 @@ function computeMilkyWayZoomOpacity(zoom: number): number {
 export function createBackgroundLayer({ gl, textureLoader }: LayerContext): SkyLayer {
   const program = createShaderProgram(gl, VERTEX_GLSL, FRAGMENT_GLSL);
   const grid = createGridMesh(gl, GRID_COLUMN_COUNT, GRID_ROW_COUNT);
-  const daySky = textureLoader.loadTexture(DAY_SKY_TEXTURE);
-  const milkyWay = textureLoader.loadTexture(MILKY_WAY_TEXTURE);
+  const daySky = textureLoader.deferTexture(DAY_SKY_TEXTURE);
+  const milkyWay = textureLoader.deferTexture(MILKY_WAY_TEXTURE);
   const uniforms = {
     daySky: daySky.texture,
     milkyWay: milkyWay.texture,
@@ -137,6 +137,8 @@ export function createBackgroundLayer({ gl, textureLoader }: LayerContext): SkyL
 
   return {
     update(frame) {
+      if (frame.daylightFactor > 0) daySky.load();
+      if (frame.darknessFactor > 0) milkyWay.load();
       const fadeTarget = Number(milkyWay.isLoaded);
       milkyWayFade = stepToward(milkyWayFade, fadeTarget, frame.fadeStep);
       uniforms.milkyWayOpacity =

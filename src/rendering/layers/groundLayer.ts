@@ -6,7 +6,7 @@ import { stepToward } from '../fade';
 import { setBlendMode } from '../gl/blending';
 import { createQuadMesh } from '../gl/geometry';
 import { createShaderProgram } from '../gl/shaderProgram';
-import type { ImageTexture } from '../gl/textureLoader';
+import type { DeferredTexture } from '../gl/textureLoader';
 import type { BundledImage } from '../graphicsContext';
 import type { LayerContext, RenderFrame, SkyLayer } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
@@ -46,8 +46,8 @@ function isGroundInView({ viewAxis, viewCosRadius }: RenderFrame): boolean {
 /** Five invented ridges with mist, conifers and villages, coloured by the sky above them. */
 export function createGroundLayer(context: LayerContext, contents: SkyContents): SkyLayer {
   const { gl, textureLoader } = context;
-  const loadStrip = (image: BundledImage, width: number, height: number): ImageTexture =>
-    textureLoader.loadTexture({
+  const deferStrip = (image: BundledImage, width: number, height: number): DeferredTexture =>
+    textureLoader.deferTexture({
       width,
       height,
       wrapsHorizontally: true,
@@ -56,9 +56,9 @@ export function createGroundLayer(context: LayerContext, contents: SkyContents):
 
   const program = createShaderProgram(gl, GROUND_VERTEX_GLSL, GROUND_FRAGMENT_GLSL);
   const grid = createQuadMesh(gl, [4], createCells());
-  const crests = loadStrip(crestImage, CREST_SAMPLE_COUNT, RIDGES.length);
-  const forest = loadStrip(forestImage, FOREST_WIDTH, FOREST_HEIGHT);
-  const relief = loadStrip(reliefImage, RELIEF_WIDTH, RELIEF_HEIGHT);
+  const crests = deferStrip(crestImage, CREST_SAMPLE_COUNT, RIDGES.length);
+  const forest = deferStrip(forestImage, FOREST_WIDTH, FOREST_HEIGHT);
+  const relief = deferStrip(reliefImage, RELIEF_WIDTH, RELIEF_HEIGHT);
   const uniforms = {
     crests: crests.texture,
     forest: forest.texture,
@@ -69,6 +69,11 @@ export function createGroundLayer(context: LayerContext, contents: SkyContents):
 
   return {
     update(frame) {
+      if (contents.groundOpacity > 0 && isGroundInView(frame)) {
+        crests.load();
+        forest.load();
+        relief.load();
+      }
       const isLoaded = crests.isLoaded && forest.isLoaded && relief.isLoaded;
       const opacity = isLoaded ? contents.groundOpacity : 0;
       uniforms.groundOpacity = stepToward(uniforms.groundOpacity, opacity, frame.fadeStep);

@@ -65,7 +65,7 @@ export function createPointLayer({ gl }: LayerContext, contents: SkyContents): S
       if (pointCount === 0) return;
       setBlendMode(gl, 'screen');
       program.use(frame.uniforms);
-      quads.upload(data);
+      quads.upload(data, pointCount);
       quads.draw(pointCount);
     },
     dispose() {

@@ -1,6 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { writeProperMotion } from '../../astronomy/starPositions';
+import { createLazyGetter } from '../../catalog/lookup';
 import { getStarTable } from '../../catalog/stars';
 import { setBlendMode } from '../gl/blending';
 import { createQuadMesh } from '../gl/geometry';
@@ -42,7 +43,8 @@ void main() {
 }
 `;
 
-function createStarData(): Float32Array {
+/** Shared by the sky view and the still pictures. */
+export const getStarAttributes = createLazyGetter(() => {
   const { count, magnitude, colorIndex } = getStarTable();
   const vectors = getStarVectors();
   const figureStarIndexes = getFigureStarIndexes();
@@ -60,12 +62,12 @@ function createStarData(): Float32Array {
     data[offset + 8] = figureStarIndexes.has(starIndex) ? 1 : 0;
   }
   return data;
-}
+});
 
 /** Every catalogue star, from one static buffer. The vertex shader does all of the astronomy. */
 export function createStarLayer({ gl }: LayerContext): SkyLayer {
   const program = createShaderProgram(gl, VERTEX_GLSL, STAR_FRAGMENT_GLSL);
-  const mesh = createQuadMesh(gl, ATTRIBUTE_SIZES, createStarData());
+  const mesh = createQuadMesh(gl, ATTRIBUTE_SIZES, getStarAttributes());
   return {
     update: () => false,
     draw(frame) {

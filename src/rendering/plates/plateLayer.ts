@@ -6,7 +6,7 @@ import atlas from '../../../assets/plates/atlas.json';
 import { setBlendMode } from '../gl/blending';
 import { createInstancedQuads } from '../gl/geometry';
 import { createShaderProgram } from '../gl/shaderProgram';
-import type { ImageTexture, TextureDescription } from '../gl/textureLoader';
+import type { TextureDescription } from '../gl/textureLoader';
 import { COMMON_GLSL, PROJECTION_GLSL, REFRACTION_GLSL } from '../shaderChunks';
 import type { LayerContext, SkyLayer } from '../skyLayer';
 
@@ -82,19 +82,18 @@ function createInstanceData(): Float32Array {
 export function createPlateLayer({ gl, textureLoader }: LayerContext): SkyLayer {
   const program = createShaderProgram(gl, VERTEX_GLSL, FRAGMENT_GLSL);
   const quads = createInstancedQuads(gl, [3, 3, 3, 3, 3], 'static');
-  quads.upload(createInstanceData());
-  const uniforms: { layerOpacity: number; plateAtlas?: WebGLTexture } = { layerOpacity: 0 };
-  let atlasTexture: ImageTexture | undefined;
+  quads.upload(createInstanceData(), atlas.plates.length);
+  const atlasTexture = textureLoader.deferTexture(ATLAS_TEXTURE);
+  const uniforms = { layerOpacity: 0, plateAtlas: atlasTexture.texture };
   let fadeFraction = 0;
 
   return {
     update({ scene, darknessFactor, fadeStep }) {
       uniforms.layerOpacity = 0;
       if (scene.isOverCamera || scene.zoom < MIN_ZOOM || darknessFactor === 0) return false;
-      atlasTexture ??= textureLoader.loadTexture(ATLAS_TEXTURE);
+      atlasTexture.load();
       if (!atlasTexture.isLoaded) return false;
       fadeFraction = Math.min(1, fadeFraction + fadeStep);
-      uniforms.plateAtlas = atlasTexture.texture;
       uniforms.layerOpacity = fadeFraction * darknessFactor;
       return fadeFraction < 1;
     },
