@@ -1,9 +1,11 @@
 // Builds assets/plates: the atlas of deep-sky photographs for the sky, and square ones for cards.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
-import { clamp } from 'es-toolkit';
 import { vec3 } from 'gl-matrix';
 import sharp from 'sharp';
+
+import { writeJ2000Vector } from '../../src/astronomy/frames';
+import { smoothstep } from '../../src/rendering/smoothstep';
 
 import { PHOTO_SOURCES, PLATE_SOURCES, type PlateSource } from './plateSources';
 import { generateImage, readRaster, sampleRaster, writeTiles } from './rasterSampling';
@@ -20,28 +22,28 @@ const resolvePlateFile = (name: string) =>
   resolveSourceFile('stellarium-data', `usr/share/stellarium/nebulae/default/${name}`);
 
 /** J2000 unit vectors of a tile's bottom-left, bottom-right, top-right and top-left corners. */
-function parseCorners(index: string, tile: string): vec3[] {
+function parseCorners(textureIndex: string, tile: string): vec3[] {
   // The index is not strict JSON, so its numbers are read as text.
-  const entry = new RegExp(`"${tile}\\.png"[^\\]]*?"worldCoords"([^"]*)"`).exec(index);
-  const angles = entry?.[1]?.match(/-?\d*\.?\d+/g)?.map((text) => (Number(text) * Math.PI) / 180);
-  if (angles?.length !== 8) throw new Error(`textures.json has no four corners for tile ${tile}.`);
+  const entry = new RegExp(`"${tile}\\.png"[^\\]]*?"worldCoords"([^"]*)"`).exec(textureIndex);
+  const anglesDeg = entry?.[1]?.match(/-?\d*\.?\d+/g)?.map(Number);
+  if (anglesDeg?.length !== 8)
+    throw new Error(`textures.json has no four corners for tile ${tile}.`);
   return [0, 2, 4, 6].map((offset) => {
-    const [rightAscension = 0, declination = 0] = angles.slice(offset);
-    return vec3.fromValues(
-      Math.cos(declination) * Math.cos(rightAscension),
-      Math.cos(declination) * Math.sin(rightAscension),
-      Math.sin(declination),
-    );
+    const [rightAscensionDeg = 0, declinationDeg = 0] = anglesDeg.slice(offset);
+    return writeJ2000Vector(vec3.create(), { rightAscensionDeg, declinationDeg });
   });
 }
 
 /** The top-left, top-right, bottom-left and bottom-right corners of the cropped mosaic. */
-function computePlateCorners(index: string, { tiles, crop = [0, 0, 1] }: PlateSource): number[][] {
+function computePlateCorners(
+  textureIndex: string,
+  { tiles, crop = [0, 0, 1] }: PlateSource,
+): number[][] {
   const columnCount = Math.sqrt(tiles.length);
-  const topLeft = parseCorners(index, tiles[0]!)[3]!;
-  const topRight = parseCorners(index, tiles[columnCount - 1]!)[2]!;
-  const bottomLeft = parseCorners(index, tiles[tiles.length - columnCount]!)[0]!;
-  const bottomRight = parseCorners(index, tiles[tiles.length - 1]!)[1]!;
+  const topLeft = parseCorners(textureIndex, tiles[0]!)[3]!;
+  const topRight = parseCorners(textureIndex, tiles[columnCount - 1]!)[2]!;
+  const bottomLeft = parseCorners(textureIndex, tiles[tiles.length - columnCount]!)[0]!;
+  const bottomRight = parseCorners(textureIndex, tiles[tiles.length - 1]!)[1]!;
   const interpolate = (u: number, v: number) => {
     const top = vec3.lerp(vec3.create(), topLeft, topRight, u);
     const bottom = vec3.lerp(vec3.create(), bottomLeft, bottomRight, u);
@@ -70,8 +72,7 @@ async function fadePlate(plate: Buffer, { sizePx, gain }: PlateSource): Promise<
   const raster = await readRaster(sharp(plate).resize(sizePx, sizePx));
   return generateImage(sizePx, sizePx, (u, v) => {
     const radius = Math.cbrt(Math.abs(2 * u - 1) ** 3 + Math.abs(2 * v - 1) ** 3);
-    const fade = clamp((0.98 - radius) / 0.36, 0, 1);
-    const weight = gain * fade * fade * (3 - 2 * fade);
+    const weight = gain * smoothstep(0.98, 0.62, radius);
     return sampleRaster(raster, u, v).map((channel) => (channel - BLACK_LEVEL) * weight);
   })
     .png()
@@ -90,7 +91,7 @@ function locateCell(usedCellCount: number): { left: number; top: number } {
 }
 
 async function buildAtlas(): Promise<void> {
-  const index = await readFile(resolvePlateFile('textures.json'), 'utf8');
+  const textureIndex = await readFile(resolvePlateFile('textures.json'), 'utf8');
   const overlays = [];
   const plates = [];
   let usedCellCount = 0;
@@ -101,13 +102,13 @@ async function buildAtlas(): Promise<void> {
     plates.push({
       name,
       cell: { ...cell, sizePx: source.sizePx },
-      corners: computePlateCorners(index, source),
+      corners: computePlateCorners(textureIndex, source),
     });
   }
   const atlas = sharp({
     create: { width: ATLAS_SIZE_PX, height: ATLAS_SIZE_PX, channels: 3, background: 'black' },
   }).composite(overlays);
-  await writeTiles(atlas, 'plates/atlas', TILE_SIZE_PX);
+  await writeTiles(atlas, ({ index }) => `plates/atlas-${index}`, TILE_SIZE_PX);
   await writeFile(
     resolveOutputFile('plates/atlas.json'),
     JSON.stringify({ sizePx: ATLAS_SIZE_PX, tileSizePx: TILE_SIZE_PX, plates }),

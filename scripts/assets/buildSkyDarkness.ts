@@ -3,13 +3,8 @@ import { writeFileSync } from 'node:fs';
 
 import { geoEquirectangular } from 'd3-geo';
 
-import {
-  getSample,
-  type Raster,
-  rasterizeLand,
-  readBlackMarble,
-  readSettlements,
-} from './map/sources';
+import { rasterizeLand, readBlackMarble, readSettlements } from './map/sources';
+import { type FloatImage, getPixel } from './sky/floatImage';
 import { resolveOutputFile } from './sourcePackages';
 
 /** The least sky glow of a rural, a suburban and a city sky. */
@@ -25,14 +20,14 @@ const MIN_LAND_COVERAGE = 200;
  * Weighted mean of the light around a cell. The weight falls with distance to the power 2.5
  * (Walker 1977). Squaring a sample approximately undoes the image's display gamma.
  */
-function computeSkyGlow(lights: Raster, column: number, row: number): number {
+function computeSkyGlow(lights: FloatImage, column: number, row: number): number {
   const cellAspect = Math.sin((Math.PI * (row + 0.5)) / lights.height);
   let weightedSum = 0;
   let totalWeight = 0;
   for (let rowOffset = -GLOW_RADIUS_CELLS; rowOffset <= GLOW_RADIUS_CELLS; rowOffset += 1) {
     for (let offset = -GLOW_RADIUS_CELLS; offset <= GLOW_RADIUS_CELLS; offset += 1) {
       const weight = Math.max(0.35, Math.hypot(offset * cellAspect, rowOffset)) ** -2.5;
-      weightedSum += weight * getSample(lights, column + offset, row + rowOffset) ** 2;
+      weightedSum += weight * getPixel(lights, column + offset, row + rowOffset) ** 2;
       totalWeight += weight;
     }
   }
@@ -40,7 +35,7 @@ function computeSkyGlow(lights: Raster, column: number, row: number): number {
 }
 
 /** The image underrates compact and coastal towns, so their population sets a lower bound. */
-function computePopulationLevels({ width, height }: Raster): Uint8Array {
+function computePopulationLevels({ width, height }: FloatImage): Uint8Array {
   const levels = new Uint8Array(width * height);
   const toRow = (latitudeDeg: number) => Math.floor(((90 - latitudeDeg) / 180) * height);
   const toColumn = (longitudeDeg: number) => Math.floor(((longitudeDeg + 180) / 360) * width);

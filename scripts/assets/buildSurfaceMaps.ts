@@ -11,6 +11,7 @@ import {
 } from '../../src/rendering/discs/surfaceMapLayout';
 
 import { generateImage, readRaster, sampleRaster, writeTiles } from './rasterSampling';
+import { computeLuma } from './sky/floatImage';
 import { resolveOutputFile, resolveSourceFile } from './sourcePackages';
 
 const resolveStellariumTexture = (name: string) =>
@@ -122,7 +123,7 @@ async function buildRingBands(): Promise<{ ringColor: Buffer; ringOpacity: Buffe
     const isInsideRings = radiusKm >= RING_SOURCE.innerRadiusKm && radiusKm <= RING_OUTER_EDGE_KM;
     const gap = RING_GAPS.find(({ innerKm, outerKm }) => radiusKm >= innerKm && radiusKm < outerKm);
     return {
-      brightness: 51 + 1.42 * (0.3 * red + 0.55 * green + 0.15 * blue),
+      brightness: 51 + 1.42 * computeLuma(red, green, blue),
       opacity: isInsideRings ? 1.2 * alpha * (gap?.opacityFactor ?? 1) : 0,
     };
   };
@@ -153,8 +154,12 @@ async function buildPlanetAtlas(): Promise<Sharp> {
 
 async function buildSurfaceMaps(): Promise<void> {
   await mkdir(resolveOutputFile('discs'), { recursive: true });
-  await writeTiles(await buildMoonMap(), 'discs/moon', MOON_MAP.tileSizePx);
-  await writeTiles(await buildPlanetAtlas(), 'discs/planets', PLANET_ATLAS.tileSizePx);
+  await writeTiles(await buildMoonMap(), ({ index }) => `discs/moon-${index}`, MOON_MAP.tileSizePx);
+  await writeTiles(
+    await buildPlanetAtlas(),
+    ({ index }) => `discs/planets-${index}`,
+    PLANET_ATLAS.tileSizePx,
+  );
 }
 
 void buildSurfaceMaps();

@@ -47,16 +47,29 @@ export function generateImage(
   return sharp(pixels, { raw: { width, height, channels: 3 } });
 }
 
-/** Writes `assets/<name>-<index>.jpg` for each square tile, row by row. */
-export async function writeTiles(image: Sharp, name: string, tileSizePx: number): Promise<void> {
-  const { data, info } = await image.png().toBuffer({ resolveWithObject: true });
-  let tileIndex = 0;
-  for (let top = 0; top < info.height; top += tileSizePx) {
-    for (let left = 0; left < info.width; left += tileSizePx) {
+/** The position of a tile in its image. `index` counts row by row. */
+interface TilePosition {
+  index: number;
+  row: number;
+  column: number;
+}
+
+/** Writes each square tile as `assets/<getName(position)>.jpg`. */
+export async function writeTiles(
+  image: Sharp,
+  getName: (position: TilePosition) => string,
+  tileSizePx: number,
+  quality = 88,
+): Promise<void> {
+  const { data, info } = await image.clone().png().toBuffer({ resolveWithObject: true });
+  const size = { width: tileSizePx, height: tileSizePx };
+  let index = 0;
+  for (let row = 0; row < info.height / tileSizePx; row++) {
+    for (let column = 0; column < info.width / tileSizePx; column++, index++) {
       await sharp(data)
-        .extract({ left, top, width: tileSizePx, height: tileSizePx })
-        .jpeg({ quality: 88, chromaSubsampling: '4:4:4' })
-        .toFile(resolveOutputFile(`${name}-${tileIndex++}.jpg`));
+        .extract({ left: column * tileSizePx, top: row * tileSizePx, ...size })
+        .jpeg({ quality, chromaSubsampling: '4:4:4' })
+        .toFile(resolveOutputFile(`${getName({ index, row, column })}.jpg`));
     }
   }
 }

@@ -1,7 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 
+import { type FloatImage, getPixel } from '../sky/floatImage';
+
 import { createMercator } from './mercator';
-import { getSample, type Raster, rasterizeLand, readBlackMarble, readSettlements } from './sources';
+import { rasterizeLand, readBlackMarble, readSettlements } from './sources';
 
 const EQUATOR_LENGTH_KM = 40_075;
 const GLOW_STRENGTH = 0.85;
@@ -15,13 +17,13 @@ function computeSplineWeight(distance: number): number {
   return x < 1 ? (4 - 6 * x * x + 3 * x ** 3) / 6 : (2 - x) ** 3 / 6;
 }
 
-function interpolateRaster(raster: Raster, longitudeDeg: number, latitudeDeg: number): number {
+function interpolateRaster(raster: FloatImage, longitudeDeg: number, latitudeDeg: number): number {
   const x = ((longitudeDeg + 180) / 360) * raster.width - 0.5;
   const y = ((90 - latitudeDeg) / 180) * raster.height - 0.5;
   let sum = 0;
   for (let row = Math.floor(y) - 1; row <= Math.floor(y) + 2; row += 1) {
     for (let column = Math.floor(x) - 1; column <= Math.floor(x) + 2; column += 1) {
-      const sample = getSample(raster, column, row);
+      const sample = getPixel(raster, column, row);
       if (sample > 0)
         sum += sample * computeSplineWeight(column - x) * computeSplineWeight(row - y);
     }
@@ -29,7 +31,12 @@ function interpolateRaster(raster: Raster, longitudeDeg: number, latitudeDeg: nu
   return sum;
 }
 
-function addSpot(target: Raster, [x, y]: [number, number], sigmaPx: number, peak: number): void {
+function addSpot(
+  target: FloatImage,
+  [x, y]: [number, number],
+  sigmaPx: number,
+  peak: number,
+): void {
   const reachPx = Math.ceil(3 * sigmaPx);
   for (let row = Math.floor(y) - reachPx; row <= y + reachPx; row += 1) {
     for (let column = Math.floor(x) - reachPx; column <= x + reachPx; column += 1) {

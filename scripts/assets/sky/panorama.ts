@@ -1,11 +1,8 @@
 import type { Sharp } from 'sharp';
 
-import {
-  MILKY_WAY_HEIGHT,
-  MILKY_WAY_TILE_SIZE,
-  MILKY_WAY_WIDTH,
-} from '../../../src/rendering/layers/milkyWayLayout';
-import { resolveOutputFile, resolveSourceFile } from '../sourcePackages';
+import { MILKY_WAY_TILE_SIZE } from '../../../src/rendering/layers/milkyWayLayout';
+import { writeTiles } from '../rasterSampling';
+import { resolveSourceFile } from '../sourcePackages';
 
 export const PANORAMA_SOURCE_FILE = resolveSourceFile(
   'spacekit.js',
@@ -18,14 +15,10 @@ export async function writePanoramaTiles(
   filePrefix: string,
   quality: number,
 ): Promise<void> {
-  const size = MILKY_WAY_TILE_SIZE;
-  for (let row = 0; row < MILKY_WAY_HEIGHT / size; row++) {
-    for (let column = 0; column < MILKY_WAY_WIDTH / size; column++) {
-      await image
-        .clone()
-        .extract({ left: column * size, top: row * size, width: size, height: size })
-        .jpeg({ quality, chromaSubsampling: '4:4:4' })
-        .toFile(resolveOutputFile(`${filePrefix}${row}${column}.jpg`));
-    }
-  }
+  await writeTiles(
+    image,
+    ({ row, column }) => `${filePrefix}${row}${column}`,
+    MILKY_WAY_TILE_SIZE,
+    quality,
+  );
 }
