@@ -1,3 +1,4 @@
+import { YEAR_MS } from '../../astronomy/units';
 import { formatSignificant } from '../../text/formatNumber';
 import type { LocalizedText } from '../../text/language';
 import type { MeteorShower, SkyObject, Star } from '../skyObject';
@@ -6,11 +7,12 @@ import { getStar } from '../stars';
 import type { Fact } from './fact';
 import { HIPPARCOS, IMO_CALENDAR, SEDS_MESSIER } from './factSources';
 
-const YEAR_MS = 365.25 * 86_400_000;
 const SUN_ABSOLUTE_MAGNITUDE = 4.83;
 const LIGHT_YEARS_AT_TEN_PARSECS = 32.6156;
 /** Beyond this distance, interstellar dust spoils a luminosity derived from brightness alone. */
 const MAX_UNREDDENED_DISTANCE_LY = 400;
+/** Beyond this parallax error the star may be half as far again, so only a lower bound is given. */
+const MAX_TRAVEL_TIME_RELATIVE_ERROR = 1 / 3;
 
 /** `value` to two significant digits. */
 function formatEstimate(value: number): LocalizedText {
@@ -25,9 +27,20 @@ function describeTravelTime(distanceLy: number): LocalizedText {
   };
 }
 
+function describeMinimumTravelTime(minimumDistanceLy: number): LocalizedText {
+  const years = formatEstimate(minimumDistanceLy);
+  return {
+    en: `This light probably travelled for over ${years.en} years to reach you.`,
+    tr: `Bu ışık sana ulaşmak için büyük olasılıkla ${years.tr} yıldan uzun süre yol aldı.`,
+  };
+}
+
 /** Names the year of departure only as precisely as the parallax error allows. */
 function describeStarlight(star: Star, distanceLy: number, timeMs: number): LocalizedText {
-  const errorYears = (distanceLy * (star.parallaxErrorMas ?? Infinity)) / (star.parallaxMas ?? 1);
+  const relativeError = (star.parallaxErrorMas ?? NaN) / (star.parallaxMas ?? NaN);
+  if (relativeError > MAX_TRAVEL_TIME_RELATIVE_ERROR)
+    return describeMinimumTravelTime(distanceLy / (1 + relativeError));
+  const errorYears = distanceLy * relativeError;
   if (star.distanceProvenance !== 'measured' || errorYears > 10)
     return describeTravelTime(distanceLy);
   const departureYear = new Date(timeMs - distanceLy * YEAR_MS).getUTCFullYear();

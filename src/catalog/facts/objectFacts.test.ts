@@ -65,6 +65,13 @@ describe('getObjectFacts', () => {
     );
   });
 
+  it('gives only a lower bound for a parallax that is barely measured', () => {
+    // 0.19 ± 0.127 mas puts the star between 10,000 and 52,000 light-years away.
+    expect(getLightText('hip-65247').en).toBe(
+      'This light probably travelled for over 10,000 years to reach you.',
+    );
+  });
+
   it('writes millions of years in the number format of each language', () => {
     expect(getLightText('dso-M33')).toEqual({
       en: expect.stringContaining('2.7 million'),
