@@ -11,8 +11,6 @@ import {
   GeoVector,
   JupiterMoons,
   KM_PER_AU,
-  RotateVector,
-  Rotation_EQJ_EQD,
   RotationAxis,
 } from 'astronomy-engine';
 import { type ReadonlyVec3, vec3 } from 'gl-matrix';
@@ -20,14 +18,12 @@ import { type ReadonlyVec3, vec3 } from 'gl-matrix';
 import type { GalileanMoonId } from '../catalog/skyObject';
 
 import { BODIES, type BodyId } from './bodies';
-import { normalizeDegrees, normalizeSignedDegrees } from './directions';
+import { EARTH_SHADOW_RADIUS_KM } from './earthFixedFrame';
 import { toEngineObserver, toEngineTime } from './engineInput';
 import { computeSkyFrame, rotateEnuToJ2000 } from './frames';
 import type { Observer } from './observer';
 import { RADIANS_PER_DEGREE } from './units';
 
-/** Earth's equatorial radius, enlarged by 1% for its atmosphere (Danjon's rule). */
-const EARTH_SHADOW_RADIUS_KM = 6378.137 * 1.01;
 const GALILEAN_MOON_IDS = ['io', 'europa', 'ganymede', 'callisto'] as const;
 
 export type { GalileanMoonId };
@@ -184,53 +180,10 @@ export function computeBodyAppearance(
   return appearance;
 }
 
-/** Counterclockwise from the disc frame's y axis. */
-function getPositionAngleDeg(direction: ReadonlyVec3): number {
-  return normalizeDegrees(Math.atan2(-direction[0], direction[1]) / RADIANS_PER_DEGREE);
-}
-
-/** Topocentric. Angles run counterclockwise from the zenith direction: 0 is up, 90 is left. */
-export interface MoonAppearance {
-  illuminatedFraction: number;
-  brightLimbAngleDeg: number;
-  northPoleAngleDeg: number;
-  /** The selenographic point at the centre of the disc; positive toward Mare Crisium. */
-  librationLongitudeDeg: number;
-  librationLatitudeDeg: number;
-}
-
-export function computeMoonAppearance(timeMs: number, observer: Observer): MoonAppearance {
-  const { sunDirection, northPole, primeMeridian } = computeBodyAppearance(
-    'moon',
-    timeMs,
-    observer,
-  );
-  const east = vec3.cross([0, 0, 0], northPole, primeMeridian);
-  return {
-    illuminatedFraction: (1 + sunDirection[2]) / 2,
-    brightLimbAngleDeg: getPositionAngleDeg(sunDirection),
-    northPoleAngleDeg: getPositionAngleDeg(northPole),
-    librationLongitudeDeg: Math.atan2(east[2], primeMeridian[2]) / RADIANS_PER_DEGREE,
-    librationLatitudeDeg: Math.asin(northPole[2]) / RADIANS_PER_DEGREE,
-  };
-}
-
-/** Geocentric; an observer's parallax changes either angle by under 0.001°. */
-export interface SaturnRings {
-  /** Positive when the north face of the rings is visible. */
-  tiltDeg: number;
-  /** From celestial north of date through east. */
-  polePositionAngleDeg: number;
-}
-
-export function computeSaturnRings(timeMs: number): SaturnRings {
+/** Geocentric. Positive when the north face of the rings is visible. */
+export function computeSaturnRingTiltDeg(timeMs: number): number {
   const time = toEngineTime(timeMs);
-  const toEquatorOfDate = Rotation_EQJ_EQD(time);
-  const position = RotateVector(toEquatorOfDate, GeoVector(Body.Saturn, time, true));
-  const pole = RotateVector(toEquatorOfDate, RotationAxis(Body.Saturn, time).north);
-  const northPole = toDiscFrame(toVector(pole), computeDiscAxes(toVector(position), [0, 0, 1]));
-  return {
-    tiltDeg: Math.asin(northPole[2]) / RADIANS_PER_DEGREE,
-    polePositionAngleDeg: normalizeSignedDegrees(getPositionAngleDeg(northPole)),
-  };
+  const direction = vec3.normalize([0, 0, 0], toVector(GeoVector(Body.Saturn, time, true)));
+  const pole = toVector(RotationAxis(Body.Saturn, time).north);
+  return Math.asin(-vec3.dot(pole, direction)) / RADIANS_PER_DEGREE;
 }

@@ -9,9 +9,8 @@ import {
   KM_PER_LATITUDE_DEGREE,
 } from './geodesy';
 import {
-  computeAirMass,
+  computeExtraExtinction,
   computeLimitingMagnitude,
-  EXTINCTION_COEFFICIENT,
   type SkyDarkness,
 } from './skyBrightness';
 import type { SlicedTask } from './slices';
@@ -72,7 +71,7 @@ export function estimateVisibleStarCount(skyDarkness: SkyDarkness): number {
   // The limit rises with each band, so one pass over the sorted table serves them all.
   for (let bandIndex = 0; bandIndex < ALTITUDE_BAND_COUNT; bandIndex += 1) {
     const altitudeDeg = Math.asin((bandIndex + 0.5) / ALTITUDE_BAND_COUNT) / RADIANS_PER_DEGREE;
-    const limit = zenithLimit - EXTINCTION_COEFFICIENT * (computeAirMass(altitudeDeg) - 1);
+    const limit = zenithLimit - computeExtraExtinction(altitudeDeg);
     while (brighterCount < count && ascendingMagnitudes[brighterCount]! <= limit)
       brighterCount += 1;
     starCount += brighterCount / (2 * ALTITUDE_BAND_COUNT);

@@ -7,6 +7,8 @@ import { RADIANS_PER_DEGREE } from './units';
 // The Earth-fixed frame: x to longitude 0 on the equator, z to the north pole, in kilometres.
 
 export const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
+/** The radius that casts Earth's shadow: 1% larger, for the atmosphere (Danjon's rule). */
+export const EARTH_SHADOW_RADIUS_KM = 1.01 * EARTH_EQUATORIAL_RADIUS_KM;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /** The origin and axes of an observer's East-North-Up frame. */

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { ReadonlyVec3, vec3 } from 'gl-matrix';
 
-import { getAltitudeDeg } from './directions';
+import { getAltitudeDeg, getAzimuthDeg, type HorizontalCoordinates } from './directions';
 import { RADIANS_PER_DEGREE } from './units';
 
 /** Refraction fades linearly to zero between these airless altitudes. */
@@ -24,6 +24,14 @@ export function computeRefractionDeg(airlessAltitudeDeg: number): number {
 
 export function toApparentAltitudeDeg(airlessAltitudeDeg: number): number {
   return airlessAltitudeDeg + computeRefractionDeg(airlessAltitudeDeg);
+}
+
+/** Where an airless East-North-Up vector is seen. */
+export function toApparentHorizontal(airless: ReadonlyVec3): HorizontalCoordinates {
+  return {
+    azimuthDeg: getAzimuthDeg(airless),
+    altitudeDeg: toApparentAltitudeDeg(getAltitudeDeg(airless)),
+  };
 }
 
 /** Uses a fixed iteration count: astronomy-engine's inverse never returns for some altitudes. */

@@ -16,7 +16,7 @@ const SITE_BRIGHTNESS: Record<SkyDarkness, number> = {
 };
 
 /** Atmospheric extinction in magnitudes per air mass. */
-export const EXTINCTION_COEFFICIENT = 0.25;
+const EXTINCTION_COEFFICIENT = 0.25;
 
 /** The typical angle between the Moon and the part of the sky that is watched. */
 const MOON_SEPARATION_DEG = 60;
@@ -34,8 +34,13 @@ function toNanolamberts(magnitudesPerSquareArcsecond: number): number {
 }
 
 /** Krisciunas and Schaefer (1991): 1 at the zenith, 5 at the horizon. */
-export function computeAirMass(altitudeDeg: number): number {
+function computeAirMass(altitudeDeg: number): number {
   return 1 / Math.sqrt(1 - 0.96 * Math.cos(altitudeDeg * RADIANS_PER_DEGREE) ** 2);
+}
+
+/** The magnitudes by which the air dims an object more than it would at the zenith. */
+export function computeExtraExtinction(altitudeDeg: number): number {
+  return EXTINCTION_COEFFICIENT * (computeAirMass(altitudeDeg) - 1);
 }
 
 /** Patat et al. (2006). The fit ends at civil twilight, so a higher Sun counts as -6 degrees. */

@@ -1,3 +1,4 @@
+import { METERS_PER_FOOT } from '../astronomy/units';
 import type { Quantity } from '../catalog/figure';
 
 import { formatDate, formatTime } from './formatDateTime';
@@ -7,7 +8,6 @@ import type { Language } from './language';
 export type UnitSystem = 'metric' | 'imperial';
 
 const KILOMETERS_PER_MILE = 1.609344;
-const METERS_PER_FOOT = 0.3048;
 
 const UNIT_NAMES = {
   lightYears: { en: 'light-years', tr: 'ışık yılı' },

@@ -4,6 +4,7 @@ import { vec3 } from 'gl-matrix';
 
 import { BODIES } from '../bodies';
 import { computeSeparationDeg, type HorizontalCoordinates, toHorizontal } from '../directions';
+import { EARTH_SHADOW_RADIUS_KM } from '../earthFixedFrame';
 import { toEngineObserver, toEngineTime } from '../engineInput';
 import { computeSkyFrame, type SkyFrame } from '../frames';
 import type { Observer } from '../observer';
@@ -26,9 +27,6 @@ export interface EclipsePhase extends HorizontalCoordinates {
   /** The covered share of the disc's area. */
   obscuration: number;
 }
-
-/** Earth's equatorial radius, enlarged by 1% for the atmosphere (Danjon's rule). */
-const SHADOW_CASTING_RADIUS_KM = 1.01 * 6378.137;
 
 /** Radii are in radians. Vectors are East-North-Up. */
 interface Disc {
@@ -59,7 +57,7 @@ function computeShadowDiscs(occulter: Occulter, frame: SkyFrame): [moon: Disc, s
   const moon = computeDisc('moon', GeoVector(Body.Moon, time, true), frame);
   const sun = computeDisc('sun', GeoVector(Body.Sun, time, true), frame);
   const parallaxSum =
-    SHADOW_CASTING_RADIUS_KM * (1 / vec3.length(moon.center) + 1 / vec3.length(sun.center));
+    EARTH_SHADOW_RADIUS_KM * (1 / vec3.length(moon.center) + 1 / vec3.length(sun.center));
   const radius = parallaxSum + (occulter === 'umbra' ? -sun.radius : sun.radius);
   return [moon, { center: vec3.negate([0, 0, 0], sun.center), radius }];
 }

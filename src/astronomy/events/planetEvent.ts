@@ -2,10 +2,10 @@ import { quat, type ReadonlyVec3, vec3 } from 'gl-matrix';
 
 import type { GlobalPlanetEvent } from '../../catalog/globalEvents';
 import { computeBodyState } from '../bodies';
-import { computeSeparationDeg, getAltitudeDeg, toDirection, toHorizontal } from '../directions';
+import { computeSeparationDeg, getAltitudeDeg, toDirection } from '../directions';
 import { computeSkyFrame } from '../frames';
 import type { Observer } from '../observer';
-import { applyRefraction } from '../refraction';
+import { toApparentHorizontal } from '../refraction';
 import type { SlicedTask } from '../slices';
 import { listSampleTimes } from '../tonight/nightSample';
 import { CIVIL_TWILIGHT_DEG } from '../twilight';
@@ -65,7 +65,7 @@ export function* findPlanetEvent(
     separationDeg: partner
       ? computeSeparationDeg(direction, partner.direction)
       : event.separationDeg,
-    viewing: { timeMs, objectId: planetId, ...toHorizontal(applyRefraction([0, 0, 0], direction)) },
+    viewing: { timeMs, objectId: planetId, ...toApparentHorizontal(direction) },
     magnitude,
   };
 }

@@ -1,6 +1,6 @@
 import type { Figure, Method } from '../../catalog/figure';
 import type { DeepSkyObject, GalileanMoonObject, MeteorShower } from '../../catalog/skyObject';
-import { computeSaturnRings } from '../appearance';
+import { computeSaturnRingTiltDeg } from '../appearance';
 import { findNextShowerPeakMs } from '../meteors';
 import { DAY_MS, SPEED_OF_LIGHT_KM_PER_S } from '../units';
 
@@ -46,7 +46,7 @@ export function createOrbitalPeriodFigure(moon: GalileanMoonObject): Figure {
 export function createRingTiltFigure(timeMs: number): Figure {
   return {
     unit: 'degrees',
-    value: Math.abs(computeSaturnRings(timeMs).tiltDeg),
+    value: Math.abs(computeSaturnRingTiltDeg(timeMs)),
     fractionDigits: 1,
     caption: {
       en: 'the tilt of Saturn’s rings toward you',

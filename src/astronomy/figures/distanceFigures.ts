@@ -68,7 +68,7 @@ const DEEP_SKY_DISTANCE_METHOD: Method = {
   certainty: { en: 'A rough value', tr: 'Kaba bir değer' },
   caveat: {
     en: 'Published distances often differ by a fifth or more.',
-    tr: 'Yayımlanan uzaklıklar sık sık beşte bir ya da daha fazla ayrışır.',
+    tr: 'Yayımlanan uzaklıklar arasındaki fark çoğu kez beşte biri bulur, hatta aşar.',
   },
   sources: [DEEP_SKY_CATALOGS],
 };

@@ -3,12 +3,12 @@ import { vec3 } from 'gl-matrix';
 import type { Star } from '../../catalog/skyObject';
 import { getStar } from '../../catalog/stars';
 import { computeBodyState, type Ephemeris } from '../bodies';
-import { getAltitudeDeg, getAzimuthDeg, type HorizontalCoordinates } from '../directions';
+import type { HorizontalCoordinates } from '../directions';
 import { computeEclipsePhase } from '../events/eclipsePhase';
 import { rotateEnuToJ2000, type SkyFrame } from '../frames';
 import { computeShowerRate } from '../meteors';
 import { computePositionInFrame } from '../objectPosition';
-import { toApparentAltitudeDeg } from '../refraction';
+import { toApparentHorizontal } from '../refraction';
 
 import type { NightSample } from './nightSample';
 import {
@@ -61,13 +61,6 @@ export function computePlanetSnapshots(frame: SkyFrame, ephemeris?: Ephemeris): 
     const { magnitude, direction } = computeBodyState(id, frame, ephemeris);
     return { id, magnitude, j2000Direction: rotateEnuToJ2000(direction, direction, frame) };
   });
-}
-
-function toApparentHorizontal(direction: vec3): HorizontalCoordinates {
-  return {
-    azimuthDeg: getAzimuthDeg(direction),
-    altitudeDeg: toApparentAltitudeDeg(getAltitudeDeg(direction)),
-  };
 }
 
 function isMoonInUmbra({ moon, frame }: NightSample): boolean {

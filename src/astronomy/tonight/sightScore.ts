@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { computeAirMass, EXTINCTION_COEFFICIENT } from '../skyBrightness';
+import { computeExtraExtinction } from '../skyBrightness';
 import { RADIANS_PER_DEGREE } from '../units';
 
 // Clear-sky scores: brightness weight times altitude factor, from 0 to 1.
@@ -32,6 +32,5 @@ export function isConspicuous(
   altitudeDeg: number,
   limitingMagnitude: number,
 ): boolean {
-  const extinction = EXTINCTION_COEFFICIENT * (computeAirMass(altitudeDeg) - 1);
-  return magnitude + extinction < limitingMagnitude - 1;
+  return magnitude + computeExtraExtinction(altitudeDeg) < limitingMagnitude - 1;
 }

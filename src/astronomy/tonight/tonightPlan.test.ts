@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { ISTANBUL, NORTH_POLE, SOUTH_POLE, TROMSO } from '../../../test/observers';
 import { getSkyObject } from '../../catalog/objects';
 import { computeObjectPosition } from '../objectPosition';
@@ -174,6 +176,33 @@ describe('polar regions', () => {
       dawnMs: null,
     });
   });
+});
+
+test('picks a sight that is up, or dates the next dusk, anywhere from 1900 to 2100', () => {
+  const hoursSince1900 = fc.integer({ min: 0, max: 201 * 365 * 24 });
+  const latitudesDeg = fc.oneof(fc.constantFrom(-90, 90), fc.integer({ min: -90, max: 90 }));
+  const longitudesDeg = fc.oneof(fc.constantFrom(-180, 180), fc.integer({ min: -180, max: 180 }));
+  fc.assert(
+    fc.property(
+      hoursSince1900,
+      latitudesDeg,
+      longitudesDeg,
+      (hourCount, latitudeDeg, longitudeDeg) => {
+        const nowMs = Date.UTC(1900, 0) + hourCount * HOUR_MS;
+        const plan = createPlan(nowMs, { observer: { latitudeDeg, longitudeDeg, elevationM: 0 } });
+        if (plan.status === 'night') expect(plan.bestSight.peak.altitudeDeg).toBeGreaterThan(0);
+        else expect(plan.nextDuskMs).toBeGreaterThan(nowMs + DAY_MS);
+      },
+    ),
+    {
+      seed: 1,
+      numRuns: 40,
+      examples: [
+        [0, 90, 180],
+        [201 * 365 * 24, -90, -180],
+      ],
+    },
+  );
 });
 
 test('gives the past dusk when it is already dark', () => {
