@@ -5,7 +5,7 @@ import type { DeviceAttitude, SensorPlatform } from '../orientation/deviceAttitu
 export interface OrientationListener {
   /** `timestampMs` is on a monotonic clock. */
   onAttitude(attitude: DeviceAttitude, timestampMs: number): void;
-  /** The calibrated magnetic field in device axes, in microtesla. */
+  /** The calibrated magnetic field in the screen's axes, in microtesla. */
   onMagneticField(field: ReadonlyVec3, timestampMs: number): void;
 }
 

@@ -10,19 +10,46 @@ export function configureAudioSession(): Promise<void> {
   return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
 }
 
-function releasePlayer(player: AudioPlayer): void {
-  player.pause();
-  player.remove();
-  player.release();
+interface Player {
+  play(): void;
+  rewind(): void;
+  release(): void;
+}
+
+/** `sessionReady` comes from `configureAudioSession`. */
+function wrapPlayer(player: AudioPlayer, sessionReady: Promise<void>): Player {
+  let isReleased = false;
+  return {
+    play() {
+      // On iOS, `play` activates the session. Unconfigured, that would stop another app's music,
+      // and during a call it can throw.
+      sessionReady
+        .then(() => {
+          if (!isReleased) player.play();
+        })
+        .catch(console.warn);
+    },
+    rewind() {
+      // Android resumes a finished player when it seeks, unless it is paused.
+      player.pause();
+      void player.seekTo(0);
+    },
+    release() {
+      isReleased = true;
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
 }
 
 export function createDeviceAudio(): Audio {
   return {
     loadEffect(sound) {
-      void configureAudioSession();
+      const sessionReady = configureAudioSession();
       const players = Array.from({ length: EFFECT_PLAYER_COUNT }, () =>
         // Otherwise iOS deactivates the audio session 100 ms after each effect.
-        createAudioPlayer(sound, { keepAudioSessionActive: true }),
+        wrapPlayer(createAudioPlayer(sound, { keepAudioSessionActive: true }), sessionReady),
       );
       let playCount = 0;
       return {
@@ -30,17 +57,17 @@ export function createDeviceAudio(): Audio {
           players[playCount % EFFECT_PLAYER_COUNT]?.play();
           playCount += 1;
           // A finished player stays at its end; the next one is rewound ahead of its turn.
-          void players[playCount % EFFECT_PLAYER_COUNT]?.seekTo(0);
+          players[playCount % EFFECT_PLAYER_COUNT]?.rewind();
         },
-        release: () => players.forEach(releasePlayer),
+        release: () => players.forEach((player) => player.release()),
       };
     },
     startLoop(sound) {
-      void configureAudioSession();
-      const player = createAudioPlayer(sound);
-      player.loop = true;
+      const audioPlayer = createAudioPlayer(sound);
+      audioPlayer.loop = true;
+      const player = wrapPlayer(audioPlayer, configureAudioSession());
       player.play();
-      return () => releasePlayer(player);
+      return player.release;
     },
   };
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import type { Connectivity } from '../connectivity';
@@ -11,7 +12,12 @@ export function createDeviceConnectivity(): Connectivity {
   return {
     isOnline: async () => isConnected(await getNetworkStateAsync()),
     subscribe(listener) {
-      const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+      let previousState: NetworkState | undefined;
+      const subscription = addNetworkStateListener((state) => {
+        // Android repeats the state at each change of signal strength or bandwidth.
+        if (!isEqual(state, previousState)) listener(isConnected(state));
+        previousState = state;
+      });
       return () => subscription.remove();
     },
   };

@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { createDeviceLocation } from './location';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
+  Accuracy: { Balanced: 3, High: 4 },
   getCurrentPositionAsync: jest.fn(),
   reverseGeocodeAsync: jest.fn(),
 }));

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationProvider, PositionFix } from '../location';
 
@@ -18,8 +19,9 @@ export function createDeviceLocation(): LocationProvider {
 
     async getCurrentPosition() {
       const position = await Location.getCurrentPositionAsync({
-        // Android uses satellites only at this accuracy, and a dark site may have no network.
-        accuracy: Location.Accuracy.High,
+        // Android uses satellites only at high accuracy, and a dark site may have no network.
+        // iOS would hold a fix back while it tries for 10 m, which it seldom reaches indoors.
+        accuracy: Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
         mayShowUserSettingsDialog: false,
       });
       return toPositionFix(position);
