@@ -16,8 +16,8 @@ async function waitForCharts(page: Page) {
 }
 
 const LONG_MESSAGE =
-  'We were here, on a small blue world, and on clear nights we went outside with our children and looked up at you for a long time. 🌌';
-const LONG_TITLE = 'Şükrü’yle İğneada’da ilk kez Samanyolu’nu gördüğümüz gece 🌌';
+  'We were here, on a small blue world, and on clear nights we went outside with our children and looked up at you for a long, long time.';
+const LONG_TITLE = 'Şükrü’yle İğneada’da ilk kez Samanyolu’nu gördüğümüz gece';
 const ANTALYA = { latitudeDeg: 36.9, longitudeDeg: 30.7, elevationM: 0 };
 
 export const scenes: Scene[] = [

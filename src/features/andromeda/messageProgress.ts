@@ -94,7 +94,8 @@ const TRAVEL_TIME_DESCRIPTION: LocalizedText = {
 };
 
 function selectDurationUnit(durationMs: number): [DurationUnit, Quantity] {
-  if (durationMs < 2 * DAY_MS) return ['seconds', { unit: 'seconds', value: durationMs / 1000 }];
+  if (durationMs < 2 * DAY_MS)
+    return ['seconds', { unit: 'seconds', value: Math.max(1, durationMs / 1000) }];
   return durationMs < 2 * YEAR_MS
     ? ['days', { unit: 'count', value: durationMs / DAY_MS, fractionDigits: 0 }]
     : ['years', { unit: 'count', value: durationMs / YEAR_MS }];

@@ -61,7 +61,7 @@ export function NightDateField({ draft, validation, onChange }: NightDateFieldPr
         )}
         {isTimeKnown && resolvedTime?.kind === 'gap' && (
           <ScrollIntoView>
-            <View style={styles.notice} aria-live="polite" testID="night-clock-change">
+            <View style={styles.notice} aria-live="polite">
               <AppText variant="label" color="accentHighlight">
                 {t('nights.editor.gap', {
                   town: town.name,
@@ -74,7 +74,7 @@ export function NightDateField({ draft, validation, onChange }: NightDateFieldPr
         )}
         {isTimeKnown && resolvedTime?.kind === 'overlap' && (
           <ScrollIntoView isEnabled={dateProblem === 'ambiguous'}>
-            <View style={styles.notice} aria-live="polite" testID="night-clock-change">
+            <View style={styles.notice} aria-live="polite">
               <AppText variant="label" color="accentHighlight">
                 {t('nights.editor.overlap', { town: town.name, time })}
               </AppText>
