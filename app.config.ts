@@ -2,10 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import privacyManifest from './config/privacyManifest.json';
 import purposeStrings from './config/purposeStrings.json';
-import widgetPlugins from './config/widgetPlugins.json';
 import { version } from './package.json';
-
-type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const applicationId = process.env.APPLICATION_ID ?? 'app.starthread';
 const backendUrl = new URL(process.env.BACKEND_URL ?? 'http://127.0.0.1:8787');
@@ -31,7 +28,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android'],
   scheme: 'starthread',
-  // The sensor maths takes the device's axes as the screen's.
+  // The layouts and the GL surfaces are made for a portrait screen.
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: '#000000',
@@ -85,7 +82,9 @@ const config: ExpoConfig = {
     ['expo-media-library', { photosPermission: false, granularPermissions: [] }],
     ['expo-notifications', { icon: './assets/brand/notificationIcon.png', color: '#D9A84E' }],
     'expo-background-task',
-    ...(widgetPlugins as Plugins),
+    './config/plugins/withAndroidWidgets',
+    './config/plugins/withIosWidgets',
+    './config/plugins/withPortraitLock',
   ],
   extra: { backendUrl: backendUrl.origin, storeUrl: process.env.STORE_URL },
 };

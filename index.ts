@@ -3,7 +3,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { loadWidgetContent, refreshInBackground } from './src/backgroundWork';
+import {
+  loadNightWidgetContent,
+  loadWidgetContent,
+  refreshInBackground,
+} from './src/backgroundWork';
 import { registerBackgroundTask } from './src/services/device/backgroundTask';
 import { createDeviceServices } from './src/services/device/deviceServices';
 import { registerWidgetHandler } from './src/services/device/widgets';
@@ -12,5 +16,8 @@ const services = createDeviceServices();
 
 void preventAutoHideAsync();
 registerBackgroundTask(() => refreshInBackground(services));
-registerWidgetHandler(() => loadWidgetContent(services));
+registerWidgetHandler({
+  loadSkyContent: () => loadWidgetContent(services),
+  loadNightContent: () => loadNightWidgetContent(services),
+});
 registerRootComponent(() => createElement(App, { services }));

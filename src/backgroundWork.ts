@@ -3,10 +3,15 @@ import { createSiteFromTown } from './astronomy/townSite';
 import { MINUTE_MS } from './astronomy/units';
 import { getTown } from './catalog/towns';
 import { checkAlerts } from './features/alerts';
-import { buildWidgetTimeline, createOpenAppContent, updateWidgets } from './features/widgets';
+import {
+  buildWidgetTimeline,
+  createOpenAppContent,
+  readNightWidgetContent,
+  updateWidgets,
+} from './features/widgets';
 import { i18n } from './i18n';
 import type { Services } from './services/services';
-import type { WidgetContent } from './services/widgets';
+import type { NightWidgetContent, WidgetContent } from './services/widgets';
 import { useSettings } from './state/settingsStore';
 import { createSkyOutlook } from './state/skyOutlook';
 import { loadStoredState } from './state/storedState';
@@ -36,4 +41,10 @@ export async function loadWidgetContent(services: Services): Promise<WidgetConte
     ? await buildWidgetTimeline(createSkyOutlook(services, storage, site), MINUTE_MS)
     : [];
   return entries[0]?.content ?? createOpenAppContent(resolveLanguage(i18n.language));
+}
+
+/** Android asks for this when the saved-night widget is added or resized. */
+export async function loadNightWidgetContent(services: Services): Promise<NightWidgetContent> {
+  const storage = await loadStoredState(services);
+  return readNightWidgetContent(storage, resolveLanguage(i18n.language));
 }

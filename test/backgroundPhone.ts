@@ -34,7 +34,7 @@ export async function createBackgroundPhone(settings = {}) {
     appState: { isActive: () => false },
     system: { getLanguageTag: () => 'en-GB' },
     skyApi: { fetchLive },
-    widgets: { showTimeline: jest.fn() },
+    widgets: { showTimeline: jest.fn(), showNight: jest.fn() },
   };
   const storage = await loadStoredState(services);
   const lastSite = { ...TROMSO, townId: 3133895, townName: 'Tromsø', timeZone: 'Europe/Oslo' };

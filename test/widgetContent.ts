@@ -1,4 +1,4 @@
-import type { WidgetContent } from '../src/services/widgets';
+import type { NightWidgetContent, WidgetContent } from '../src/services/widgets';
 
 export const WIDGET_CONTENT: WidgetContent = {
   overline: 'TONIGHT',
@@ -17,4 +17,11 @@ export const WIDGET_CONTENT: WidgetContent = {
   },
   meteors: { chance: 0.15, percent: '~15%', text: '~15% for a meteor' },
   chart: { horizonRadius: 60, starPath: 'M0 0h1v1Z', linePath: 'M0 0L9 9' },
+};
+
+export const NIGHT_WIDGET_CONTENT: NightWidgetContent = {
+  title: 'Deniz was born',
+  caption: '29 Aug 1990',
+  url: 'starthread://night/1',
+  chart: WIDGET_CONTENT.chart,
 };

@@ -1,4 +1,10 @@
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withInfoPlist, withPlugins } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withInfoPlist,
+  withPlugins,
+} from 'expo/config-plugins';
 
 /**
  * From Android 16, a screen at least 600 dp wide ignores `screenOrientation` unless the app opts

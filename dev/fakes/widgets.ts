@@ -4,5 +4,6 @@ export function createFakeWidgets(): Widgets {
   return {
     showTimeline: async (entries) =>
       console.debug(`Widget: ${JSON.stringify(entries[0]?.content)}`),
+    showNight: async ({ title }) => console.debug(`Saved-night widget: ${title}`),
   };
 }

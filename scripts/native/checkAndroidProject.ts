@@ -25,21 +25,32 @@ const MODULES_DIRECTORY = path.join(__dirname, '../../node_modules');
 interface Manifest {
   'uses-permission'?: { name: string; node?: string }[];
   application: {
-    receiver?: { name: string }[];
+    property?: { name: string; value: string };
+    receiver?: { name: string; label: string }[];
     activity: { 'intent-filter'?: { autoVerify?: string; data?: Record<string, string>[] }[] }[];
   };
 }
 
-const manifestParser = new XMLParser({
+const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
   removeNSPrefix: true,
   isArray: (name) =>
-    ['uses-permission', 'activity', 'receiver', 'intent-filter', 'data'].includes(name),
+    ['uses-permission', 'activity', 'receiver', 'intent-filter', 'data', 'string'].includes(name),
 });
 
 function readManifest(filePath: string): Manifest {
-  return manifestParser.parse(readFileSync(filePath, 'utf8')).manifest;
+  return xmlParser.parse(readFileSync(filePath, 'utf8')).manifest;
+}
+
+function listTranslatableWidgetStrings(filePath: string): string[] {
+  const strings: { name: string; translatable?: string }[] = xmlParser.parse(
+    readFileSync(filePath, 'utf8'),
+  ).resources.string;
+  return strings
+    .filter(({ name, translatable }) => name.startsWith('widget_') && translatable !== 'false')
+    .map(({ name }) => name)
+    .sort();
 }
 
 /** Gradle merges the libraries' manifests into the app's, less what the app marks for removal. */
@@ -62,8 +73,21 @@ export function checkAndroidProject(androidDirectory: string, linkHost: string):
 
   assert.deepEqual(
     manifest.application.receiver?.map(({ name }) => name),
-    ['.widget.Tonight', '.widget.Moon'],
+    ['.widget.Tonight', '.widget.Moon', '.widget.SavedNight'],
   );
+  const expectedStringNames = manifest.application.receiver
+    .map(({ label }) => label.replace('@string/', ''))
+    .flatMap((name) => [name, name.replace('_label', '_description')])
+    .sort();
+  for (const directoryName of ['values', 'values-b+tr']) {
+    const filePath = path.join(androidDirectory, 'app/src/main/res', directoryName, 'strings.xml');
+    assert.deepEqual(listTranslatableWidgetStrings(filePath), expectedStringNames);
+  }
+
+  assert.deepEqual(manifest.application.property, {
+    name: 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY',
+    value: 'true',
+  });
 
   const filters = manifest.application.activity.flatMap(
     (activity) => activity['intent-filter'] ?? [],

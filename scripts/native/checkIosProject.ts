@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 
 const EXPECTED_PURPOSE_KEYS = [
   'NSCameraUsageDescription',
@@ -12,6 +13,15 @@ const EXPECTED_PURPOSE_KEYS = [
 ];
 /** expo-dev-client adds it, with a build phase that strips it from release builds. */
 const DEVELOPMENT_PURPOSE_KEY = 'NSLocalNetworkUsageDescription';
+
+function listWidgetResources(iosDirectory: string): string[] {
+  const project = IOSConfig.XcodeUtils.getPbxproj(path.dirname(iosDirectory));
+  const phase = project.pbxResourcesBuildPhaseObj(project.findTargetKey('ExpoWidgetsTarget'));
+  return phase.files.map(({ value }: { value: string }) => {
+    const { fileRef } = project.pbxBuildFileSection()[value];
+    return IOSConfig.XcodeUtils.unquote(project.pbxFileReferenceSection()[fileRef].path);
+  });
+}
 
 export function checkIosProject(iosDirectory: string, linkHost: string): void {
   const readText = (filePath: string) => readFileSync(path.join(iosDirectory, filePath), 'utf8');
@@ -36,7 +46,18 @@ export function checkIosProject(iosDirectory: string, linkHost: string): void {
 
   const widgetInfo = plist.parse(readText('ExpoWidgetsTarget/Info.plist'));
   assert.equal(widgetInfo.NSExtension.NSExtensionPointIdentifier, 'com.apple.widgetkit-extension');
-  assert.match(readText('ExpoWidgetsTarget/index.swift'), /Tonight\(\)\s+Moon\(\)\s+Meteors\(\)/);
+  assert.match(
+    readText('ExpoWidgetsTarget/index.swift'),
+    /Tonight\(\)\s+Moon\(\)\s+Meteors\(\)\s+SavedNight\(\)/,
+  );
+  assert.deepEqual(listWidgetResources(iosDirectory), [
+    'WidgetStrings/en.lproj/Localizable.strings',
+    'WidgetStrings/tr.lproj/Localizable.strings',
+  ]);
+  assert.match(readText('ExpoWidgetsTarget/Moon.swift'), /configurationDisplayName\("Moon"\)/);
+  assert.match(readText('WidgetStrings/tr.lproj/Localizable.strings'), /^"Moon" = "Ay";$/m);
+
+  assert.deepEqual(info.UISupportedInterfaceOrientations, ['UIInterfaceOrientationPortrait']);
 
   assert.equal(plist.parse(readText('Starthread/PrivacyInfo.xcprivacy')).NSPrivacyTracking, false);
 }

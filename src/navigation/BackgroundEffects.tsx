@@ -2,7 +2,7 @@ import { useAlertChecks } from '../features/alerts';
 import { useMomentReminders } from '../features/moments';
 import { useAbandonedFrameCleanup } from '../features/night-photo';
 import { useUploadQueue } from '../features/sending';
-import { useWidgetUpdates } from '../features/widgets';
+import { useNightWidgetUpdates, useWidgetUpdates } from '../features/widgets';
 
 import { useIncomingUrls } from './useIncomingUrls';
 
@@ -13,6 +13,7 @@ export function BackgroundEffects(): null {
   useMomentReminders();
   useAlertChecks();
   useWidgetUpdates();
+  useNightWidgetUpdates();
   useAbandonedFrameCleanup();
   return null;
 }

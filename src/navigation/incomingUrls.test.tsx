@@ -35,6 +35,8 @@ test.each([
 
 test.each([
   ['passes', { name: 'Passes' }],
+  ['nights', { name: 'SavedNights' }],
+  ['night/1-2', { name: 'SavedNight', params: { nightId: '1-2' } }],
   ['sun', { name: 'Sun' }],
   ['event/123', { name: 'EventDetail', params: { eventTimeMs: 123 } }],
   [

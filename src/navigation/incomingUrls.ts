@@ -7,11 +7,13 @@ import {
 
 import { APP_URL_PREFIX } from '../services/links';
 
-/** The routes that a link or a notification can open, by URL path. */
+/** The routes that a link, a notification or a widget can open, by URL path. */
 const LINKING_CONFIG: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
   screens: {
     MomentInvitation: 'm/:remoteId',
     Moment: 'moment/:momentId',
+    SavedNight: 'night/:nightId',
+    SavedNights: 'nights',
     Passes: 'passes',
     Sun: 'sun',
     EventDetail: { path: 'event/:eventTimeMs', parse: { eventTimeMs: Number } },

@@ -40,6 +40,17 @@ export interface WidgetEntry {
   content: WidgetContent;
 }
 
+export interface NightWidgetContent {
+  title: string;
+  caption: string;
+  /** Opened by a tap. */
+  url: string;
+  /** Absent when no night is saved. */
+  chart?: WidgetChart;
+}
+
 export interface Widgets {
   showTimeline(entries: readonly WidgetEntry[]): Promise<void>;
+  /** iOS cannot draw a path, so it calls `loadChartPicture` for the URI of a square picture. */
+  showNight(content: NightWidgetContent, loadChartPicture?: () => Promise<string>): Promise<void>;
 }

@@ -3,6 +3,6 @@ export { ObjectPicture } from './ObjectPicture';
 export { Glow } from './drawings/Drawing';
 export { SkyChart } from './SkyChart';
 export { SkyPicture } from './SkyPicture';
-export { deleteCharts } from './usePicture';
+export { deleteCharts, loadChartPicture } from './usePicture';
 export { createConstellationPath, listBrightObjects } from './chart/chartGeometry';
 export { createDotsPath } from './drawings/svgPaths';

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { PixelRatio } from 'react-native';
 
 import type { Observer } from '../../astronomy/observer';
 import type { Services } from '../../services/services';
 import { useServices } from '../../state/servicesContext';
 
 import { createPictureQueue, type PictureQueue, type PictureRequest } from './pictureQueue';
-import { createKeyPrefix } from './pictureRequests';
+import { createChartRequest, createKeyPrefix } from './pictureRequests';
 
 const queues = new WeakMap<Services, PictureQueue>();
 
@@ -13,6 +14,18 @@ function getPictureQueue(services: Services): PictureQueue {
   const queue = queues.get(services) ?? createPictureQueue(services);
   queues.set(services, queue);
   return queue;
+}
+
+/** Resolves to the URI of a chart's stars in full colour, which is kept between launches. */
+export function loadChartPicture(
+  services: Services,
+  timeMs: number,
+  observer: Observer,
+  diameter: number,
+): Promise<string> {
+  const conditions = { timeMs, observer, pixelRatio: PixelRatio.get(), isNightVision: false };
+  const request = createChartRequest(diameter, conditions, true);
+  return getPictureQueue(services).loadPicture(request, new AbortController().signal);
 }
 
 /** Deletes the charts that were kept between launches for a sky. */

@@ -4,6 +4,8 @@ export const widgets = {
   openSummary: 'Open Starthread for tonight’s sky',
   noDarknessTitle: 'No darkness',
   noDarknessSummary: 'The sky stays light all night',
+  noNightTitle: 'Keep a night',
+  noNightCaption: 'Its sky appears here',
   meteorChance: 'Meteor in 15 min: {{percent}}',
   skyState: {
     unknown: 'Sky state unknown',

@@ -6,6 +6,8 @@ export const widgets: typeof english = {
   openSummary: 'Bu gecenin göğü için uygulamayı aç',
   noDarknessTitle: 'Karanlık yok',
   noDarknessSummary: 'Gökyüzü bütün gece aydınlık',
+  noNightTitle: 'Bir gece sakla',
+  noNightCaption: 'Göğü burada görünür',
   meteorChance: '15 dk’da göktaşı: {{percent}}',
   skyState: {
     unknown: 'Hava bilinmiyor',

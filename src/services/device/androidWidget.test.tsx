@@ -1,6 +1,6 @@
-import { WIDGET_CONTENT } from '../../../test/widgetContent';
+import { NIGHT_WIDGET_CONTENT, WIDGET_CONTENT } from '../../../test/widgetContent';
 
-import { renderAndroidWidget } from './androidWidget';
+import { renderAndroidWidget, renderNightWidget } from './androidWidget';
 
 /** The props of every element under `node`. */
 function listProps(node) {
@@ -43,4 +43,20 @@ test('the Moon widget turns the Moon and its shadow separately', () => {
 test.each(['Tonight', 'Moon'])('the %s widget of size 0 has no empty picture', (widgetName) => {
   const widths = renderProps(widgetName, 0, 0).flatMap(({ imageWidth }) => imageWidth ?? []);
   expect(Math.min(...widths)).toBeGreaterThan(0);
+});
+
+describe('the saved-night widget', () => {
+  const props = listProps(renderNightWidget(NIGHT_WIDGET_CONTENT, { width: 160, height: 180 }));
+
+  test('shows the chart, the title and the date', () => {
+    expect(props.flatMap(({ svg, text }) => svg ?? text ?? [])).toEqual([
+      expect.stringContaining(NIGHT_WIDGET_CONTENT.chart.starPath),
+      'Deniz was born',
+      '29 Aug 1990',
+    ]);
+  });
+
+  test('opens its night', () => {
+    expect(props[0].clickActionData).toEqual({ uri: NIGHT_WIDGET_CONTENT.url });
+  });
 });

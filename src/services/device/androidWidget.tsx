@@ -12,10 +12,17 @@ import {
 } from 'react-native-android-widget';
 
 import { WIDGET_PICTURES } from '../../../assets/widgets/pictures';
-import type { PictureLayer, WidgetChart, WidgetContent, WidgetPictureName } from '../widgets';
+import type {
+  NightWidgetContent,
+  PictureLayer,
+  WidgetChart,
+  WidgetContent,
+  WidgetPictureName,
+} from '../widgets';
 
-/** The names are also in config/widgetPlugins.json. */
-export const ANDROID_WIDGET_NAMES = ['Tonight', 'Moon'];
+/** The names are also in config/widgetTexts.json. */
+export const SKY_WIDGET_NAMES = ['Tonight', 'Moon'];
+export const NIGHT_WIDGET_NAME = 'SavedNight';
 
 // Lengths are in dp.
 /** A launcher can report a smaller size, even 0, but a picture needs a positive one. */
@@ -25,7 +32,8 @@ const PADDING = 14;
 /** Of an overline, a title and two lines of summary. */
 const HEADING_HEIGHT = 76;
 const DETAIL_HEIGHT = 17;
-const MOON_CAPTION_HEIGHT = 42;
+/** Of a label and a caption under a picture. */
+const CAPTION_HEIGHT = 42;
 /** The diameter of the circle in the picture `ring`, as a fraction of that picture's width. */
 const RING_DIAMETER_FRACTION = 0.86;
 
@@ -40,11 +48,24 @@ const TEXT_STYLES = {
 /** The mean advance of a character of a title. */
 const TITLE_CHARACTER_WIDTH = 12.5;
 const FILL_PARENT = { width: 'match_parent', height: 'match_parent' } as const;
+const CARD_STYLE = {
+  ...FILL_PARENT,
+  padding: PADDING,
+  borderRadius: 22,
+  backgroundGradient: { from: '#060E24', to: '#12245A', orientation: 'TOP_BOTTOM' },
+} as const;
 
 /** The room inside a widget's padding. */
 interface ContentSize {
   width: number;
   height: number;
+}
+
+function computeContentSize({ width, height }: Pick<WidgetInfo, 'width' | 'height'>): ContentSize {
+  return {
+    width: Math.max(width, MIN_SIDE) - 2 * PADDING,
+    height: Math.max(height, MIN_SIDE) - 2 * PADDING,
+  };
 }
 
 /** The bitmap has a fixed size, so its text does not follow the system's text size. */
@@ -161,17 +182,26 @@ function renderWideLayout(content: WidgetContent, { width, height }: ContentSize
   );
 }
 
+function renderCaptionedLayout(
+  picture: ReactElement,
+  label: string,
+  caption: string,
+): ReactElement {
+  return (
+    <FlexWidget style={{ ...FILL_PARENT, alignItems: 'center', justifyContent: 'center' }}>
+      {picture}
+      {renderText(label, { ...TEXT_STYLES.label, marginTop: 8 })}
+      {renderText(caption, TEXT_STYLES.caption)}
+    </FlexWidget>
+  );
+}
+
 function renderMoonLayout(content: WidgetContent, size: ContentSize): ReactElement {
   const { moon, skyState } = content;
   if (!moon) return renderNarrowLayout(content, size);
-  const pictureSize = Math.min(0.8 * size.width, size.height - MOON_CAPTION_HEIGHT);
-  return (
-    <FlexWidget style={{ ...FILL_PARENT, alignItems: 'center', justifyContent: 'center' }}>
-      {renderPicture(moon.picture, pictureSize)}
-      {renderText(moon.name, { ...TEXT_STYLES.label, marginTop: 8 })}
-      {renderText(skyState ?? moon.percent, TEXT_STYLES.caption)}
-    </FlexWidget>
-  );
+  const pictureSize = Math.min(0.8 * size.width, size.height - CAPTION_HEIGHT);
+  const picture = renderPicture(moon.picture, pictureSize);
+  return renderCaptionedLayout(picture, moon.name, skyState ?? moon.percent);
 }
 
 export function renderAndroidWidget(
@@ -181,10 +211,7 @@ export function renderAndroidWidget(
   const { title, summary, skyState, moon, meteors } = content;
   const isMoonWidget = widgetName === 'Moon';
   const renderTonightLayout = width >= MIN_WIDE_WIDTH ? renderWideLayout : renderNarrowLayout;
-  const size = {
-    width: Math.max(width, MIN_SIDE) - 2 * PADDING,
-    height: Math.max(height, MIN_SIDE) - 2 * PADDING,
-  };
+  const size = computeContentSize({ width, height });
   const spokenLines =
     isMoonWidget && moon
       ? [moon.name, moon.percent, skyState]
@@ -194,14 +221,28 @@ export function renderAndroidWidget(
     <FlexWidget
       clickAction="OPEN_APP"
       accessibilityLabel={spokenLines.filter(Boolean).join('. ')}
-      style={{
-        ...FILL_PARENT,
-        padding: PADDING,
-        borderRadius: 22,
-        backgroundGradient: { from: '#060E24', to: '#12245A', orientation: 'TOP_BOTTOM' },
-      }}
+      style={CARD_STYLE}
     >
       {(isMoonWidget ? renderMoonLayout : renderTonightLayout)(content, size)}
+    </FlexWidget>
+  );
+}
+
+export function renderNightWidget(
+  { title, caption, url, chart }: NightWidgetContent,
+  widgetInfo: Pick<WidgetInfo, 'width' | 'height'>,
+): ReactElement {
+  const { width, height } = computeContentSize(widgetInfo);
+  const pictureSize = Math.min(width, height - CAPTION_HEIGHT);
+  const picture = chart ? renderChart(chart, pictureSize) : renderImage('star', pictureSize);
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: url }}
+      accessibilityLabel={`${title}. ${caption}`}
+      style={CARD_STYLE}
+    >
+      {renderCaptionedLayout(picture, title, caption)}
     </FlexWidget>
   );
 }

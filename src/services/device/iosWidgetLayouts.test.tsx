@@ -2,9 +2,9 @@ import * as views from '@expo/ui/swift-ui';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
 import { jsx, jsxs } from 'react/jsx-runtime';
 
-import { WIDGET_CONTENT } from '../../../test/widgetContent';
+import { NIGHT_WIDGET_CONTENT, WIDGET_CONTENT } from '../../../test/widgetContent';
 
-import { MeteorsLayout, SkyLayout } from './iosWidgetLayouts';
+import { MeteorsLayout, NightLayout, SkyLayout } from './iosWidgetLayouts';
 
 const PROPS = { ...WIDGET_CONTENT, pictureDirectoryUri: 'file:///group/' };
 const MARGINS = { top: 16, bottom: 16, leading: 16, trailing: 16 };
@@ -49,4 +49,22 @@ test('a Home Screen widget draws its own background on iOS 16', () => {
 
 test('the gauge shows the chance of a meteor', () => {
   expect(renderLayout(MeteorsLayout, PROPS, {})).toContain('"value":0.15');
+});
+
+describe('the saved-night widget', () => {
+  const props = { ...NIGHT_WIDGET_CONTENT, chartUri: 'file:///group/savedNight.jpeg' };
+
+  test('shows the chart, the title and the date', () => {
+    expect(renderLayout(NightLayout, props, {})).toMatch(
+      /savedNight\.jpeg.*Deniz was born.*29 Aug 1990/,
+    );
+  });
+
+  test('opens its night', () => {
+    expect(renderLayout(NightLayout, props, {})).toContain(`"url":"${props.url}"`);
+  });
+
+  test('renders with empty props', () => {
+    expect(renderLayout(NightLayout, {}, {})).toContain('Starthread');
+  });
 });

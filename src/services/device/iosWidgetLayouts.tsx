@@ -3,6 +3,7 @@
 // app has been opened.
 import {
   AccessoryWidgetBackground,
+  Circle,
   Gauge,
   HStack,
   Image,
@@ -13,6 +14,7 @@ import {
 } from '@expo/ui/swift-ui';
 import {
   background,
+  clipShape,
   containerBackground,
   font,
   foregroundStyle,
@@ -25,11 +27,17 @@ import {
   resizable,
   rotationEffect,
   widgetAccentedRenderingMode,
+  widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { PictureLayer, WidgetContent, WidgetPictureName } from '../widgets';
+import type {
+  NightWidgetContent,
+  PictureLayer,
+  WidgetContent,
+  WidgetPictureName,
+} from '../widgets';
 
 interface LayoutProps extends Partial<WidgetContent> {
   showsMoonOnly?: boolean;
@@ -211,5 +219,61 @@ export function MeteorsLayout({ meteors }: LayoutProps): ReactElement {
         </Text>
       </VStack>
     </ZStack>
+  );
+}
+
+interface NightLayoutProps extends Partial<Omit<NightWidgetContent, 'chart'>> {
+  chartUri?: string;
+}
+
+export function NightLayout(props: NightLayoutProps, environment: WidgetEnvironment): ReactElement {
+  'widget';
+  const { title = 'Starthread', caption = '', url = 'starthread://', chartUri } = props;
+  const chartFrame = frame({ width: 82, height: 82 });
+  const singleLine = [lineLimit(1), minimumScaleFactor(0.7)];
+  const fillWidget = frame({ maxWidth: Infinity, maxHeight: Infinity });
+  // The background is that of SkyLayout, with which this function can share no code.
+  const gradient = {
+    type: 'linearGradient' as const,
+    colors: ['#060E24', '#12245A'],
+    startPoint: { x: 0.5, y: 0 },
+    endPoint: { x: 0.5, y: 1 },
+  };
+  const modifiers = environment.widgetContentMargins
+    ? [fillWidget, containerBackground(gradient, 'widget')]
+    : [padding({ all: 16 }), fillWidget, background(gradient)];
+
+  return (
+    <VStack spacing={0} modifiers={[...modifiers, widgetURL(url)]}>
+      {chartUri ? (
+        <ZStack>
+          <Circle modifiers={[foregroundStyle('#D9A84E'), frame({ width: 84, height: 84 })]} />
+          <Image
+            uiImage={chartUri}
+            modifiers={[
+              resizable(),
+              widgetAccentedRenderingMode('fullColor'),
+              chartFrame,
+              clipShape('circle'),
+            ]}
+          />
+        </ZStack>
+      ) : (
+        <Image systemName="sparkles" size={40} color="#D9A84E" modifiers={[chartFrame]} />
+      )}
+      <Spacer minLength={0} />
+      <Text
+        modifiers={[
+          font({ size: 15, weight: 'semibold' }),
+          foregroundStyle('#F8F4EA'),
+          ...singleLine,
+        ]}
+      >
+        {title}
+      </Text>
+      <Text modifiers={[font({ size: 12 }), foregroundStyle('#C0C6D4'), ...singleLine]}>
+        {caption}
+      </Text>
+    </VStack>
   );
 }

@@ -3,16 +3,17 @@ import { File } from 'expo-file-system';
 import { createWidget, widgetsDirectory } from 'expo-widgets';
 
 import { WIDGET_PICTURES } from '../../../assets/widgets/pictures';
-import type { WidgetEntry } from '../widgets';
+import type { NightWidgetContent, WidgetEntry } from '../widgets';
 
-import { MeteorsLayout, SkyLayout } from './iosWidgetLayouts';
+import { MeteorsLayout, NightLayout, SkyLayout } from './iosWidgetLayouts';
 
-/** The names are also in config/widgetPlugins.json. */
-const WIDGETS = [
+/** The names are also in config/widgetTexts.json. */
+const SKY_WIDGETS = [
   { widget: createWidget('Tonight', SkyLayout), showsMoonOnly: false },
   { widget: createWidget('Moon', SkyLayout), showsMoonOnly: true },
   { widget: createWidget('Meteors', MeteorsLayout), showsMoonOnly: false },
 ];
+const nightWidget = createWidget('SavedNight', NightLayout);
 
 /** The extension reads files from the App Group's directory, whose path survives an app update. */
 async function copyPictures(): Promise<void> {
@@ -22,9 +23,9 @@ async function copyPictures(): Promise<void> {
   }
 }
 
-export async function updateIosWidgets(entries: readonly WidgetEntry[]): Promise<void> {
+export async function showTimeline(entries: readonly WidgetEntry[]): Promise<void> {
   await copyPictures();
-  for (const { widget, showsMoonOnly } of WIDGETS) {
+  for (const { widget, showsMoonOnly } of SKY_WIDGETS) {
     widget.updateTimeline(
       entries.map(({ timeMs, content }) => ({
         date: new Date(timeMs),
@@ -32,4 +33,19 @@ export async function updateIosWidgets(entries: readonly WidgetEntry[]): Promise
       })),
     );
   }
+}
+
+export async function showNight(
+  { title, caption, url }: NightWidgetContent,
+  chartPictureUri: string | undefined,
+): Promise<void> {
+  const chartFile = new File(widgetsDirectory, 'savedNight.jpeg');
+  if (chartPictureUri) await new File(chartPictureUri).copy(chartFile, { overwrite: true });
+  else if (chartFile.exists) chartFile.delete();
+  nightWidget.updateSnapshot({
+    title,
+    caption,
+    url,
+    ...(chartPictureUri && { chartUri: chartFile.uri }),
+  });
 }
