@@ -1,7 +1,9 @@
+import { countBy, range } from 'es-toolkit';
 import { z } from 'zod';
 
+import townData from '../../assets/catalog/towns.json';
 import { findTownsByName, searchTowns } from '../../src/catalog/townSearch';
-import { describeTownRegion, getTown, type Town } from '../../src/catalog/towns';
+import { describeTownRegion, getTown, getTownAtIndex, type Town } from '../../src/catalog/towns';
 import type { Language } from '../../src/text/language';
 
 import { type Html, html } from './html';
@@ -30,11 +32,16 @@ export interface TownChoice {
   alternatives: Town[];
 }
 
+function buildNameKey({ name, countryCode }: Town): string {
+  return `${name} ${countryCode}`;
+}
+
+/** Counted once, because a search for namesakes would add a scan of every name to each page. */
+const TOWN_COUNTS_BY_NAME = countBy(range(townData.id.length).map(getTownAtIndex), buildNameKey);
+
 /** The town and its country, with the region if the country has another town of that name. */
 export function formatTownLabel(town: Town, language: Language): string {
-  const hasNamesake = findTownsByName(town.name).some(
-    ({ id, countryCode }) => id !== town.id && countryCode === town.countryCode,
-  );
+  const hasNamesake = TOWN_COUNTS_BY_NAME[buildNameKey(town)] !== 1;
   const area = hasNamesake ? describeTownRegion(town, language) : town.countryName[language];
   return `${town.name}, ${area}`;
 }
