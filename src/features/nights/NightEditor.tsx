@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useServices, useStorage } from '../../state/servicesContext';
 import { useSite } from '../../state/siteStore';
 import { saveNight } from '../../storage/savedNightRepository';
@@ -56,6 +57,7 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
   const { clock, system } = services;
   const storage = useStorage();
   const site = useSite();
+  const isNarrow = useIsNarrowWindow();
   const chartSize = useWindowDimensions().height > 700 ? 116 : 64;
 
   const [initialDraft] = useState(() =>
@@ -141,7 +143,7 @@ export function NightEditor({ night }: { night?: SavedNight }): ReactElement {
             <Chip
               key={occasion}
               label={t(`nights.occasions.${occasion}`)}
-              icon={OCCASION_ICONS[occasion]}
+              icon={isNarrow ? undefined : OCCASION_ICONS[occasion]}
               isSelected={draft.occasion === occasion}
               onPress={() => updateDraft({ occasion })}
               style={styles.occasion}

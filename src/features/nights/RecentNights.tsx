@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LoadFailedState } from '../../components/StateCard';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useLanguage } from '../../i18n';
 import { useStoredQuery } from '../../state/useStoredQuery';
 import { countNights, listNights } from '../../storage/savedNightRepository';
@@ -90,7 +91,7 @@ export function RecentNights(): ReactElement {
 export function NoNightsState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={styles.empty} testID="no-nights">
@@ -102,7 +103,7 @@ export function NoNightsState(): ReactElement {
           onPress={() => navigation.navigate('NightEditor')}
         />
       </View>
-      <EmptyChart size={width < 380 ? 100 : 132} />
+      <EmptyChart size={isNarrow ? 100 : 132} />
     </View>
   );
 }

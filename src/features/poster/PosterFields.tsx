@@ -9,6 +9,7 @@ import { Chip } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
 import { SwitchRow } from '../../components/Row';
 import { TextField } from '../../components/TextField';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useLanguage } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { findTitleProblem } from '../nights';
@@ -31,6 +32,7 @@ interface PosterFieldsProps {
 export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrowWindow();
   const titleProblem = findTitleProblem(draft.title);
   const selectedFact = getSelectedFact(subject, draft);
 
@@ -61,7 +63,7 @@ export function PosterFields({ subject, draft, onChange }: PosterFieldsProps): R
                 label={
                   fact.label?.[language] ?? t('poster.fields.numberedFact', { number: index + 1 })
                 }
-                icon={FACT_ICONS[fact.id]}
+                icon={isNarrow ? undefined : FACT_ICONS[fact.id]}
                 isSelected={fact === selectedFact}
                 onPress={() => onChange({ factId: fact.id })}
                 style={styles.fact}
