@@ -10,7 +10,7 @@ import {
   failLiveRequests,
   turnLiveOn,
 } from '../support/live';
-import { tapCenteredObject } from '../support/sky';
+import { guideTo, pointAt, tapCenteredObject } from '../support/sky';
 
 import type { Scene } from './scene';
 
@@ -34,7 +34,9 @@ export const scenes: Scene[] = [
       await page.getByTestId('pass-strip').waitFor();
       await capture('pass-strip');
       await goBack(page);
-      await page.getByTestId('sun-card').scrollIntoViewIfNeeded();
+      await page
+        .getByTestId('explore-cards')
+        .evaluate((list) => (list.scrollTop = list.scrollHeight));
       await capture('cards');
       await page.getByTestId('deep-space-card').click();
       await page.getByTestId('deep-space-summary').waitFor();
@@ -76,6 +78,19 @@ export const scenes: Scene[] = [
       await failLiveRequests(page);
       await advanceClock(page, MINUTE_MS);
       await page.getByTestId('live-stale-notice').waitFor();
+    },
+  },
+  {
+    name: 'satellite',
+    parameters: pointAt('hip-7513'),
+    async prepare(page, capture) {
+      await turnLiveOn(page);
+      await tapCenteredObject(page);
+      await page.getByTestId('planet-host-details').scrollIntoViewIfNeeded();
+      await capture('planet-host');
+      await guideTo(page, 'ISS');
+      await page.getByTestId('guide-details').click();
+      await page.getByTestId('satellite-details').scrollIntoViewIfNeeded();
     },
   },
 ];

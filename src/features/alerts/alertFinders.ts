@@ -10,7 +10,7 @@ import { forecastStationPasses, type SkyOutlook } from '../../state/skyOutlook';
 import type { AlertKind } from '../../storage/schema/alertRules';
 import { describeWhereToLook } from '../../text/describeDirection';
 import { formatTime } from '../../text/formatDateTime';
-import { isAuroraPossible } from '../live';
+import { getAuroraAdviceKey, isAuroraPossible } from '../live';
 
 /** Android can deliver late, so the lead is generous and the text gives the clock time. */
 const PASS_LEAD_MS = 15 * MINUTE_MS;
@@ -68,7 +68,7 @@ async function findAuroraAlerts({ liveGuard, site, nowMs }: SkyOutlook): Promise
   const live = await liveGuard.load(KP_REQUEST);
   if (live.status !== 'fresh') return null;
   if (!isAuroraPossible(live.data, site, nowMs)) return [];
-  const body = i18n.t(site.latitudeDeg >= 0 ? 'alerts.aurora.north' : 'alerts.aurora.south');
+  const body = i18n.t(getAuroraAdviceKey(site));
   return [{ timeMs: nowMs, title: i18n.t('alerts.aurora.title'), body, path: 'sun' }];
 }
 

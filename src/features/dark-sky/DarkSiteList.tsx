@@ -59,15 +59,21 @@ function DarkSiteRow({ site }: { site: DarkSiteCourse }): ReactElement {
       <View style={[styles.compass, { transform: [{ rotate: `${site.bearingDeg}deg` }] }]}>
         <Icon name="arrow-up" size={16} color="accent" />
       </View>
-      <View style={styles.text} aria-hidden>
-        <AppText variant="rowTitle">{site.name}</AppText>
-        <AppText variant="caption">{caption}</AppText>
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <View style={styles.passive} aria-hidden>
+            <AppText variant="rowTitle">{site.name}</AppText>
+          </View>
+          <FigureCaption
+            variant="label"
+            figure={createCourseFigure(site)}
+            formatPhrase={(value) => `${value} ${direction}`}
+          />
+        </View>
+        <View style={styles.passive} aria-hidden>
+          <AppText variant="caption">{caption}</AppText>
+        </View>
       </View>
-      <FigureCaption
-        variant="label"
-        figure={createCourseFigure(site)}
-        formatPhrase={(value) => `${value} ${direction}`}
-      />
     </View>
   );
 }
@@ -91,5 +97,14 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.borderAccent,
     pointerEvents: 'none',
   },
-  text: { flex: 1, gap: 2, pointerEvents: 'none' },
+  text: { flex: 1, gap: 2, pointerEvents: 'box-none' },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  passive: { flexShrink: 1, pointerEvents: 'none' },
 }));

@@ -8,11 +8,13 @@ import { Card } from '../../components/Card';
 import { FigureValue } from '../../components/FigureValue';
 import { Section } from '../../components/Section';
 import { useLanguage } from '../../i18n';
+import { useSite } from '../../state/siteStore';
 import { formatNumber } from '../../text/formatNumber';
 import { defineStyles, spacing } from '../../theme';
 
 import { AuroraReach } from './AuroraReach';
 import { LiveNote } from './LiveNote';
+import { getAuroraAdviceKey } from './auroraOutlook';
 import { describeMissingData } from './describeMissingData';
 import { KP_METHOD } from './liveMethods';
 import type { LiveQuery } from './useLiveData';
@@ -38,6 +40,7 @@ export function GeomagneticActivity({
 }: GeomagneticActivityProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const site = useSite();
   const intervals = live.data?.intervals ?? [];
   const observed = intervals.filter(({ kind }) => kind === 'observed').slice(-INTERVALS_PER_DAY);
   const forecast = intervals
@@ -71,7 +74,9 @@ export function GeomagneticActivity({
             <AppText variant="caption">{t('live.sun.past')}</AppText>
             <AppText variant="caption">{t('live.sun.forecast')}</AppText>
           </View>
-          <AppText variant="label">{t('live.sun.activityHint')}</AppText>
+          <AppText variant="label">
+            {t(isAuroraPossible ? getAuroraAdviceKey(site) : 'live.sun.activityHint')}
+          </AppText>
           <AuroraReach />
           <LiveNote live={live} />
         </Card>
@@ -90,11 +95,6 @@ function KpChart({ intervals }: Kp): ReactElement {
   const peak = formatNumber(Math.max(...intervals.map(({ kp }) => kp)), useLanguage(), 1);
   return (
     <View style={styles.chart} accessible role="img" aria-label={t('live.sun.chart', { peak })}>
-      <View style={styles.stormLine}>
-        <AppText variant="micro" allowFontScaling={false}>
-          Kp 5
-        </AppText>
-      </View>
       {intervals.map(({ startMs, kp, kind }) => (
         <View
           key={startMs}
@@ -105,6 +105,11 @@ function KpChart({ intervals }: Kp): ReactElement {
           ]}
         />
       ))}
+      <View style={styles.stormLine}>
+        <AppText variant="micro" allowFontScaling={false}>
+          Kp 5
+        </AppText>
+      </View>
     </View>
   );
 }

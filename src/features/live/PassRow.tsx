@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { VisiblePass } from '../../astronomy/satellites/visiblePasses';
 import { AppText } from '../../components/AppText';
-import { FigureValue } from '../../components/FigureValue';
-import { Touchable } from '../../components/Touchable';
+import { CoverButton } from '../../components/CoverButton';
+import { FigureCaption } from '../../components/FigureCaption';
+import { Icon } from '../../components/Icon';
 import { useLanguage } from '../../i18n';
 import { useSite } from '../../state/siteStore';
 import { abbreviateAzimuth } from '../../text/describeDirection';
@@ -29,46 +30,36 @@ export function PassRow({
   const { timeZone } = useSite();
   const { formatDay } = useDayFormatter();
   const title = `${formatDay(pass.startMs)} · ${formatTime(pass.startMs, timeZone)}`;
+  const course = [pass.start, pass.end]
+    .map(({ azimuthDeg }) => abbreviateAzimuth(azimuthDeg, language))
+    .join(' → ');
 
-  const summary = (
-    <>
-      <SkyPathDiagram pass={pass} size={56} showsCompass={false} />
-      <View style={styles.text}>
-        <AppText variant="rowTitle">{title}</AppText>
-        <AppText variant="caption">
-          {abbreviateAzimuth(pass.start.azimuthDeg, language)} →{' '}
-          {abbreviateAzimuth(pass.end.azimuthDeg, language)}
-        </AppText>
-      </View>
-    </>
-  );
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          accessibilityLabel={title}
-          onPress={onPress}
-          style={styles.summary}
-          testID="pass-row"
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
+      {onPress && <CoverButton accessibilityLabel={title} onPress={onPress} testID="pass-row" />}
+      <View style={styles.passive}>
+        <SkyPathDiagram pass={pass} size={56} showsCompass={false} />
+      </View>
+      <View style={styles.text}>
+        <View style={styles.passive} aria-hidden={onPress !== undefined}>
+          <AppText variant="rowTitle">{title}</AppText>
+        </View>
+        <FigureCaption
+          figure={createPeakFigure(pass)}
+          formatPhrase={(value) => `${course} · ${t('live.passes.high', { value })}`}
+        />
+      </View>
+      {onPress && (
+        <View style={styles.passive}>
+          <Icon name="chevron-down" size={18} color="textCaption" />
+        </View>
       )}
-      <FigureValue
-        figure={createPeakFigure(pass)}
-        formatPhrase={(value) => t('live.passes.high', { value })}
-        variant="label"
-        style={styles.peak}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-  peak: { maxWidth: '36%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2, pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
 });

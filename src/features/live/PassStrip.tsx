@@ -74,7 +74,7 @@ function PassPreview({ pass, onPress }: { pass: VisiblePass; onPress: () => void
       </Touchable>
       <FigureValue
         figure={createPeakFigure(pass)}
-        formatPhrase={(value) => t('live.passes.high', { value })}
+        formatPhrase={(value) => t('live.passes.highShort', { value })}
         variant="caption"
       />
     </View>

@@ -15,3 +15,9 @@ export function isAuroraPossible({ intervals }: Kp, observer: Observer, nowMs: n
   );
   return isStrongEnough && computeSunAltitudeDeg(nowMs, observer) < NAUTICAL_TWILIGHT_DEG;
 }
+
+export function getAuroraAdviceKey({
+  latitudeDeg,
+}: Observer): `alerts.aurora.${'north' | 'south'}` {
+  return latitudeDeg >= 0 ? 'alerts.aurora.north' : 'alerts.aurora.south';
+}

@@ -1,5 +1,5 @@
 export { AircraftDetails } from './AircraftDetails';
-export { isAuroraPossible } from './auroraOutlook';
+export { getAuroraAdviceKey, isAuroraPossible } from './auroraOutlook';
 export { AuroraReach } from './AuroraReach';
 export { DeepSpaceLinks } from './DeepSpaceLinks';
 export { DEEP_SPACE_STATIONS } from './deepSpaceStations';

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +27,10 @@ interface MapHeaderProps {
 }
 
 /** The title and the camera's buttons, over a shade that keeps them legible. */
-export function MapHeader({ controls, subsolarPoint }: MapHeaderProps): ReactElement {
+export const MapHeader = memo(function MapHeader({
+  controls,
+  subsolarPoint,
+}: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
@@ -73,7 +76,7 @@ export function MapHeader({ controls, subsolarPoint }: MapHeaderProps): ReactEle
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },

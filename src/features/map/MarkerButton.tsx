@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { defineStyles, radii, sizes, spacing } from '../../theme';
 
 import { MapPin, type MapView } from './MapCanvas';
 import { MarkerGlyph } from './MarkerGlyph';
+import type { MapMarker } from './mapMarker';
 import { LABEL_OFFSET, MAX_LABEL_WIDTH, type PlacedMarker } from './markerLayout';
 
 const TARGET_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
@@ -16,10 +17,10 @@ interface MarkerButtonProps extends PlacedMarker {
   view: MapView;
   isSelected: boolean;
   sunImageUri: string | undefined;
-  onPress: () => void;
+  onPress: (marker: MapMarker, isCluster: boolean) => void;
 }
 
-export function MarkerButton({
+export const MarkerButton = memo(function MarkerButton({
   view,
   marker,
   clusterSize,
@@ -40,7 +41,7 @@ export function MarkerButton({
             ? t('explore.cluster', { layer: layerName, amount: clusterSize })
             : [marker.title, marker.subtitle ?? layerName].join(', ')
         }
-        onPress={onPress}
+        onPress={() => onPress(marker, isCluster)}
         // The label lies outside the target, where the least movement would cancel a press.
         pressRetentionOffset={MAX_LABEL_WIDTH + LABEL_OFFSET}
         style={styles.target}
@@ -70,7 +71,7 @@ export function MarkerButton({
       </Touchable>
     </MapPin>
   );
-}
+});
 
 const labelInset = sizes.touchTarget / 2 + LABEL_OFFSET;
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -12,7 +12,8 @@ import { MapCanvas } from './MapCanvas';
 import { MapDrawing } from './MapDrawing';
 import { MapHeader } from './MapHeader';
 import { MarkerButton } from './MarkerButton';
-import { layOutMarkers, type PlacedMarker } from './markerLayout';
+import type { MapMarker } from './mapMarker';
+import { layOutMarkers } from './markerLayout';
 import { useLayerFocus } from './useLayerFocus';
 import { useMapCamera } from './useMapCamera';
 import type { MapContent } from './useMapContent';
@@ -32,14 +33,18 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
   const nowMs = useCurrentTime();
   const subsolarPoint = useMemo(() => computeSubsolarPoint(nowMs), [nowMs]);
   const { camera, frame, controls } = useMapCamera(site, viewport);
-  const view = { camera, viewport };
+  const view = useMemo(() => ({ camera, viewport }), [camera, viewport]);
   const { markers, selectedMarker, eclipses, live } = content;
   useLayerFocus(selection.focusRequest, markers, controls);
 
-  const pressMarker = ({ marker, clusterSize }: PlacedMarker) => {
-    controls.flyTo(marker.position, (zoom) => zoom + (clusterSize > 1 ? CLUSTER_ZOOM_STEP : 0));
-    if (clusterSize === 1) selection.selectMarker(marker.id);
-  };
+  const { selectMarker } = selection;
+  const pressMarker = useCallback(
+    (marker: MapMarker, isCluster: boolean) => {
+      controls.flyTo(marker.position, (zoom) => zoom + (isCluster ? CLUSTER_ZOOM_STEP : 0));
+      if (!isCluster) selectMarker(marker.id);
+    },
+    [controls, selectMarker],
+  );
   const { placedMarkers, isAreaFree } = layOutMarkers(markers, frame, site);
   const emphasizedEclipse =
     selectedMarker?.layer === 'events' ? selectedMarker.eclipse : eclipses?.featuredPath;
@@ -65,7 +70,7 @@ export function WorldMap({ viewport, content, selection }: WorldMapProps): React
               view={view}
               isSelected={placed.marker === selectedMarker}
               sunImageUri={live.sunImageUri}
-              onPress={() => pressMarker(placed)}
+              onPress={pressMarker}
             />
           ))}
           <UserPin view={view} />

@@ -45,6 +45,7 @@ export const live = {
     now: 'Crossing the sky now',
     startsIn: 'in {{duration}}',
     high: '{{value}} high',
+    highShort: '{{value}} high',
     magnitude: 'Magnitude',
     duration: 'Visible for',
     cloud: 'Cloud',

@@ -6,7 +6,7 @@ export const darkSky: typeof english = {
   startingFrom: 'Başlangıç: {{town}}',
   searching: 'En yakın karanlık gökyüzü aranıyor…',
   course: '{{value}} uzakta, {{direction}} yönünde',
-  planVisit: 'Göğünü ve en iyi gecelerini gör',
+  planVisit: 'Göğünü ve gecelerini gör',
   nearest: {
     overline: 'En yakın karanlık bölge',
     title: '{{town}} yakınları',

@@ -24,14 +24,14 @@ export const explore: typeof english = {
     annularEclipse: 'Halkalı tutulma',
     station: 'Uzay istasyonu',
     stationNow: 'Şu an burada',
-    stationSoon: 'Göğünden geçişi {{time}}',
+    stationSoon: 'Geçiş saati {{time}}',
     sun: 'Güneş',
     sunOverhead: 'Burada tam tepede',
   },
   card: {
     plane: 'Yakınında, havada',
     nextPass: 'Sıradaki geçişi: {{date}}, {{time}}',
-    openDeepSpace: 'Bağlantıdaki tüm araçları gör',
+    openDeepSpace: 'Tüm araçları gör',
     openSun: 'Güneş’i yakından gör',
   },
   note: {

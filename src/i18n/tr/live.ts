@@ -47,6 +47,7 @@ export const live: typeof english = {
     now: 'Şu an gökyüzünden geçiyor',
     startsIn: '{{duration}} sonra',
     high: '{{value}} yüksekte',
+    highShort: 'En çok {{value}}',
     magnitude: 'Kadir',
     duration: 'Süre',
     cloud: 'Bulut',
@@ -65,7 +66,7 @@ export const live: typeof english = {
       'İstasyon önümüzdeki yedi gün ya senin göğüne uğramıyor ya da gündüz veya Dünya’nın gölgesinde geçiyor.',
     station: 'Uzay istasyonu',
     noneThisWeek: 'Bu hafta yok',
-    seeAll: 'Tüm istasyon geçişlerini gör',
+    seeAll: 'Tüm geçişleri gör',
   },
   satellite: {
     height: 'Yükseklik',
