@@ -12,6 +12,8 @@ export const scenes: Scene[] = [
       await page.getByTestId('alerts-screen').getByTestId('live-turn-on').click();
       for (const kind of ['aurora', 'iss', 'meteor'])
         await page.getByTestId(`alert-${kind}`).click();
+      // Its status line has a time once the last of the three checks has run.
+      await page.getByTestId('alert-meteor-status').filter({ hasText: /\d/ }).waitFor();
     },
   },
   {

@@ -35,7 +35,7 @@ export function PassRow({
     .join(' → ');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, onPress && styles.button]}>
       {onPress && <CoverButton accessibilityLabel={title} onPress={onPress} testID="pass-row" />}
       <View style={styles.passive}>
         <SkyPathDiagram pass={pass} size={56} showsCompass={false} />
@@ -60,6 +60,7 @@ export function PassRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  button: { padding: spacing.sm, paddingRight: spacing.lg },
   text: { flex: 1, gap: 2, pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
 });

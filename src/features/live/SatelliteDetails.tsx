@@ -44,7 +44,7 @@ export function SatelliteDetails({ noradId }: { noradId: number }): ReactElement
         </AppText>
       </View>
       <FigureGrid
-        columnWeights={[3, 4, 5]}
+        columnWeights={[10, 12, 15]}
         rows={[
           [
             {

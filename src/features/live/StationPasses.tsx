@@ -6,7 +6,6 @@ import type { VisiblePass } from '../../astronomy/satellites/visiblePasses';
 import { MINUTE_MS } from '../../astronomy/units';
 import { Card } from '../../components/Card';
 import { StateCard } from '../../components/StateCard';
-import { spacing } from '../../theme';
 
 import { ElementAgeNote } from './ElementAgeNote';
 import { LiveContent } from './LiveContent';
@@ -73,4 +72,4 @@ function PassList({ passes }: { passes: VisiblePass[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingLeft: spacing.sm, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ row: { padding: 0 } });

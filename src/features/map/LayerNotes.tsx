@@ -64,9 +64,6 @@ function LayerStatus({ layer, live }: { layer: LiveLayer; live: LiveLayers }): R
 const useStyles = defineStyles((colors) => ({
   notes: {
     alignSelf: 'flex-start',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
     marginHorizontal: spacing.screen,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,

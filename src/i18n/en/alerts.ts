@@ -4,7 +4,7 @@ export const alerts = {
   kinds: {
     meteor: { title: 'Meteor showers', detail: 'On the evening of each good peak' },
     iss: { title: 'Space station passes', detail: 'Shortly before it crosses your sky' },
-    aurora: { title: 'Aurora', detail: 'When a magnetic storm reaches you after dark' },
+    aurora: { title: 'Aurora', detail: 'When a magnetic storm reaches you at night' },
     nova: { title: 'The Blaze Star', detail: 'When observers see T Coronae Borealis erupt' },
   },
   lastChecked: 'Checked {{time}}',

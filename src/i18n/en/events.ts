@@ -41,7 +41,7 @@ export const events = {
     penumbra: '{{time}} · {{value}} faintly shaded',
     shower: '{{time}} · about {{value}} an hour',
     moonlitShower: 'Bright Moon · about {{value}} an hour',
-    opposition: 'Best at {{time}} · magnitude {{value}}',
+    opposition: '{{time}} · magnitude {{value}}',
     elongation: '{{time}} · {{value}} from the Sun',
     conjunction: '{{time}} · {{value}} apart',
   },

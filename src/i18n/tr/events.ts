@@ -38,7 +38,7 @@ export const events: typeof english = {
     penumbra: '{{time}} · {{value}} yarı gölgede',
     shower: '{{time}} · saatte yaklaşık {{value}}',
     moonlitShower: 'Ay parlak · saatte yaklaşık {{value}}',
-    opposition: 'En iyi saat {{time}} · {{value}} kadir',
+    opposition: '{{time}} · {{value}} kadir',
     elongation: '{{time}} · Güneş’ten {{value}} uzakta',
     conjunction: '{{time}} · araları {{value}}',
   },
