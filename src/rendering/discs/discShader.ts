@@ -90,9 +90,14 @@ vec4 emitLight(vec3 color) {
   return vec4(color, max(color.r, max(color.g, color.b)));
 }
 
+// The sky's light is added only where a surface is dark: on lit ground it would be a blue haze.
+float computeUnlitFactor(float brightness) {
+  return smoothRamp(0.36, 0.08, brightness);
+}
+
 vec4 applySkyLight(vec3 color) {
   vec4 light = emitLight(color);
-  vec3 skyColor = NIGHT_SKY_COLOR * (1.0 - nightVisionFactor);
+  vec3 skyColor = NIGHT_SKY_COLOR * (1.0 - nightVisionFactor) * computeUnlitFactor(light.a);
   return light + solidity * (1.0 - light.a) * vec4(skyColor, 1.0);
 }
 

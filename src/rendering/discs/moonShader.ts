@@ -42,7 +42,7 @@ vec3 computeEclipseLight(vec2 point) {
 vec4 shadeMoonSurface(vec2 point, float litFraction) {
   vec3 normal = normalize(vec3(point, sqrt(max(1.0 - dot(point, point), 1e-4))));
   float level = log2(MOON_TEXELS_PER_RADIAN / (radius * pixelsPerPoint));
-  vec3 albedo = vec3(1.41, 1.42, 1.45) * pow(sampleMoon(normal, level), vec3(1.2));
+  vec3 albedo = vec3(1.45, 1.43, 1.39) * pow(sampleMoon(normal, level), vec3(1.2));
   float sunCosine = dot(normal, sunDirection);
   sunCosine = max(sunCosine + computeRelief(normal, sunCosine, level), 0.0);
   // A blend of the Lommel-Seeliger and Lambert laws.
@@ -55,7 +55,8 @@ vec4 shadeMoonSurface(vec2 point, float litFraction) {
   exposure += 0.4 * smoothRamp(30.0, 10.0, radius);
   vec3 sunlit = mix(albedo, vec3(1.8, 1.7, 1.5), crescentBoost) * exposure * light;
   float earthshineLevel = (0.06 + 0.15 * pow(1.0 - litFraction, 3.0)) * (1.0 - daylightFactor);
-  vec3 earthshine = albedo * earthshineLevel * vec3(0.72, 0.88, 1.2) * max(1.0 - light, 0.0);
+  // The albedo is squared, so that the maria still show through a twilight sky.
+  vec3 earthshine = albedo * albedo * earthshineLevel * vec3(1.3, 1.5, 1.9) * max(1.0 - light, 0.0);
   return applySkyLight(compressHighlights(sunlit * computeEclipseLight(point)) + earthshine);
 }
 
@@ -78,7 +79,8 @@ vec4 shadeMoon(vec2 point) {
   if (coverage == 0.0) return glow;
   // The glow is in the air, so it also lies in front of the night side.
   vec4 surface = shadeMoonSurface(point, litFraction);
-  vec4 veil = 0.5 * shadeMoonGlow(point * (1.0 - litFraction), litFraction) * (1.0 - surface.g);
+  vec4 veil = 0.5 * shadeMoonGlow(point * (1.0 - litFraction), litFraction)
+    * computeUnlitFactor(surface.g);
   return mix(glow, surface + veil, coverage);
 }
 `;
