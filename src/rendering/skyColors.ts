@@ -27,10 +27,13 @@ export const STAR_COLORS = parseColors(
   '9DBAFF C2D5FF EAF0FF FFF6E4 FFE5BC FFD29C FFBE82 FFAE72 FFA468',
 );
 
-/** The colour of a star's label. `computeStarColor` in starShader.ts reads the same table. */
+/** The nearest entry of `STAR_COLORS`, which `computeStarColor` in starShader.ts interpolates. */
+export function getStarColor(colorIndex: number): Float32Array {
+  const position = Math.round((colorIndex - LOWEST_COLOR_INDEX) / COLOR_INDEX_STEP);
+  const offset = 3 * clamp(position, 0, STAR_COLORS.length / 3 - 1);
+  return STAR_COLORS.subarray(offset, offset + 3);
+}
+
 export function computeStarLabelColor(colorIndex: number): vec3 {
-  const stopCount = STAR_COLORS.length / 3;
-  const position = (colorIndex - LOWEST_COLOR_INDEX) / COLOR_INDEX_STEP;
-  const stop = clamp(Math.round(position), 0, stopCount - 1);
-  return vec3.lerp(vec3.create(), STAR_COLORS.subarray(stop * 3), SKY_COLORS.white, 0.3);
+  return vec3.lerp(vec3.create(), getStarColor(colorIndex), SKY_COLORS.white, 0.3);
 }

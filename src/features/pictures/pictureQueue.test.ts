@@ -139,7 +139,8 @@ test('renders an evicted picture again', async () => {
 
 test('takes no snapshot while the app is inactive after drawing', async () => {
   const { queue, setActive } = setUpServices();
-  void queue.loadPicture(createRequest('moon', { draw: async () => setActive(false) }), signal);
+  const request = createRequest('moon', { draw: async () => setActive(false) });
+  void queue.loadPicture(request, signal);
   await jest.advanceTimersByTimeAsync(1000);
-  expect(queue.findUri('moon')).toBeUndefined();
+  expect(queue.findUri(request)).toBeUndefined();
 });

@@ -49,10 +49,13 @@ describe('a tap', () => {
     expect(model.findTappedObject(x, y)).toBe('constellation-Ori');
   });
 
-  test('selects an invisible object only while its layer is on', () => {
+  test('selects an invisible object while its layer is on', () => {
     expect(tapBeside('hubble-deep-field', 0, { showsInvisibleLayer: true })).toBe(
       'hubble-deep-field',
     );
+  });
+
+  test('ignores an invisible object while its layer is off', () => {
     expect(tapBeside('hubble-deep-field', 0)).not.toBe('hubble-deep-field');
   });
 });

@@ -40,11 +40,17 @@ test('keeps every constellation line inside the horizon', () => {
   );
 });
 
-test('names only objects that are above the horizon', () => {
+describe('on a summer evening', () => {
   const frame = computeSkyFrame(Date.parse('1990-08-29T18:40Z'), IZMIR);
-  const names = layOutChartLabels(frame, RADIUS, 'en').map(({ text }) => text);
-  expect(names).toEqual(expect.arrayContaining(['Moon', 'Saturn', 'Vega']));
-  expect(names).not.toContain('Sirius');
+  const listNames = () => layOutChartLabels(frame, RADIUS, 'en').map(({ text }) => text);
+
+  test('names the brightest objects above the horizon', () => {
+    expect(listNames()).toEqual(expect.arrayContaining(['Moon', 'Saturn', 'Vega']));
+  });
+
+  test('does not name a star below the horizon', () => {
+    expect(listNames()).not.toContain('Sirius');
+  });
 });
 
 test('never overlaps two labels', () => {

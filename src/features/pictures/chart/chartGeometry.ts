@@ -7,6 +7,7 @@ import { type FixedPosition, writeFixedDirection } from '../../../astronomy/star
 import { CONSTELLATIONS } from '../../../catalog/constellations';
 import { createLazyGetter } from '../../../catalog/lookup';
 import { getStarTable } from '../../../catalog/stars';
+import { readStarPosition } from '../../../rendering/starField';
 import { createSegmentPath, type Dot, type Point, toCartesian } from '../drawings/svgPaths';
 
 // Positions are in points from the centre of the chart, which is the zenith. `radius` is that of
@@ -29,12 +30,7 @@ export function computeApparentDirection(position: FixedPosition, frame: SkyFram
 }
 
 function computeStarDirection(starIndex: number, frame: SkyFrame): vec3 {
-  const table = getStarTable();
-  const position = {
-    rightAscensionDeg: table.rightAscensionDeg[starIndex]!,
-    declinationDeg: table.declinationDeg[starIndex]!,
-  };
-  return computeApparentDirection(position, frame);
+  return computeApparentDirection(readStarPosition(starIndex), frame);
 }
 
 /** Moves `end` along the segment to the horizon if it is below it. `otherEnd` is then above it. */
@@ -44,9 +40,13 @@ function clipToHorizon(end: ReadonlyVec3, otherEnd: ReadonlyVec3): ReadonlyVec3 
   return vec3.normalize(crossing, crossing);
 }
 
-const getAllSegments = createLazyGetter(() => CONSTELLATIONS.flatMap((c) => c.segmentStarIndexes));
+const getAllSegments = createLazyGetter(() =>
+  CONSTELLATIONS.flatMap(({ segmentStarIndexes }) => segmentStarIndexes),
+);
 const getProminentSegments = createLazyGetter(() =>
-  CONSTELLATIONS.filter(({ rank }) => rank === 1).flatMap((c) => c.segmentStarIndexes),
+  CONSTELLATIONS.filter(({ rank }) => rank === 1).flatMap(
+    ({ segmentStarIndexes }) => segmentStarIndexes,
+  ),
 );
 
 /** The constellation lines above the horizon, as one SVG path. */

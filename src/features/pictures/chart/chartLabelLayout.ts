@@ -46,7 +46,7 @@ interface Candidate {
   clearance: number;
 }
 
-/** Objects above the horizon that deserve a name, most important first. */
+/** The objects above the horizon that may be labelled, most important first. */
 function listCandidates(frame: SkyFrame, radius: number, language: Language): Candidate[] {
   const bodies = SOLAR_SYSTEM_BODIES.flatMap(({ id, kind, name }): Candidate[] => {
     const { direction, magnitude } = computeBodyState(id, frame);

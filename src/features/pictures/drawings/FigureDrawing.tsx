@@ -6,7 +6,7 @@ import { useTheme } from '../../../theme';
 
 import { Drawing, Glow } from './Drawing';
 import { layOutFigure } from './figureLayout';
-import { getStarColor } from './starColor';
+import { formatStarColor } from './starColor';
 import { createDotsPath } from './svgPaths';
 
 const GLOWING_STAR_COUNT = 3;
@@ -35,7 +35,7 @@ export function FigureDrawing({ figure, size }: FigureDrawingProps): ReactElemen
           x={x}
           y={y}
           radius={radius * 3.5}
-          color={getStarColor(colorIndex)}
+          color={formatStarColor(colorIndex)}
           opacity={1}
         />
       ))}

@@ -5,14 +5,14 @@ import { useTheme } from '../../../theme';
 import { DRAWING_COLORS } from '../../../theme/pictureColors';
 
 import { Drawing, Glow } from './Drawing';
-import { getStarColor } from './starColor';
+import { formatStarColor } from './starColor';
 
 const SPARKLE_PATH = 'M0-36C2-9 9-2 36 0 9 2 2 9 0 36-2 9-9 2-36 0-9-2-2-9 0-36Z';
 
 /** A star in the colour of its B-V `colorIndex`. */
 export function StarDrawing({ colorIndex }: { colorIndex: number }): ReactElement {
   const { adaptColor } = useTheme();
-  const color = getStarColor(colorIndex);
+  const color = formatStarColor(colorIndex);
   return (
     <Drawing>
       <Glow color={color} radius={50} opacity={0.7} />

@@ -4,6 +4,7 @@ import { vec3 } from 'gl-matrix';
 import { writeJ2000Vector } from '../../../astronomy/frames';
 import type { Asterism, Constellation } from '../../../catalog/skyObject';
 import { getStarTable } from '../../../catalog/stars';
+import { readStarVector } from '../../../rendering/starField';
 
 import { createSegmentPath, type Dot } from './svgPaths';
 
@@ -21,13 +22,12 @@ export function layOutFigure(figure: Constellation | Asterism): FigureLayout {
   const center = writeJ2000Vector(vec3.create(), figure);
   const east = vec3.normalize(vec3.create(), [-center[1], center[0], 0]);
   const north = vec3.cross(vec3.create(), center, east);
-  const starIndexes = [...new Set(figure.segmentStarIndexes)].sort((a, b) => a - b);
+  const starIndexes = [...new Set(figure.segmentStarIndexes)].sort(
+    (first, second) => first - second,
+  );
 
   const points = starIndexes.map((starIndex) => {
-    const position = writeJ2000Vector(vec3.create(), {
-      rightAscensionDeg: table.rightAscensionDeg[starIndex]!,
-      declinationDeg: table.declinationDeg[starIndex]!,
-    });
+    const position = readStarVector(vec3.create(), starIndex);
     const divisor = -(1 + vec3.dot(position, center));
     return { x: vec3.dot(position, east) / divisor, y: vec3.dot(position, north) / divisor };
   });
