@@ -10,6 +10,7 @@ import type { ScreenRect } from '../../rendering/skyScene';
 import { createObjectLocation } from '../../rendering/tracking/trackedObject';
 import { useObject } from '../../state/findObject';
 import { subscribeToSkyFrames } from '../../state/skyFrames';
+import { radii, spacing, useTheme } from '../../theme';
 
 import { THREAD_HEIGHT, THREAD_LENGTH, ThreadShape } from './ThreadShape';
 import { measureDistanceToEdge } from './threadGeometry';
@@ -19,7 +20,7 @@ const EDGE_MARGIN = 19;
 const TARGET_CLEARANCE = 14;
 /** A thread shorter than this fades out. */
 const FADE_LENGTH = 24;
-const NAME_OFFSET = 19;
+const NAME_OFFSET = 22;
 const NAME_MARGIN = 8;
 
 interface GuideThreadProps {
@@ -31,6 +32,7 @@ interface GuideThreadProps {
 /** A thread from the ring toward the target, which it names while the target is out of view. */
 export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElement {
   const language = useLanguage();
+  const { colors } = useTheme();
   const name = useObject(targetId)?.name[language];
   const originY = useSharedValue(0);
   const angleRad = useSharedValue(0);
@@ -96,7 +98,7 @@ export function GuideThread({ targetId, freeArea }: GuideThreadProps): ReactElem
         </View>
       </Animated.View>
       <Animated.View
-        style={[styles.name, nameStyle]}
+        style={[styles.name, { backgroundColor: colors.glass }, nameStyle]}
         onLayout={(event) => nameWidth.set(event.nativeEvent.layout.width)}
       >
         <AppText variant="label" color="accentHighlight" numberOfLines={1}>
@@ -119,5 +121,13 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
   },
   clip: { width: THREAD_LENGTH, height: THREAD_HEIGHT, overflow: 'hidden' },
-  name: { position: 'absolute', top: -9, left: 0, maxWidth: '70%' },
+  name: {
+    position: 'absolute',
+    top: -11,
+    left: 0,
+    maxWidth: '70%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+  },
 });

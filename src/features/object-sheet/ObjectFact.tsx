@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getObjectFacts } from '../../catalog/facts/objectFacts';
 import { AppText } from '../../components/AppText';
@@ -13,7 +13,7 @@ import { useSourceOpener } from '../provenance';
 import type { ObjectView } from './objectView';
 
 const PICTURE_SIZE = 64;
-const LEAD_PICTURE_SIZE = 124;
+const LEAD_PICTURE_WIDTH_FRACTION = 0.26;
 
 interface ObjectFactProps {
   view: ObjectView;
@@ -25,12 +25,16 @@ export function ObjectFact({ view, isLead }: ObjectFactProps): ReactElement {
   const { target, timeMs, site, language, t } = view;
   const [fact] = getObjectFacts(target, timeMs);
   const linkText = t('objectSheet.source', { title: fact.source.title });
+  const { width, fontScale } = useWindowDimensions();
+  const leadPictureSize = Math.round(
+    (width * LEAD_PICTURE_WIDTH_FRACTION) / Math.max(fontScale, 1),
+  );
   const openSource = useSourceOpener();
   return (
     <Card isLead={isLead} style={[styles.row, !isLead && styles.bare]} testID="object-fact">
       <ObjectPicture
         objectId={target.id}
-        size={isLead ? LEAD_PICTURE_SIZE : PICTURE_SIZE}
+        size={isLead ? leadPictureSize : PICTURE_SIZE}
         timeMs={timeMs}
         observer={site}
       />

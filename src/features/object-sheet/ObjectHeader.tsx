@@ -12,6 +12,10 @@ import { spacing } from '../../theme';
 
 import type { ObjectView } from './objectView';
 
+// The header does not scroll, so it is kept short enough to leave room for the details.
+const MAX_FONT_SCALE = 1.1;
+const MAX_LARGE_NAME_LENGTH = 16;
+
 function describeType({ target, timeMs, language, t }: ObjectView): string {
   if (isMovingObject(target)) return t(`objectSheet.${target.kind}`);
   if (target.kind === 'moon') return MOON_PHASE_NAMES[getMoonPhaseName(timeMs)][language];
@@ -35,15 +39,22 @@ export function ObjectHeader({
   onClose: () => void;
 }): ReactElement {
   const { target, language, t } = view;
+  const name = target.name[language];
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText variant="overline" testID="object-type">
+        <AppText variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE} testID="object-type">
           {describeOverline(view)}
         </AppText>
         <View style={styles.nameRow}>
-          <AppText variant="title" role="heading" style={styles.name} testID="object-name">
-            {target.name[language]}
+          <AppText
+            variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            role="heading"
+            style={styles.name}
+            testID="object-name"
+          >
+            {name}
           </AppText>
           {target.kind === 'deepSky' && target.hasProperName && (
             <AppText variant="label" color="textCaption">

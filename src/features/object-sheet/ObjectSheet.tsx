@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -69,14 +69,12 @@ function SheetContent({ target }: { target: SkyTarget }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const view = useObjectView(target);
   const { t, timeMs } = view;
-  // The sheet starts to rise before its figures and picture render.
-  const showsDetails = useDeferredValue(true, false);
 
   return (
     <View style={styles.content} testID="object-sheet">
       <ObjectHeader view={view} onClose={closeSheet} />
       <BottomSheetScrollView contentContainerStyle={styles.details} testID="object-details">
-        {showsDetails && <ObjectDetails view={view} />}
+        <ObjectDetails view={view} />
       </BottomSheetScrollView>
       <View style={[styles.actions, { paddingBottom: Math.max(bottom, spacing.md) }]}>
         <Button

@@ -16,7 +16,7 @@ import {
 import { subscribeToSkyFrames } from '../../state/skyFrames';
 import { useSkyStore } from '../../state/skyStore';
 import { useSkyMoment } from '../../state/useSkyMoment';
-import { spacing, useTheme } from '../../theme';
+import { radii, spacing, useTheme } from '../../theme';
 import { DAYLIGHT_GOLD } from '../../theme/skyChromeColors';
 
 import { RingLabel } from './RingLabel';
@@ -66,6 +66,10 @@ export function CenterRing({ initialCenterY, maxLabelY }: CenterRingProps): Reac
   const labelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(radius.get(), maxLabelY - centerY.get()) }],
   }));
+  // The name needs a dark ground where `maxLabelY` pushes it onto a bright disc.
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(centerY.get() + radius.get() - maxLabelY, [12, 24], [0, 1], 'clamp'),
+  }));
   const shadowProps = useAnimatedProps(() => ({ d: buildRingPath(radius.get()) }));
   const ringProps = useAnimatedProps(() => ({
     d: buildRingPath(radius.get()),
@@ -98,6 +102,9 @@ export function CenterRing({ initialCenterY, maxLabelY }: CenterRingProps): Reac
       </View>
       {!hasSelection && !isGuiding && !isScrubbing && (
         <Animated.View pointerEvents="box-none" style={[styles.label, labelStyle]}>
+          <Animated.View
+            style={[styles.backdrop, { backgroundColor: colors.glass }, backdropStyle]}
+          />
           <RingLabel
             gold={gold}
             timeMs={timeMs}
@@ -117,6 +124,9 @@ const styles = StyleSheet.create({
   label: {
     alignItems: 'center',
     marginTop: spacing.sm - 2,
-    paddingHorizontal: spacing.xl,
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
   },
+  backdrop: { ...StyleSheet.absoluteFill, borderRadius: radii.button, pointerEvents: 'none' },
 });
