@@ -37,14 +37,13 @@ interface FrameStackOptions {
   signal: AbortSignal;
 }
 
-export function createFrameStack({
+export async function createFrameStack({
   context,
   size,
   store,
   directory,
   signal,
-}: FrameStackOptions): FrameStack {
-  const passes = createGpuPasses(context.gl, size, FRAME_COUNT);
+}: FrameStackOptions): Promise<FrameStack> {
   const selector = createFrameSelector();
   const rowLengthBytes = size.width * BYTES_PER_PIXEL;
   let taskStartMs = performance.now();
@@ -57,6 +56,8 @@ export function createFrameStack({
     }
     if (signal.aborted) throw new BurstError('aborted');
   }
+
+  const passes = await createGpuPasses(context.gl, size, FRAME_COUNT, beginStep);
 
   function getBandPath(stackIndex: number, row: number): string {
     return `${directory}/${stackIndex}-${Math.floor(row / BAND_ROW_COUNT)}.rgba`;

@@ -43,16 +43,22 @@ export interface GpuPasses {
   drawMedianStrip(topRow: number, frameCount: number): void;
 }
 
-export function createGpuPasses(
+/** Awaits `beginStep` before each shader program, because linking blocks the JavaScript thread. */
+export async function createGpuPasses(
   gl: WebGL2RenderingContext,
   { width, height }: FrameSize,
   maxFrameCount: number,
-): GpuPasses {
-  const createProgram = (source: string) => createShaderProgram(gl, FULL_SCREEN_TRIANGLE, source);
-  const contrastProgram = createProgram(CONTRAST_SHADER);
-  const centroidProgram = createProgram(CENTROID_SHADER);
-  const alignProgram = createProgram(ALIGN_SHADER);
-  const medianProgram = createProgram(MEDIAN_SHADER);
+  beginStep: () => Promise<void>,
+): Promise<GpuPasses> {
+  async function createProgram(source: string): Promise<ShaderProgram> {
+    await beginStep();
+    return createShaderProgram(gl, FULL_SCREEN_TRIANGLE, source);
+  }
+
+  const contrastProgram = await createProgram(CONTRAST_SHADER);
+  const centroidProgram = await createProgram(CENTROID_SHADER);
+  const alignProgram = await createProgram(ALIGN_SHADER);
+  const medianProgram = await createProgram(MEDIAN_SHADER);
 
   const frame = createRenderTarget(gl, width, height);
   const contrast = createRenderTarget(gl, width, height);
