@@ -33,6 +33,8 @@ export async function countMeteors(
 
 export async function enterLimitingMagnitude(page: Page, text: string) {
   await page.getByTestId('limiting-magnitude-value').click();
+  // A click waits for the sheet to stop moving, which `fill` does not.
+  await page.getByTestId('limiting-magnitude-input').click();
   await page.getByTestId('limiting-magnitude-input').fill(text);
   await page.getByTestId('limiting-magnitude-done').click();
 }

@@ -30,7 +30,7 @@ export const journeys = {
       lens: 'Gravity bends the starlight behind it into rings.',
       disc: 'The arch is the far side of the disc, bent over the top.',
       shadow: 'At 1.5 horizon radii, the shadow covers half your sky.',
-      lookingBack: 'You look back. The whole sky shrinks into one circle.',
+      lookingBack: 'Looking back, the whole sky is one small circle.',
     },
     clockRatio: 'Clock ratio',
     hourAtHome: 'An hour at home lasts {{minutes}} minutes for you.',

@@ -57,7 +57,7 @@ export const meteors = {
   },
   limitingMagnitude: {
     title: 'Limiting magnitude',
-    caption: 'Faintest star you can see',
+    caption: 'Faintest visible star',
     notSet: 'not set',
     openGuide: 'How to find your limiting magnitude',
     field: 'From 1 to 7.5',
