@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '../src/astronomy/units';
 
 import { SERVER_URL } from './support/addresses';
-import { advanceClock, expect, openApp, test } from './support/app';
+import { advanceClock, expect, findVisible, openApp, test } from './support/app';
 import { openExplore, openExploreCard, toggleLayer } from './support/explore';
 import { goBack } from './support/keepsakes';
 import {
@@ -36,9 +36,6 @@ async function turnLiveOff(page: Page) {
   await page.getByTestId('open-settings').click();
   await page.getByTestId('live-toggle').click();
 }
-
-const findVisible = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true }).last();
 
 test('acceptance check 6: with live off, the planes layer says that live is required and makes no request', async ({
   page,

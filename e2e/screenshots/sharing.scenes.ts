@@ -2,14 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { DAY_MS, MINUTE_MS } from '../../src/astronomy/units';
 import { SERVER_URL } from '../support/addresses';
-import { advanceClock, expect, setPreviewState, setWheel } from '../support/app';
+import { advanceClock, expect, findVisible, setPreviewState, setWheel } from '../support/app';
 import { goBack } from '../support/keepsakes';
 import {
   addPerson,
   captureSharedLink,
   createMomentLink,
   fillSendSky,
-  findVisible,
   openSendSky,
 } from '../support/sharing';
 

@@ -36,6 +36,11 @@ export async function openApp(page: Page, parameters: Record<string, string | nu
   await page.getByTestId('tab-sky').waitFor();
 }
 
+/** Covered screens stay mounted, so a test id can match more than once. */
+export function findVisible(page: Page, testId: string) {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
 export async function setPreviewState(page: Page, patch: Partial<PreviewState>) {
   await page.evaluate((state) => window.previewState.setState(state), patch);
 }

@@ -4,10 +4,8 @@ import type { MomentPayload } from '../../src/api/sharingSchemas';
 import { MOMENT_PAYLOAD } from '../../test/sharingSamples';
 
 import { SERVER_URL } from './addresses';
+import { findVisible } from './app';
 import { chooseTown } from './town';
-
-export const findVisible = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true });
 
 /** Runs `action` and returns the link that it hands to the share sheet. */
 export async function captureSharedLink(page: Page, action: () => Promise<void>) {

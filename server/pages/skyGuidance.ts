@@ -3,7 +3,7 @@ import {
   type Ephemeris,
   type GeocentricState,
 } from '../../src/astronomy/bodies';
-import { getSentenceName } from '../../src/astronomy/figures/sentenceName';
+import { getNameInSentence } from '../../src/astronomy/figures/sentenceName';
 import { computeZhr } from '../../src/astronomy/meteors';
 import { computeObjectPosition, isSolarSystemBody } from '../../src/astronomy/objectPosition';
 import { runToCompletion } from '../../src/astronomy/slices';
@@ -36,10 +36,6 @@ const getCachedState = createBoundedCache<GeocentricState>(MAX_CACHED_STATE_COUN
 /** Every town's night is sampled at the same UTC instants, so the towns share these states. */
 const sharedEphemeris: Ephemeris = (id, timeMs) =>
   getCachedState(`${id} ${timeMs}`, () => computeGeocentricState(id, timeMs));
-
-function getNameInSentence(object: SkyObject, language: Language): string {
-  return language === 'en' ? getSentenceName(object) : object.name[language];
-}
 
 /** Undefined for the Sun, a shower outside its active period, and an id outside the catalogue. */
 function findNightObject(objectId: string | undefined, nowMs: number): SkyObject | undefined {

@@ -15,7 +15,7 @@ import { createObjectCells } from './objectCells';
 import type { ObjectView } from './objectView';
 import { createPositionCells } from './positionCells';
 
-const COLUMN_WEIGHTS = [1, 1.55, 1.05];
+const COLUMN_WEIGHTS = [0.92, 1.8, 0.98];
 
 /** A fainter object is too easily mistaken for a neighbour. */
 const MAX_ALIGNMENT_MAGNITUDE = 3;
