@@ -2,6 +2,7 @@ import { Children, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useLanguage } from '../i18n';
+import { replaceColorEmoji } from '../text/colorEmoji';
 import { toUpperCase } from '../text/language';
 import { type ColorName, type TextVariant, typography, useTheme } from '../theme';
 
@@ -21,15 +22,15 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNightVision } = useTheme();
   const language = useLanguage();
   const role = typography[variant];
-  // `textTransform` follows the phone's locale rather than the app's language.
-  const content = role.isUpperCase
-    ? Children.map(children, (child) =>
-        typeof child === 'string' ? toUpperCase(child, language) : child,
-      )
-    : children;
+
+  function adaptText(text: string): string {
+    // `textTransform` follows the phone's locale rather than the app's language.
+    const casedText = role.isUpperCase ? toUpperCase(text, language) : text;
+    return isNightVision ? replaceColorEmoji(casedText) : casedText;
+  }
 
   return (
     <Text
@@ -42,7 +43,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {content}
+      {Children.map(children, (child) => (typeof child === 'string' ? adaptText(child) : child))}
     </Text>
   );
 }
