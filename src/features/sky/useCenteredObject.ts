@@ -47,7 +47,8 @@ export function useCenteredObject(): SharedValue<number> {
     }
 
     const unsubscribe = subscribeToSkyFrames((_scene, renderer) => {
-      timer ??= setTimeout(updateCenteredObject, UPDATE_INTERVAL_MS, renderer);
+      const hasName = useSkyStore.getState().centeredObjectId !== null;
+      timer ??= setTimeout(updateCenteredObject, hasName ? UPDATE_INTERVAL_MS : 0, renderer);
     });
     return () => {
       unsubscribe();
