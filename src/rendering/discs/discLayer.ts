@@ -3,9 +3,10 @@ import { isPointInView } from '../projection';
 import type { LayerContext, SkyBody, RenderFrame, SkyLayer } from '../skyLayer';
 import { smoothstep } from '../smoothstep';
 
+import { getAppearance } from './appearanceCache';
 import { createDiscBatch, createDiscPlacement } from './discBatch';
 import { getDiscOpacity } from './discLayout';
-import { computeRollRad, createAppearanceCache, isJupiterSystemInView } from './discOrientation';
+import { computeRollRad, isJupiterSystemInView } from './discOrientation';
 import { DISC_STYLES } from './discStyles';
 
 /** How far from its centre a body's quad reaches, in points: its glow, corona or rings. */
@@ -23,7 +24,6 @@ function isBodyInView(body: SkyBody, frame: RenderFrame): boolean {
 /** The Sun, the Moon, the planets that zoom has grown into discs, and Jupiter's moons. */
 export function createDiscLayer(context: LayerContext): SkyLayer {
   const batch = createDiscBatch(context);
-  const getAppearance = createAppearanceCache();
   const placement = createDiscPlacement();
   const drawOrder = BODY_IDS.map((_, index) => index);
 

@@ -1,44 +1,16 @@
 import { vec2, vec3 } from 'gl-matrix';
 
-import {
-  type BodyAppearance,
-  computeBodyAppearance,
-  type GalileanMoon,
-} from '../../astronomy/appearance';
-import type { BodyId } from '../../astronomy/bodies';
-import type { Observer } from '../../astronomy/observer';
+import type { BodyAppearance, GalileanMoon } from '../../astronomy/appearance';
 import { isPointInView, projectDirection } from '../projection';
 import type { RenderFrame, SkyBody } from '../skyLayer';
-import type { SkyScene } from '../skyScene';
 
-/** The fastest change, the Moon crossing the Sun, is a thousandth of a radius in this time. */
-const APPEARANCE_TTL_MS = 2000;
 /** The step along the sky with which the direction of a disc's y axis on screen is found. */
 const ROLL_STEP_RAD = 0.002;
 const CALLISTO_ORBIT_RADII = 27;
 
-interface CachedAppearance {
-  timeMs: number;
-  observer: Observer;
-  appearance: BodyAppearance;
-}
-
 const steppedDirection = vec3.create();
 const centerPoint = vec2.create();
 const steppedPoint = vec2.create();
-
-/** Returns a function that computes a body's appearance only when the cached one is out of date. */
-export function createAppearanceCache(): (id: BodyId, scene: SkyScene) => BodyAppearance {
-  const cache = new Map<BodyId, CachedAppearance>();
-  return (id, { timeMs, observer }) => {
-    let cached = cache.get(id);
-    if (cached?.observer !== observer || Math.abs(timeMs - cached.timeMs) > APPEARANCE_TTL_MS) {
-      cached = { timeMs, observer, appearance: computeBodyAppearance(id, timeMs, observer) };
-      cache.set(id, cached);
-    }
-    return cached.appearance;
-  };
-}
 
 /** The clockwise angle from the top of the view to the disc frame's y axis. */
 export function computeRollRad(

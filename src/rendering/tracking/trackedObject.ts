@@ -22,12 +22,9 @@ import type {
   GalileanMoonObject,
   SolarSystemBody,
 } from '../../catalog/skyObject';
+import { getAppearance } from '../discs/appearanceCache';
 import { getDiscOpacity } from '../discs/discLayout';
-import {
-  computeRollRad,
-  createAppearanceCache,
-  writeGalileanMoonPoint,
-} from '../discs/discOrientation';
+import { computeRollRad, writeGalileanMoonPoint } from '../discs/discOrientation';
 import { DISC_STYLES } from '../discs/discStyles';
 import { HIGHEST_CREST_DEG } from '../layers/groundLayout';
 import { projectDirection } from '../projection';
@@ -80,7 +77,6 @@ export interface TrackedObject extends ObjectLocation {
 
 const screenPoint = vec2.create();
 const jupiterPlacement = { x: 0, y: 0, radius: 0, rollRad: 0 };
-const getAppearance = createAppearanceCache();
 
 export function createObjectLocation(): ObjectLocation {
   return { direction: vec3.create(), x: 0, y: 0, drawnRadius: 0, isEnlarged: false };
