@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../src/astronomy/units';
 
 import { SERVER_URL } from './support/addresses';
 import { advanceClock, expect, findVisible, openApp, test } from './support/app';
-import { openExplore, openExploreCard, toggleLayer } from './support/explore';
+import { openExplore, openExploreCard, returnToExplore, toggleLayer } from './support/explore';
 import { goBack } from './support/keepsakes';
 import {
   addCenteredPlane,
@@ -66,7 +66,7 @@ test('with live off, the three live screens offer the switch and make no request
   for (const name of ['passes', 'deep-space', 'sun']) {
     await page.getByTestId(`${name}-card`).click();
     await expect(page.getByTestId(`${name}-screen`).getByTestId('live-turn-on')).toBeVisible();
-    await goBack(page);
+    await returnToExplore(page);
   }
 
   expect(requests).toEqual([]);

@@ -3,6 +3,7 @@ import { advanceClock } from '../support/app';
 import {
   openExplore,
   openExploreCard,
+  returnToExplore,
   tapMarker,
   toggleLayer,
   waitForStillMap,
@@ -105,7 +106,7 @@ export const scenes: Scene[] = [
       await capture('dark-sky-inside');
       await page.getByTestId('no-moonless-nights').scrollIntoViewIfNeeded();
       await capture('dark-sky-no-nights');
-      await goBack(page);
+      await returnToExplore(page);
       await advanceClock(page, 210 * DAY_MS);
       await page.getByTestId('events-card').scrollIntoViewIfNeeded();
       await capture('map-cards-empty');

@@ -1,8 +1,7 @@
 import type { Kp } from '../../src/api/liveSchemas';
 import { MINUTE_MS } from '../../src/astronomy/units';
 import { advanceClock } from '../support/app';
-import { openExploreCard } from '../support/explore';
-import { goBack } from '../support/keepsakes';
+import { openExploreCard, returnToExplore } from '../support/explore';
 import {
   addCenteredPlane,
   CENTERED_PLANE,
@@ -29,11 +28,11 @@ export const scenes: Scene[] = [
       await capture('passes');
       await page.getByTestId('pass-row').nth(2).scrollIntoViewIfNeeded();
       await capture('passes-list');
-      await goBack(page);
+      await returnToExplore(page);
       await page.getByTestId('events-card').click();
       await page.getByTestId('pass-strip').waitFor();
       await capture('pass-strip');
-      await goBack(page);
+      await returnToExplore(page);
       await page
         .getByTestId('explore-cards')
         .evaluate((list) => (list.scrollTop = list.scrollHeight));
@@ -41,7 +40,7 @@ export const scenes: Scene[] = [
       await page.getByTestId('deep-space-card').click();
       await page.getByTestId('deep-space-summary').waitFor();
       await capture('deep-space');
-      await goBack(page);
+      await returnToExplore(page);
       await page.getByTestId('sun-card').click();
       await page.getByTestId('sun-picture').waitFor();
       await capture('sun');
@@ -60,7 +59,7 @@ export const scenes: Scene[] = [
       await openExploreCard(page, 'passes-card');
       await page.getByTestId('passes-empty').waitFor();
       await capture('no-passes');
-      await goBack(page);
+      await returnToExplore(page);
       await page.getByTestId('sun-card').click();
       await page.getByTestId('live-unavailable').waitFor();
     },

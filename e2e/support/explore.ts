@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { goBack } from './keepsakes';
+
 /** Waits until neither the camera nor the sheet has moved between two polls. */
 export async function waitForStillMap(page: Page) {
   let previousLayout = '';
@@ -30,6 +32,15 @@ export async function openExploreCard(page: Page, testId: string) {
   await page.getByTestId('explore-sheet-toggle').click();
   await waitForStillMap(page);
   await page.getByTestId(testId).click();
+}
+
+/**
+ * Goes back to the Explore tab and waits for its sheet. A browser measures a covered screen as
+ * empty, and the sheet loses its position if it is covered again before it has been remeasured.
+ */
+export async function returnToExplore(page: Page) {
+  await goBack(page);
+  await waitForStillMap(page);
 }
 
 /** Taps a marker that is in view and uncovered. A plain click would scroll the map to a hidden one. */
