@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getNameInSentence } from '../../astronomy/figures/sentenceName';
 import { Card } from '../../components/Card';
@@ -15,7 +15,10 @@ import { createObjectCells } from './objectCells';
 import type { ObjectView } from './objectView';
 import { createPositionCells } from './positionCells';
 
+/** The middle column fits "1.44 billion km" on the narrowest phone. */
 const COLUMN_WEIGHTS = [0.92, 1.8, 0.98];
+/** In larger text a distance wraps anyway, and the times beside it need the room. */
+const LARGE_TEXT_COLUMN_WEIGHTS = [1, 1.4, 1];
 
 /** A fainter object is too easily mistaken for a neighbour. */
 const MAX_ALIGNMENT_MAGNITUDE = 3;
@@ -28,6 +31,8 @@ function isAlignmentTarget({ target, position: { isUp, magnitude }, isNow }: Obj
 /** The scrolling part of the sheet. */
 export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
   const { target, language, t } = view;
+  const columnWeights =
+    useWindowDimensions().fontScale > 1 ? LARGE_TEXT_COLUMN_WEIGHTS : COLUMN_WEIGHTS;
   const isUnsafe = isUnsafeToLookAt(view);
   const leadsWithFact = ['constellation', 'asterism', 'shower', 'invisible'].includes(target.kind);
   const objectCells = createObjectCells(view);
@@ -44,7 +49,7 @@ export function ObjectDetails({ view }: { view: ObjectView }): ReactElement {
       <LightCard view={view} />
       {rows.flat().length > 0 && (
         <Card style={styles.figures}>
-          <FigureGrid rows={rows} columnWeights={COLUMN_WEIGHTS} />
+          <FigureGrid rows={rows} columnWeights={columnWeights} />
         </Card>
       )}
       <LiveObjectDetails objectId={target.id} />
