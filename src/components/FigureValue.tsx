@@ -41,12 +41,14 @@ export function FigureValue({
   const navigation = useNavigation();
   const value = useQuantityFormatter()(figure);
   const text = formatPhrase?.(value) ?? value;
+  // A text that adds no words to the value needs the caption to be understood when it is read aloud.
+  const spokenText = value.includes(text) ? `${value} ${figure.caption[language]}` : text;
   const { provenance } = figure.method;
   const provenanceWord = t(`common.provenance.${provenance}`);
 
   return (
     <Touchable
-      accessibilityLabel={`${formatPhrase && text ? text : `${value} ${figure.caption[language]}`}, ${provenanceWord}`}
+      accessibilityLabel={`${spokenText}, ${provenanceWord}`}
       accessibilityHint={t('common.provenance.hint')}
       hitSlop={HIT_SLOP}
       onPress={() => navigation.navigate('HowWeKnow', { figure })}

@@ -8,6 +8,9 @@ import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The header does not scroll, so a large or long title must leave room for the content. */
+const MAX_TITLE_SCALE = 1.1;
+
 export interface ScreenHeaderProps {
   overline?: string;
   title?: string;
@@ -33,7 +36,7 @@ export function ScreenHeader({
           </AppText>
         )}
         {title !== undefined && (
-          <AppText variant={hasDismissButton ? 'heading' : 'title'} role="heading">
+          <AppText variant={hasDismissButton ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} numberOfLines={2}>
             {title}
           </AppText>
         )}
