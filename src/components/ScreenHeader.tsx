@@ -36,7 +36,12 @@ export function ScreenHeader({
           </AppText>
         )}
         {title !== undefined && (
-          <AppText variant={hasDismissButton ? 'heading' : 'title'} role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} numberOfLines={2}>
+          <AppText
+            variant={hasDismissButton ? 'heading' : 'title'}
+            role="heading"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         )}
