@@ -20,6 +20,8 @@ interface FigureValueProps {
   formatPhrase?: (value: string) => string;
   variant?: TextVariant;
   color?: ColorName;
+  isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
   /** Spells the provenance out after the mark, where there is room. */
   showsProvenanceWord?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,10 +33,10 @@ export function FigureValue({
   figure,
   formatPhrase,
   variant = 'value',
-  color,
   showsProvenanceWord,
   style,
   testID,
+  ...textProps
 }: FigureValueProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -56,7 +58,7 @@ export function FigureValue({
       testID={testID}
     >
       {text !== '' && (
-        <AppText variant={variant} color={color} style={styles.text}>
+        <AppText variant={variant} style={styles.text} {...textProps}>
           {text}
         </AppText>
       )}

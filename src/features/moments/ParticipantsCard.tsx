@@ -79,6 +79,7 @@ function Participant({ name, town, object, timeMs }: ParticipantProps): ReactEle
       )}
       {object && position?.isUp && (
         <FigureValue
+          isCentered
           variant="caption"
           figure={createPositionFigure(object.id, position)}
           formatPhrase={(altitude) =>

@@ -20,6 +20,8 @@ import { useSkyViewStore } from './skyViewStore';
 
 /** Cinzel has no Greek, so a Bayer designation is set in Inter. */
 const GREEK_LETTER = /[\u0370-\u03FF]/;
+/** On a small phone, a second line of caption would run under the zoom pill. */
+const MAX_CAPTION_SCALE = 1.1;
 
 interface RingLabelProps {
   gold: string;
@@ -60,6 +62,7 @@ export function RingLabel({ gold, timeMs, site, isDaylight }: RingLabelProps): R
             variant="caption"
             color={isDaylight ? 'textPrimary' : 'textBody'}
             isCentered
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}
             style={styles.shadow}
             testID="center-ring-caption"
           >
@@ -82,6 +85,8 @@ export function RingLabel({ gold, timeMs, site, isDaylight }: RingLabelProps): R
           }
           variant="caption"
           color="textPrimary"
+          isCentered
+          maxFontSizeMultiplier={MAX_CAPTION_SCALE}
           testID="center-ring-caption"
         />
       )}
