@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { getMomentPhase } from '../../astronomy/momentCountdown';
 import { HOUR_MS } from '../../astronomy/units';
@@ -38,15 +38,14 @@ export function PeopleSection(): ReactElement {
     <Section title={t('people.section')} accessory={<NextMomentLink />}>
       <View style={styles.row}>
         {!isEmpty && (
-          <ScrollView
+          <FlatList
             horizontal
+            data={query.data}
+            renderItem={({ item }) => <PersonButton person={item} />}
+            windowSize={5}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.people}
-          >
-            {query.data?.map((person) => (
-              <PersonButton key={person.id} person={person} />
-            ))}
-          </ScrollView>
+          />
         )}
         <Touchable
           accessibilityLabel={t('people.add')}
