@@ -6,6 +6,7 @@ test.each([
   [{ unit: 'count', value: 3_848_450 }, 'tr', '3,8 milyon'],
   [{ unit: 'count', value: 999_999 }, 'en', '1 million'],
   [{ unit: 'kilometers', value: 1.3291e9 }, 'en', '1.33 billion km'],
+  [{ unit: 'lightYears', value: 1.02 }, 'en', '1 light-year'],
   [{ unit: 'lightYears', value: 8.601 }, 'tr', '8,6 ışık yılı'],
   [{ unit: 'magnitude', value: -1.44 }, 'en', '−1.4'],
   [{ unit: 'magnitude', value: -0.01 }, 'en', '0.0'],

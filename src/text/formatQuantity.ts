@@ -10,6 +10,7 @@ export type UnitSystem = 'metric' | 'imperial';
 const KILOMETERS_PER_MILE = 1.609344;
 
 const UNIT_NAMES = {
+  lightYear: { en: 'light-year', tr: 'ışık yılı' },
   lightYears: { en: 'light-years', tr: 'ışık yılı' },
   miles: { en: 'mi', tr: 'mil' },
   kilometersPerHour: { en: 'km/h', tr: 'km/sa' },
@@ -52,8 +53,10 @@ export function formatQuantity(quantity: Quantity, language: Language, units: Un
       return isMetric
         ? `${formatRounded(value, 3)} ${UNIT_NAMES.kilometersPerHour[language]}`
         : `${formatRounded(value / KILOMETERS_PER_MILE, 3)} ${UNIT_NAMES.milesPerHour[language]}`;
-    case 'lightYears':
-      return `${formatRounded(value, 2)} ${UNIT_NAMES.lightYears[language]}`;
+    case 'lightYears': {
+      const amount = formatRounded(value, 2);
+      return `${amount} ${UNIT_NAMES[amount === '1' ? 'lightYear' : 'lightYears'][language]}`;
+    }
     case 'magnitude':
       return formatFixed(value, 1);
     case 'meters':
