@@ -78,7 +78,14 @@ export function MeteorSessionsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, paddingTop: spacing.md },
+  // The drawing is replaced when the records load, which would drop a press that began on it.
+  card: {
+    pointerEvents: 'none',
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
   drawing: {
     height: DRAWING_HEIGHT + spacing.md,
     marginTop: -spacing.md,

@@ -61,5 +61,12 @@ export function YearInLightCard(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.sm, paddingTop: spacing.md },
+  // The drawing is replaced when the records load, which would drop a press that began on it.
+  card: {
+    pointerEvents: 'none',
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
 });
